@@ -1,0 +1,28 @@
+export const SEASON_CLOSED_TEXT = 'Season closed';
+
+export const seasonCovers = (season, day) => season.startDate <= day && day <= season.endDate;
+
+const isOpen = (season) => season.status === 'open';
+const latestFirst = (seasons) =>
+  [...seasons].sort((a, b) => b.startDate.localeCompare(a.startDate));
+
+export const seasonsCovering = (seasons, day) =>
+  latestFirst(seasons.filter((season) => seasonCovers(season, day)));
+
+/** The season that a match on `day` goes into unless the recorder picks another. */
+export const openSeasonOn = (seasons, day) => seasonsCovering(seasons, day).find(isOpen) ?? null;
+
+/** The season to show on `day`: one that covers it, or else the last to have started. */
+export const seasonToShow = (seasons, day) =>
+  openSeasonOn(seasons, day) ??
+  seasonsCovering(seasons, day)[0] ??
+  latestFirst(seasons).find((season) => season.startDate <= day) ??
+  null;
+
+/** A new match is refused if it names a closed season, or names none and only closed ones fit. */
+export function isClosedToNewMatch(seasons, { playedOn, seasonId }) {
+  const candidates = seasonId
+    ? seasons.filter((season) => season.id === seasonId)
+    : seasonsCovering(seasons, playedOn);
+  return candidates.length > 0 && !candidates.some(isOpen);
+}
