@@ -1,0 +1,4 @@
+import { serve } from './cli/serve.js';
+import { exitWithFault } from './config/operatorError.js';
+
+await serve(process.env).catch(exitWithFault);
