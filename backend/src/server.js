@@ -1,45 +1,9 @@
-import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { buildApp } from './app.js';
-import { OperatorError } from './config/operatorError.js';
-import { readSettings } from './config/settings.js';
 import { startEmbeddedDatabase } from './database/embedded.js';
+import { occupyDatabase } from './database/occupancy.js';
 import { closeDatabase, openDatabase } from './models/connection.js';
-
-const DRAIN_MS = 5000;
-
-function listenFault({ code }, { port, host }) {
-  if (code === 'EADDRINUSE') {
-    return `Port ${port} is already in use. Stop what is using it, or set PORT to another number.`;
-  }
-  if (code === 'EACCES') return `This user may not listen on port ${port}. Set PORT to another.`;
-  return `The server cannot listen on ${host} (${code}). Set HOST to an address of this machine.`;
-}
-
-async function listen(server, { port, host }) {
-  await once(server.listen(port, host), 'listening').catch((error) => {
-    throw new OperatorError(listenFault(error, { port, host }));
-  });
-  return server;
-}
-
-/** Lets requests in progress finish, but does not wait long for a stalled phone. */
-async function drain(server) {
-  const closed = once(server.close(), 'close');
-  const sweep = setInterval(() => server.closeIdleConnections(), 50);
-  const cutOff = setTimeout(() => server.closeAllConnections(), DRAIN_MS);
-  await closed;
-  clearInterval(sweep);
-  clearTimeout(cutOff);
-}
-
-/** Tries the port before the slow steps, and learns which one PORT=0 stands for. */
-async function settingsWithFreePort(env) {
-  const probe = await listen(createServer(), readSettings(env));
-  const { port } = probe.address();
-  await drain(probe);
-  return readSettings({ ...env, PORT: String(port) });
-}
+import { drain, listen, settingsWithFreePort } from './web/listener.js';
 
 /** Starts each part in order. `stop` ends them in reverse, as does a failure on the way. */
 export async function startServer(env) {
@@ -51,9 +15,11 @@ export async function startServer(env) {
   try {
     const embedded = settings.mongodbUri ? undefined : await startEmbeddedDatabase(settings);
     if (embedded) started.push(embedded.stop);
+    const uri = settings.mongodbUri ?? embedded.uri;
+    started.push(await occupyDatabase(uri));
 
     started.push(closeDatabase);
-    await openDatabase(settings.mongodbUri ?? embedded.uri);
+    await openDatabase(uri);
 
     const server = await listen(createServer(buildApp(settings)), settings);
     started.push(() => drain(server));

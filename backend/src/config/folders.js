@@ -1,11 +1,13 @@
-import { existsSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import envPaths from 'env-paths';
 
 const userFolders = envPaths('doubles-tennis-tracker', { suffix: '' });
 
-export const packageDir = fileURLToPath(new URL('../../..', import.meta.url));
+const packageDir = fileURLToPath(new URL('../../..', import.meta.url));
+
+export const release = JSON.parse(readFileSync(path.join(packageDir, 'package.json'))).version;
 export const cacheDir = userFolders.cache;
 export const defaultWebDir = path.join(packageDir, 'frontend', 'dist');
 

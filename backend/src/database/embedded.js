@@ -4,7 +4,7 @@ import { fileURLToPath } from 'node:url';
 import { exitWithFault, OperatorError } from '../config/operatorError.js';
 import { secretFile, storedSecret } from '../config/secrets.js';
 import { findMongod } from './findMongod.js';
-import { isFolderLocked } from './folderLock.js';
+import { isHeldBy } from './folderLock.js';
 import { embeddedUri, prepareReplicaSet } from './replicaSet.js';
 import { readRunRecord } from './runRecord.js';
 
@@ -65,6 +65,6 @@ export async function startEmbeddedDatabase({ dataDir, mongodBin }) {
 /** The address of the embedded database that a server has running in this folder, if any. */
 export async function runningEmbeddedUri(dataDir) {
   const { port, ownerPid } = readRunRecord(dataDir);
-  if (!ownerPid || !(await isFolderLocked(dataDir))) return undefined;
+  if (!(await isHeldBy(dataDir, ownerPid))) return undefined;
   return embeddedUri({ port, password: storedSecret(dataDir, 'database-password') });
 }

@@ -21,8 +21,8 @@ function isAlive(pid) {
   }
 }
 
-export const isFolderLocked = (dataDir) =>
-  lockfile.check(dataDir, { ...lockOptions(dataDir), realpath: false });
+export const isHeldBy = async (dataDir, ownerPid) =>
+  Boolean(ownerPid) && (await lockfile.check(dataDir, lockOptions(dataDir)));
 
 /** Waits for a database that is on its way out, but not for one whose server is alive. */
 export async function lockFolder(dataDir, ownerPid) {

@@ -3,7 +3,7 @@ import path from 'node:path';
 import { Router } from 'express';
 import expressStaticGzip from 'express-static-gzip';
 
-const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
+export const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
 const FILE_ADDRESS = /^\/(api|_expo|assets)(\/|$)|^\/[^/]+\.\w+$|\.(js|css|map|png|ico|json)$/;
 
 const say = (res, status, sentence) => res.status(status).type('text').send(sentence);

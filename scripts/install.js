@@ -1,0 +1,3 @@
+import { afterInstall } from './lib/task.js';
+
+await afterInstall();

@@ -1,0 +1,45 @@
+import { readFile, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { promisify } from 'node:util';
+import { brotliCompress, gzip } from 'node:zlib';
+import { generateSW } from 'workbox-build';
+import { HASHED_NAME } from '../../backend/src/web/webApp.js';
+import { filesUnder } from './files.js';
+
+const COMPRESSIBLE = /\.(js|css|html|json|svg|ttf|ico)$/;
+
+export async function addServiceWorker(dir) {
+  const { warnings } = await generateSW({
+    swDest: path.join(dir, 'sw.js'),
+    globDirectory: dir,
+    globPatterns: ['**/*'],
+    // The default list leaves out fonts, which Expo puts under a node_modules path.
+    globIgnores: ['metadata.json'],
+    maximumFileSizeToCacheInBytes: 10_000_000,
+    // Lets the worker take these from the browser's cache, so a first visit downloads them once.
+    dontCacheBustURLsMatching: HASHED_NAME,
+    navigateFallback: '/index.html',
+    navigateFallbackDenylist: [/^\/api\//],
+    skipWaiting: true,
+    clientsClaim: true,
+    cleanupOutdatedCaches: true,
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+    mode: 'production',
+  });
+  if (warnings.length > 0) throw new Error(`The app would not work offline: ${warnings.join(' ')}`);
+}
+
+async function compress(file) {
+  const content = await readFile(file);
+  await writeFile(`${file}.br`, await promisify(brotliCompress)(content));
+  // Browsers ask for brotli only over HTTPS, so phones on the club's Wi-Fi get this one.
+  await writeFile(`${file}.gz`, await promisify(gzip)(content, { level: 9 }));
+}
+
+export const addCompressedCopies = (dir) =>
+  Promise.all(
+    filesUnder(dir)
+      .filter((file) => COMPRESSIBLE.test(file))
+      .map(compress),
+  );
