@@ -1,0 +1,40 @@
+import { FAILURES } from './failures.js';
+import { OVERHEAD } from './measures.js';
+import {
+  LEGS_NOT_SEEN,
+  remarkOnElbow,
+  remarkOnKnees,
+  remarkOnReach,
+  remarkOnStance,
+  remarkOnSwingSize,
+} from './remarks.js';
+
+const MIN_PLAYER_SHARE = 0.6;
+const MIN_WRIST_TRAVEL = 0.8;
+// A walker's arms can travel as far as a short swing does, but they stay below the chest.
+const CHEST_HEIGHT = -0.45;
+
+const groundstrokeRemarks = (measures, stroke) => [
+  remarkOnSwingSize(measures),
+  ...(measures.legs
+    ? [remarkOnStance(measures.legs), remarkOnKnees(measures.legs, stroke)]
+    : [LEGS_NOT_SEEN]),
+];
+
+// Good servers stand with their feet together or apart, so a serve's stance is not judged.
+const serveRemarks = (measures) => [
+  remarkOnReach(measures),
+  remarkOnElbow(measures),
+  remarkOnSwingSize(measures),
+  measures.legs ? remarkOnKnees(measures.legs, 'serve') : LEGS_NOT_SEEN,
+];
+
+/** `{ feedback }` from a stroke's measures, or `{ failureReason }` when they show no stroke. */
+export function reviewStroke(measures, stroke) {
+  const { playerShare, wristTravel, wristHeight } = measures;
+  if (playerShare < MIN_PLAYER_SHARE) return FAILURES.noPlayer;
+  if (wristTravel < MIN_WRIST_TRAVEL || wristHeight < CHEST_HEIGHT) return FAILURES.noSwing;
+  if (stroke !== 'serve') return { feedback: groundstrokeRemarks(measures, stroke) };
+  if (wristHeight < OVERHEAD) return FAILURES.noServe;
+  return { feedback: serveRemarks(measures).filter(Boolean) };
+}

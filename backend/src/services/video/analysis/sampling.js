@@ -1,0 +1,1 @@
+export const FRAMES_PER_SECOND = 15;

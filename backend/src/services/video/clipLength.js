@@ -1,0 +1,26 @@
+import { FilePathSource, Input, Logging, LogLevel, MATROSKA, MP4, QTFF, WEBM } from 'mediabunny';
+
+// Its remarks on odd uploads would land in the server's log as plain text.
+Logging.level = LogLevel.Silent;
+
+// Not ALL_FORMATS: that includes playlists, which make the reader open other files.
+const CAMERA_FORMATS = [MP4, QTFF, WEBM, MATROSKA];
+
+/** The length of a file's picture track in seconds, or null when the file isn't video. */
+export async function readClipSeconds(path) {
+  const input = new Input({ source: new FilePathSource(path), formats: CAMERA_FORMATS });
+  try {
+    const track = await input.getPrimaryVideoTrack();
+    if (!track) return null;
+    // A clip trimmed on a phone keeps its cut frames at negative times, and they never play.
+    const start = Math.max(0, await track.getFirstTimestamp());
+    const seconds = (await track.computeDuration()) - start;
+    return seconds > 0 ? seconds : null;
+  } catch (error) {
+    // A fault of the disk is ours, and says nothing about the file.
+    if (error.syscall) throw error;
+    return null;
+  } finally {
+    input.dispose();
+  }
+}
