@@ -126,7 +126,7 @@ describe.each([
   [
     'a middling forehand',
     'forehand',
-    forehand({ crouch: 0.09, stance: 1 }),
+    forehand({ crouch: 0.09, stance: 0.8 }),
     saying('a long way', 'shoulder-width', 'a little'),
   ],
   ['a full serve', 'serve', serve(), saying('well above', 'a long way', 'driving up')],
@@ -196,6 +196,12 @@ describe('judges nothing that it did not see', () => {
     const steppedOut = poses.toSpliced(10, 12, ...without(poses.slice(10, 22), /ankle/));
     expect(review(without(poses, /ankle/))).toEqual(saying('a long way', 'not judged'));
     expect(review(steppedOut)).toEqual(saying('a long way', 'not judged'));
+  });
+
+  test('no short swing when a hand was hidden, and no review when the feet were too', () => {
+    const poses = without(forehand({ reach: 0.55 }), /left_wrist/);
+    expect(review(poses)).toEqual(saying('hand was hidden', 'well apart', 'bent your knees'));
+    expect(review(without(poses, /ankle/))).toEqual(FAILURES.unclear);
   });
 
   test('no elbow without elbows', () => {

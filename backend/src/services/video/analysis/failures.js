@@ -17,6 +17,10 @@ export const FAILURES = {
     'No serve could be seen, as neither hand was seen above your head.',
     'Check the stroke that you chose, and film with room above you for your whole arm.',
   ),
+  unclear: failure(
+    'Too little of your arms and legs could be seen to judge this swing.',
+    'Film from further back, on the side that your chest faces, with both feet in the picture.',
+  ),
   timedOut: failure(
     'The analysis took too long and was stopped.',
     'Try again, or film a shorter clip at 1080p.',

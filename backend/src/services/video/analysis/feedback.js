@@ -1,6 +1,7 @@
 import { FAILURES } from './failures.js';
 import { OVERHEAD } from './measures.js';
 import {
+  HAND_NOT_SEEN,
   LEGS_NOT_SEEN,
   remarkOnElbow,
   remarkOnKnees,
@@ -34,7 +35,10 @@ export function reviewStroke(measures, stroke) {
   const { playerShare, wristTravel, wristHeight } = measures;
   if (playerShare < MIN_PLAYER_SHARE) return FAILURES.noPlayer;
   if (wristTravel < MIN_WRIST_TRAVEL || wristHeight < CHEST_HEIGHT) return FAILURES.noSwing;
-  if (stroke !== 'serve') return { feedback: groundstrokeRemarks(measures, stroke) };
-  if (wristHeight < OVERHEAD) return FAILURES.noServe;
-  return { feedback: serveRemarks(measures).filter(Boolean) };
+  if (stroke === 'serve' && wristHeight < OVERHEAD) return FAILURES.noServe;
+  const remarks =
+    stroke === 'serve' ? serveRemarks(measures) : groundstrokeRemarks(measures, stroke);
+  const feedback = remarks.filter(Boolean);
+  const judgesNothing = feedback.every((item) => item === HAND_NOT_SEEN || item === LEGS_NOT_SEEN);
+  return judgesNothing ? FAILURES.unclear : { feedback };
 }

@@ -32,7 +32,12 @@ function measureArms(bodies) {
     .flatMap((body) => limbsOf(body, ['elbow', 'shoulder', 'wrist']))
     .filter(([, , wrist]) => wrist.y >= wristHeight)
     .map((arm) => angleAt(...arm));
-  return { wristHeight, elbowAngle: anglesAtTop.length > 0 ? Math.max(...anglesAtTop) : null };
+  const withBothHands = bodies.filter((body) => jointsOf(body, 'wrist').length === 2);
+  return {
+    wristHeight,
+    elbowAngle: anglesAtTop.length > 0 ? Math.max(...anglesAtTop) : null,
+    handsShare: withBothHands.length / Math.max(1, bodies.length),
+  };
 }
 
 /** The angle of the more bent knee that carries weight: a foot kicked up behind is no crouch. */

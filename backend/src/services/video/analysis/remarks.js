@@ -1,17 +1,24 @@
 // Each remark says what was seen, then one thing to try. The bands are coarse, and the wording
 // is hedged wherever the camera's angle can shrink a measure.
 
-export function remarkOnSwingSize({ wristTravel }) {
-  return wristTravel >= 1.4
-    ? 'Your hand travelled a long way through the swing. Try ten in a row at an easy pace, keeping that length.'
-    : 'From this angle your swing looked short. Try turning your shoulders earlier, to give your arm room for a longer one.';
+export const HAND_NOT_SEEN =
+  'A hand was hidden for part of the swing, so its length was not judged. Try filming from the side that your chest faces.';
+export const LEGS_NOT_SEEN =
+  'Your legs were not in clear view throughout the swing, so they were not judged. Try filming from further back, with both feet in the picture.';
+
+export function remarkOnSwingSize({ wristTravel, handsShare }) {
+  if (wristTravel >= 1.4) {
+    return 'Your hand travelled a long way through the swing. Try ten in a row at an easy pace, keeping that length.';
+  }
+  if (handsShare < 0.8) return HAND_NOT_SEEN;
+  return 'From this angle your swing looked short. Try turning your shoulders earlier, to give your arm room for a longer one.';
 }
 
 export function remarkOnStance({ stance }) {
-  if (stance >= 1.2) {
+  if (stance >= 1) {
     return 'Your feet were well apart, which makes a steady base. Try pushing off the outside foot to recover after the shot.';
   }
-  if (stance >= 0.75) {
+  if (stance >= 0.5) {
     return 'Your feet looked about shoulder-width apart, or a little more. Try a slightly longer last step for a steadier base.';
   }
   return 'From this angle your feet looked close together. If they were, try setting them wider than your shoulders before you swing.';
@@ -42,6 +49,3 @@ export function remarkOnElbow({ elbowAngle }) {
   if (elbowAngle === null || elbowAngle >= 140) return null;
   return 'Your elbow was still bent when your hand was at its highest. Try a few slow serves, straightening your arm as if to reach a high shelf.';
 }
-
-export const LEGS_NOT_SEEN =
-  'Your legs were not in clear view throughout the swing, so they were not judged. Try filming from further back, with both feet in the picture.';
