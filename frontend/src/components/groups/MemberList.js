@@ -1,0 +1,59 @@
+import { useRoster } from '../../hooks/useGroup';
+import { useMinute } from '../../hooks/useToday';
+import { agoText } from '../../utils/dayText';
+import { countText } from '../../utils/numberText';
+import { PlayerList } from '../players/PlayerList';
+import { Icon, Pill, Section, Text } from '../ui';
+import { useAddGuest } from './useAddGuest';
+import { usePlayerMenu } from './usePlayerMenu';
+
+const NEWCOMER_MS = 24 * 3_600_000;
+
+function Standing({ player, now }) {
+  if (player.guest) return <Pill label="Guest" />;
+  if (!player.active) return null;
+  if (player.role === 'admin') return <Pill tone="gain" label="Admin" />;
+  return (
+    now - new Date(player.joinedAt) < NEWCOMER_MS && (
+      <Text kind="small" tone="muted">
+        Joined {agoText(player.joinedAt, now)}
+      </Text>
+    )
+  );
+}
+
+/** The group's players. `newestFirst` suits watching people arrive, and leaves out those who left. */
+export function MemberList({ newestFirst }) {
+  const { players } = useRoster();
+  const now = useMinute();
+  const addGuest = useAddGuest();
+  const active = players.filter((player) => player.active);
+  const former = newestFirst ? [] : players.filter((player) => !player.active);
+  if (newestFirst) active.sort((a, b) => b.joinedAt.localeCompare(a.joinedAt));
+
+  const rows = {
+    onPick: usePlayerMenu(),
+    trailing: (player) => (
+      <>
+        <Standing player={player} now={now} />
+        <Icon name="forward" tone="muted" />
+      </>
+    ),
+  };
+
+  return (
+    <>
+      <Section
+        title={countText(active.length, 'player')}
+        action={{ label: 'Add guest', icon: 'addPerson', onPress: addGuest }}
+      >
+        <PlayerList players={active} {...rows} />
+      </Section>
+      {former.length > 0 && (
+        <Section title="No longer playing">
+          <PlayerList players={former} {...rows} />
+        </Section>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,2 @@
+/** This is the installed app already. */
+export const OpenInApp = () => null;

@@ -1,0 +1,83 @@
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useGroup } from '../../hooks/useGroup';
+import { closeSheet, useOverlay } from '../../store/overlay';
+import { themedStyles } from '../../styles/scheme';
+import { COLUMN, RADIUS, SPACE } from '../../styles/tokens';
+import { Button, IconButton, Row, Stack, Text } from '../ui';
+import { GestureRoot, RisingPanel } from '../ui/motion';
+
+function Question({ message, confirmLabel, cancelLabel = 'Cancel', destructive, onConfirm }) {
+  return (
+    <Stack>
+      <Text tone="muted">{message}</Text>
+      <Button kind={destructive ? 'danger' : 'primary'} label={confirmLabel} onPress={onConfirm} />
+      {cancelLabel && <Button kind="secondary" label={cancelLabel} onPress={closeSheet} />}
+    </Stack>
+  );
+}
+
+/** Draws the open sheet or dialog at the foot of the screen, in reach of a thumb. */
+export function SheetHost() {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const sheet = useOverlay((state) => state.sheet);
+  const groupId = useGroup()?.id;
+  if (!sheet || (sheet.groupId && sheet.groupId !== groupId)) return null;
+
+  const handle = (
+    <View collapsable={false}>
+      <Row spread style={styles.head}>
+        <Text kind="heading" heading>
+          {sheet.title}
+        </Text>
+        <IconButton label="Close" icon="close" tone="muted" onPress={closeSheet} />
+      </Row>
+    </View>
+  );
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={sheet.title}
+      onRequestClose={closeSheet}
+    >
+      <GestureRoot>
+        <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={closeSheet}
+            style={StyleSheet.absoluteFill}
+          />
+          <RisingPanel key={sheet.id} handle={handle} onDismiss={closeSheet} style={styles.panel}>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[styles.content, { paddingBottom: SPACE.lg + insets.bottom }]}
+            >
+              {sheet.question ? <Question {...sheet.question} /> : sheet.content}
+            </ScrollView>
+          </RisingPanel>
+        </KeyboardAvoidingView>
+      </GestureRoot>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: palette.scrim },
+  panel: {
+    ...COLUMN,
+    maxHeight: '88%',
+    borderTopLeftRadius: RADIUS.hero,
+    borderTopRightRadius: RADIUS.hero,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: palette.line,
+    backgroundColor: palette.page,
+  },
+  head: { paddingLeft: SPACE.lg, paddingRight: SPACE.xs, paddingVertical: SPACE.sm },
+  content: { paddingHorizontal: SPACE.lg, paddingTop: 2 },
+}));

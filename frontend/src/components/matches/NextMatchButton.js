@@ -1,0 +1,21 @@
+import { useStartMatch } from '../../hooks/useStartMatch';
+import { swapPartners, teamsOf } from '../../utils/matchDraft';
+import { Button } from '../ui';
+
+const ONE_SITTING_MS = 6 * 3_600_000;
+
+/** Starts a match of the same four with partners swapped. */
+export function NextMatchButton({ match }) {
+  const start = useStartMatch({ replacesScreen: true });
+
+  function startNext() {
+    // Someone catching up on an earlier day's results stays on that day.
+    const isSameSitting = match.waiting || Date.now() - new Date(match.createdAt) < ONE_SITTING_MS;
+    start({
+      ...teamsOf(swapPartners([...match.teamA, ...match.teamB])),
+      playedOn: isSameSitting ? match.playedOn : undefined,
+    });
+  }
+
+  return <Button label="Same four, next match" onPress={startNext} />;
+}

@@ -1,0 +1,99 @@
+import { explainResult, K_FACTOR, ratingText, signedText } from '@doubles/rules';
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { useRoster } from '../../hooks/useGroup';
+import { themedStyles } from '../../styles/scheme';
+import { RADIUS } from '../../styles/tokens';
+import { ratingColumn } from '../../utils/numberText';
+import { noWinnerText, sidesOf } from '../../utils/resultText';
+import { Avatar, Card, Row, Section, Tappable, Text } from '../ui';
+
+function ChangeRow({ change: { userId, before, after }, format }) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const player = useRoster().get(userId);
+  const moved = signedText(after - before);
+  return (
+    <Tappable
+      label={`${player.label}: from ${ratingText(before)} to ${ratingText(after)}, ${moved}`}
+      onPress={() => navigation.push('Player', { playerId: userId })}
+    >
+      <Row wrap style={styles.row}>
+        <Row style={styles.name}>
+          <Avatar player={player} />
+          <Text numberOfLines={2}>{player.label}</Text>
+        </Row>
+        <Text kind="small" tone="muted" style={styles.figures}>
+          {format(before)} → {format(after)}
+        </Text>
+        <Text
+          kind="small"
+          tone={after < before ? 'loss' : 'gain'}
+          strong
+          style={[styles.figures, styles.moved]}
+        >
+          {moved}
+        </Text>
+      </Row>
+    </Tappable>
+  );
+}
+
+function Working({ match }) {
+  const styles = useStyles();
+  const { winners, losers } = sidesOf(match);
+  const ratingsOf = (team) =>
+    team.map((id) => match.ratingChanges.find(({ userId }) => userId === id).before);
+  const { winnerAverage, loserAverage, chance, points } = explainResult(
+    ratingsOf(winners),
+    ratingsOf(losers),
+  );
+  const percent = Math.round(chance * 1000) / 10;
+
+  return (
+    <Card>
+      <Text strong>Why {points}?</Text>
+      <View style={styles.track}>
+        <View style={[styles.chance, { width: `${percent}%` }]} />
+      </View>
+      <Text kind="small" tone="muted">
+        {useRoster().teamName(winners)} averaged {ratingText(winnerAverage)} against{' '}
+        {ratingText(loserAverage)}, so their chance was {percent}%. A win earns {K_FACTOR} × the
+        other {ratingText(100 - percent)}%, and the losers give up the same.
+      </Text>
+    </Card>
+  );
+}
+
+/** Each player's rating before and after a saved match, and the arithmetic behind it. */
+export function RatingChanges({ match }) {
+  const changes = match.ratingChanges;
+  const format = ratingColumn(changes.flatMap(({ before, after }) => [before, after]));
+  return (
+    <Section title="Rating changes">
+      {changes.length === 0 ? (
+        <Card>
+          <Text tone="muted">{noWinnerText(match.sets)}</Text>
+        </Card>
+      ) : (
+        <>
+          <Card list>
+            {changes.map((change) => (
+              <ChangeRow key={change.userId} change={change} format={format} />
+            ))}
+          </Card>
+          <Working match={match} />
+        </>
+      )}
+    </Section>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  row: { justifyContent: 'flex-end', rowGap: 0 },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 80 },
+  figures: { fontVariant: ['tabular-nums'] },
+  moved: { minWidth: 44, textAlign: 'right' },
+  track: { height: 8, borderRadius: RADIUS.round, backgroundColor: palette.line },
+  chance: { height: 8, borderRadius: RADIUS.round, backgroundColor: palette.action },
+}));

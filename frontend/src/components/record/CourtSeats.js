@@ -1,0 +1,91 @@
+import { View } from 'react-native';
+import { useRoster } from '../../hooks/useGroup';
+import { themedStyles } from '../../styles/scheme';
+import { RADIUS, SPACE, TOUCH } from '../../styles/tokens';
+import { Avatar, Icon, Row, Stack, Tappable, Text } from '../ui';
+
+function Seat({ playerId, team, isNext, onStand, onFind }) {
+  const styles = useStyles();
+  const roster = useRoster();
+  if (!playerId) {
+    return (
+      <Tappable
+        label={`Choose a player for team ${team}`}
+        onPress={onFind}
+        style={[styles.seat, styles.empty, isNext && styles.next]}
+      >
+        <Text kind="small" tone={isNext ? 'heroText' : 'courtLine'} numberOfLines={1}>
+          {isNext ? 'Tap a name' : 'Player'}
+        </Text>
+      </Tappable>
+    );
+  }
+  const player = roster.get(playerId);
+  return (
+    <Tappable
+      label={`Take ${player.label} off team ${team}`}
+      onPress={() => onStand(playerId)}
+      style={styles.seat}
+    >
+      <Avatar player={player} size={26} />
+      <Text kind="small" strong grow numberOfLines={2}>
+        {player.label}
+      </Text>
+      <Icon name="close" size={14} tone="muted" />
+    </Tappable>
+  );
+}
+
+/** The four players, two on each side of the net. A tap on one frees the seat. */
+export function CourtSeats({ seats, onStand, onFind }) {
+  const styles = useStyles();
+  const side = (team, indexes) => (
+    <Stack gap="sm" grow style={styles.side}>
+      <Text kind="eyebrow" tone="courtLine">
+        Team {team}
+      </Text>
+      {indexes.map((index) => (
+        <Seat
+          key={index}
+          playerId={seats[index]}
+          team={team}
+          isNext={index === seats.indexOf(null)}
+          onStand={onStand}
+          onFind={() => onFind(index)}
+        />
+      ))}
+    </Stack>
+  );
+  return (
+    <View style={styles.court}>
+      <Row gap="none" style={styles.lines}>
+        {side('A', [0, 1])}
+        <View style={styles.net} />
+        {side('B', [2, 3])}
+      </Row>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  court: { padding: SPACE.sm, borderRadius: RADIUS.card, backgroundColor: palette.court },
+  lines: { alignItems: 'stretch', borderWidth: 1, borderColor: palette.courtLine },
+  net: { width: 3, backgroundColor: palette.white },
+  side: { padding: SPACE.sm },
+  seat: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    minHeight: TOUCH,
+    paddingHorizontal: SPACE.sm,
+    borderRadius: RADIUS.control,
+    backgroundColor: palette.card,
+  },
+  empty: {
+    backgroundColor: 'transparent',
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: palette.courtLine,
+  },
+  next: { borderWidth: 2, borderStyle: 'solid', borderColor: palette.ball },
+}));

@@ -1,0 +1,39 @@
+import { useTournaments } from '../../hooks/queries/useGroupData';
+import { useRoster } from '../../hooks/useGroup';
+import { roundText, slotTeams } from '../../utils/bracketText';
+import { Chip, offerChoices } from '../ui';
+
+/** Offers the open slots of running tournaments. Choosing one seats its two pairs. */
+export function RoundChip({ draft, change }) {
+  const roster = useRoster();
+  const slots = (useTournaments().data ?? []).flatMap((tournament) =>
+    tournament.matches
+      .filter((slot) => slot.open)
+      .map((slot) => ({
+        id: slot.id,
+        name: `${tournament.name}: ${roundText(tournament, slot.round)}`,
+        ...slotTeams(tournament, slot),
+      })),
+  );
+  if (slots.length === 0 && !draft.tournamentMatchId) return null;
+
+  const chosen = slots.find(({ id }) => id === draft.tournamentMatchId);
+  const choose = () =>
+    offerChoices('Tournament round', [
+      ...slots.map(({ id, name, teamA, teamB }) => ({
+        title: name,
+        detail: `${roster.teamName(teamA)} v ${roster.teamName(teamB)}`,
+        isChosen: id === chosen?.id,
+        onPress: () => change(() => ({ tournamentMatchId: id, seats: [...teamA, ...teamB] })),
+      })),
+      {
+        title: 'Not a tournament match',
+        isChosen: !draft.tournamentMatchId,
+        onPress: () => change(() => ({ tournamentMatchId: null })),
+      },
+    ]);
+
+  const label =
+    chosen?.name ?? (draft.tournamentMatchId ? 'A round already played' : 'Tournament round');
+  return <Chip icon="tournament" label={label} opens onPress={choose} />;
+}

@@ -1,0 +1,88 @@
+import { Image } from 'expo-image';
+import { LinearGradient } from 'expo-linear-gradient';
+import courtCorner from '../../../assets/art/court-corner.svg';
+import { themedStyles, usePalette } from '../../styles/scheme';
+import { RADIUS, SPACE } from '../../styles/tokens';
+import { Icon } from './Icon';
+import { Row, Stack } from './Stack';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+
+/**
+ * The dark card at the top of a screen. `stats` is up to three `{ label, value }`, and `picker`,
+ * `{ label, onPress }`, makes the title a control.
+ */
+export function Hero({ leading, eyebrow, title, picker, stats, centred, children }) {
+  const styles = useStyles();
+  const palette = usePalette();
+  const heading = (
+    <Text kind="title" tone="heroText" centred={centred}>
+      {title}
+    </Text>
+  );
+  return (
+    <LinearGradient
+      colors={[palette.hero, palette.heroEnd]}
+      end={{ x: 1, y: 1 }}
+      style={styles.hero}
+    >
+      <Image source={courtCorner} alt="" style={styles.art} />
+      <Row gap="md" style={centred ? styles.centredHead : styles.head}>
+        {leading}
+        <Stack gap="xs" grow>
+          <Text kind="eyebrow" tone="heroMuted" centred={centred}>
+            {eyebrow}
+          </Text>
+          {picker ? (
+            <Tappable {...picker} style={styles.picker}>
+              {heading}
+              <Icon name="expand" size={20} tone="heroText" />
+            </Tappable>
+          ) : (
+            heading
+          )}
+        </Stack>
+      </Row>
+      {children}
+      {stats && (
+        <Row wrap style={styles.tiles}>
+          {stats.map(({ label, value }) => (
+            <Stack key={label} gap="none" accessible style={styles.tile}>
+              <Text kind="eyebrow" tone="heroMuted">
+                {label}
+              </Text>
+              <Text kind="heading" tone="heroText" numberOfLines={1}>
+                {value}
+              </Text>
+            </Stack>
+          ))}
+        </Row>
+      )}
+    </LinearGradient>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  hero: { gap: SPACE.md, padding: SPACE.lg, borderRadius: RADIUS.hero, overflow: 'hidden' },
+  art: { position: 'absolute', top: 0, right: 0, width: 200, height: 150 },
+  // Clear of the ball in the corner.
+  head: { paddingRight: 40, paddingTop: SPACE.xs },
+  centredHead: { paddingHorizontal: 40, paddingTop: SPACE.xs },
+  picker: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    gap: SPACE.sm,
+    marginVertical: -SPACE.sm,
+  },
+  tiles: { alignItems: 'stretch' },
+  tile: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: '28%',
+    padding: 10,
+    gap: 2,
+    borderRadius: RADIUS.control,
+    backgroundColor: palette.heroTile,
+  },
+}));

@@ -1,0 +1,52 @@
+import { Feather } from '@react-native-vector-icons/feather';
+import { usePalette } from '../../styles/scheme';
+
+const GLYPHS = {
+  add: 'plus',
+  addPerson: 'user-plus',
+  admin: 'shield',
+  alert: 'alert-circle',
+  analytics: 'bar-chart-2',
+  back: 'chevron-left',
+  calendar: 'calendar',
+  camera: 'camera',
+  close: 'x',
+  clubhouse: 'home',
+  coach: 'message-circle',
+  copy: 'copy',
+  delete: 'trash-2',
+  edit: 'edit-2',
+  exercise: 'activity',
+  expand: 'chevron-down',
+  forward: 'chevron-right',
+  image: 'image',
+  info: 'info',
+  link: 'link',
+  matches: 'book-open',
+  offline: 'cloud-off',
+  openApp: 'smartphone',
+  pause: 'pause',
+  pending: 'clock',
+  people: 'users',
+  person: 'user',
+  play: 'play',
+  renew: 'refresh-cw',
+  search: 'search',
+  send: 'send',
+  settings: 'settings',
+  share: 'share',
+  signOut: 'log-out',
+  skip: 'skip-forward',
+  standings: 'award',
+  swap: 'shuffle',
+  tick: 'check',
+  ticked: 'check-square',
+  tournament: 'git-merge',
+  undo: 'rotate-ccw',
+  unticked: 'square',
+  video: 'video',
+};
+
+export function Icon({ name, size = 18, tone = 'text' }) {
+  return <Feather aria-hidden name={GLYPHS[name]} size={size} color={usePalette()[tone]} />;
+}

@@ -1,0 +1,55 @@
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '../../styles/tokens';
+import { Icon } from './Icon';
+import { Stack } from './Stack';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+
+/** One line of a list. `children` go at its end, where a tappable one has a chevron by default. */
+export function ListItem({
+  title,
+  detail,
+  spoken,
+  icon,
+  leading,
+  tone,
+  onPress,
+  children,
+  ...rest
+}) {
+  const content = (
+    <>
+      {leading ?? (icon && <Icon name={icon} size={20} tone={tone ?? 'action'} />)}
+      <Stack gap="none" grow>
+        <Text tone={tone}>{title}</Text>
+        {Boolean(detail) && (
+          <Text kind="small" tone="muted">
+            {detail}
+          </Text>
+        )}
+      </Stack>
+      {children === undefined ? onPress && <Icon name="forward" tone="muted" /> : children}
+    </>
+  );
+  if (!onPress) return <View style={styles.item}>{content}</View>;
+  return (
+    <Tappable
+      label={spoken ?? (detail ? `${title}, ${detail}` : title)}
+      onPress={onPress}
+      style={styles.item}
+      {...rest}
+    >
+      {content}
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    minHeight: 48,
+    paddingVertical: 6,
+  },
+});

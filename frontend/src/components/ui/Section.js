@@ -1,0 +1,22 @@
+import { StyleSheet } from 'react-native';
+import { TOUCH } from '../../styles/tokens';
+import { Button } from './Button';
+import { Row, Stack } from './Stack';
+import { Text } from './Text';
+
+/** A heading over its content, with an optional `action` of `{ label, spoken?, onPress }`. */
+export function Section({ title, action, children }) {
+  return (
+    <Stack gap="none">
+      <Row spread style={styles.head}>
+        <Text kind="heading" heading>
+          {title}
+        </Text>
+        {action && <Button kind="link" {...action} />}
+      </Row>
+      <Stack>{children}</Stack>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({ head: { minHeight: TOUCH, marginTop: -4 } });

@@ -1,0 +1,45 @@
+import { Text as NativeText, StyleSheet } from 'react-native';
+import { themedStyles } from '../../styles/scheme';
+import { TYPE_SCALE } from '../../styles/typeScale';
+
+const HEADING_LEVELS = { display: 1, title: 1, heading: 2 };
+
+/** `kind` names a step of the type scale, and `tone` a colour of the palette. */
+export function Text({
+  kind = 'body',
+  tone = 'text',
+  strong,
+  centred,
+  grow,
+  heading,
+  style,
+  ...rest
+}) {
+  const tones = useTones();
+  return (
+    <NativeText
+      {...(heading && { role: 'heading', 'aria-level': HEADING_LEVELS[kind] ?? 3 })}
+      style={[
+        styles[kind],
+        tones[tone],
+        strong && styles.strong,
+        centred && styles.centred,
+        grow ? styles.grow : styles.shrink,
+        style,
+      ]}
+      {...rest}
+    />
+  );
+}
+
+const useTones = themedStyles((palette) =>
+  Object.fromEntries(Object.entries(palette).map(([name, color]) => [name, { color }])),
+);
+
+const styles = StyleSheet.create({
+  ...TYPE_SCALE,
+  strong: { fontWeight: '600' },
+  centred: { textAlign: 'center' },
+  grow: { flex: 1 },
+  shrink: { flexShrink: 1 },
+});

@@ -1,0 +1,22 @@
+import { useMemo } from 'react';
+import { useMe } from '../store/account';
+import { useOutboxItems } from '../store/outbox/items';
+import { useGroup } from './useGroup';
+
+/** The signed-in account's queue items, in all groups, receipts included. */
+export function useOutbox() {
+  const userId = useMe()?.id;
+  const items = useOutboxItems((state) => state.items);
+  return useMemo(() => items.filter((item) => item.userId === userId), [items, userId]);
+}
+
+/** The items that the server has yet to accept, in one group or in all. */
+export function useUnsent(groupId) {
+  return useOutbox().filter((item) => !item.deliveredAt && (!groupId || item.groupId === groupId));
+}
+
+/** The active group's queue item with this `clientId`, if there is one. */
+export function useOutboxItem(clientId) {
+  const groupId = useGroup().id;
+  return useOutbox().find((item) => item.clientId === clientId && item.groupId === groupId);
+}

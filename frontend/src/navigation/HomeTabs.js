@@ -1,0 +1,37 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useEffect } from 'react';
+import { inGroup } from '../components/groups/inGroup';
+import { BottomBar } from '../components/layout/BottomBar';
+import { ClubhouseTab } from '../screens/tabs/ClubhouseTab';
+import { CoachTab } from '../screens/tabs/CoachTab';
+import { MatchesTab } from '../screens/tabs/MatchesTab';
+import { SettingsTab } from '../screens/tabs/SettingsTab';
+import { StandingsTab } from '../screens/tabs/StandingsTab';
+import { useArrival } from '../store/arrival';
+
+const Tab = createBottomTabNavigator();
+
+export const TABS = [
+  { name: 'Clubhouse', path: '', icon: 'clubhouse', component: inGroup(ClubhouseTab) },
+  { name: 'Matches', path: 'matches', icon: 'matches', component: inGroup(MatchesTab) },
+  { name: 'Standings', path: 'standings', icon: 'standings', component: inGroup(StandingsTab) },
+  { name: 'Coach', path: 'coach', icon: 'coach', component: CoachTab },
+  { name: 'Settings', path: 'settings', icon: 'settings', component: SettingsTab },
+];
+
+const drawBar = (props) => <BottomBar {...props} tabs={TABS} />;
+
+export function HomeTabs({ navigation }) {
+  useEffect(() => {
+    const { invitation } = useArrival.getState();
+    if (invitation && navigation.isFocused()) navigation.navigate('Join', { code: invitation });
+  }, [navigation]);
+
+  return (
+    <Tab.Navigator tabBar={drawBar} screenOptions={{ headerShown: false }}>
+      {TABS.map(({ name, component }) => (
+        <Tab.Screen key={name} name={name} component={component} options={{ title: name }} />
+      ))}
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,85 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { createURL } from 'expo-linking';
+import { StatusBar } from 'expo-status-bar';
+import { Suspense, useMemo, useRef } from 'react';
+import { enableScreens } from 'react-native-screens';
+import { CrashGuard } from '../components/layout/CrashGuard';
+import { Page } from '../components/layout/Page';
+import { SheetHost } from '../components/layout/SheetHost';
+import { ToastHost } from '../components/layout/ToastHost';
+import { Skeleton } from '../components/ui';
+import { stageOf, useAccount } from '../store/account';
+import { track } from '../store/analytics';
+import { usePalette } from '../styles/scheme';
+import { PALETTES } from '../styles/tokens';
+import { ADDRESSES, ROUTES } from './routes';
+import { SignedInTasks } from './SignedInTasks';
+
+// Off by default on the web, where hidden tabs would stay in reach of the keyboard.
+enableScreens();
+
+const Stack = createNativeStackNavigator();
+const linking = { prefixes: [createURL('/')], config: ADDRESSES };
+const documentTitle = {
+  formatter: (options) => [options?.title, 'Doubles Tennis Tracker'].filter(Boolean).join(' · '),
+};
+
+function screenLayout({ children, navigation, options }) {
+  const waiting = (
+    <Page title={options.title}>
+      <Skeleton />
+    </Page>
+  );
+  return (
+    <CrashGuard onBack={navigation.canGoBack() ? navigation.goBack : undefined}>
+      <Suspense fallback={waiting}>{children}</Suspense>
+    </CrashGuard>
+  );
+}
+
+function useNavigationTheme() {
+  const palette = usePalette();
+  return useMemo(() => {
+    const base = palette === PALETTES.dark ? DarkTheme : DefaultTheme;
+    return { ...base, colors: { ...base.colors, background: palette.page, card: palette.card } };
+  }, [palette]);
+}
+
+export function Navigator() {
+  const stage = useAccount(stageOf);
+  const container = useNavigationContainerRef();
+  const shownKey = useRef(null);
+
+  function onScreenShown() {
+    const { key, name } = container.getCurrentRoute();
+    if (key !== shownKey.current) track('screen_viewed', name);
+    shownKey.current = key;
+  }
+
+  return (
+    <NavigationContainer
+      ref={container}
+      theme={useNavigationTheme()}
+      linking={linking}
+      documentTitle={documentTitle}
+      onReady={onScreenShown}
+      onStateChange={onScreenShown}
+    >
+      <StatusBar style="auto" />
+      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={screenLayout}>
+        {ROUTES[stage].map(({ name, title, component }) => (
+          <Stack.Screen key={name} name={name} component={component} options={{ title }} />
+        ))}
+      </Stack.Navigator>
+      {stage === 'ready' && <SignedInTasks />}
+      <ToastHost />
+      <SheetHost />
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,28 @@
+import { useEffect } from 'react';
+import { useGroups } from '../hooks/queries/useGroups';
+import { usePrefetchedGroup } from '../hooks/queries/usePrefetchedGroup';
+import { useAttendanceUpload } from '../hooks/useAttendanceUpload';
+import { useGroup } from '../hooks/useGroup';
+import { useMe } from '../store/account';
+import { watchConsent } from '../store/analytics';
+import { runOutbox } from '../store/outbox/sender';
+import { loadLaterScreens } from './later';
+
+const POLL_MS = 15_000;
+
+/** The work that goes on behind the screens while someone is signed in. It draws nothing. */
+export function SignedInTasks() {
+  const userId = useMe()?.id;
+  useGroups(POLL_MS);
+  usePrefetchedGroup(useGroup()?.id);
+  useAttendanceUpload();
+
+  useEffect(() => runOutbox(userId), [userId]);
+  useEffect(() => watchConsent(), [userId]);
+  useEffect(() => {
+    // Fetched ahead, so that they open at a court with no signal. Opening one tries again.
+    loadLaterScreens().catch(() => {});
+  }, []);
+
+  return null;
+}

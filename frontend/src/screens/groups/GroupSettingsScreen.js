@@ -1,0 +1,54 @@
+import { groupChangeInput } from '@doubles/rules';
+import { askForName } from '../../components/groups/askForName';
+import { MemberList } from '../../components/groups/MemberList';
+import { useLeaveGroup } from '../../components/groups/useLeaveGroup';
+import { Page } from '../../components/layout/Page';
+import { Button, Card, ListItem } from '../../components/ui';
+import { useGroup } from '../../hooks/useGroup';
+import { renameGroup } from '../../services/api/groups';
+import { keepGroup } from '../../store/groupList';
+
+export function GroupSettingsScreen({ navigation }) {
+  const group = useGroup();
+  const { destroy } = useLeaveGroup();
+  const open = (screen) => () => navigation.navigate(screen);
+
+  const rename = () =>
+    askForName({
+      title: 'Rename group',
+      groupId: group.id,
+      schema: groupChangeInput,
+      field: 'name',
+      label: 'Group name',
+      initial: group.name,
+      submitLabel: 'Save name',
+      onSubmit: async (values) => keepGroup(await renameGroup(group.id, values)),
+    });
+
+  return (
+    <Page title={group.isAdmin ? 'Group settings' : group.name}>
+      {group.isAdmin && (
+        <Card list>
+          <ListItem icon="edit" title="Rename group" detail={group.name} onPress={rename} />
+          <ListItem
+            icon="addPerson"
+            title="Invite players"
+            detail="Share or replace the code"
+            onPress={open('Invite')}
+          />
+          <ListItem icon="calendar" title="Seasons" onPress={open('Seasons')} />
+          <ListItem
+            icon="ticked"
+            title="Attendance"
+            detail={group.attendanceSource ? 'Connected' : 'Not connected'}
+            onPress={open('Attendance')}
+          />
+        </Card>
+      )}
+      <MemberList />
+      {group.isAdmin && group.memberCount === 1 && (
+        <Button kind="danger" icon="delete" label="Delete group" onPress={destroy.run} />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,48 @@
+import { TodaysCourts } from '../../components/attendance/TodaysCourts';
+import { FirstSteps } from '../../components/clubhouse/FirstSteps';
+import { Greeting } from '../../components/clubhouse/Greeting';
+import { Page } from '../../components/layout/Page';
+import { ResultCard } from '../../components/matches/ResultCard';
+import { NoSeasonNotice } from '../../components/seasons/NoSeasonNotice';
+import { WINS_AND_LOSSES } from '../../components/standings/columns';
+import { StandingsTable } from '../../components/standings/StandingsTable';
+import { Loaded, Section } from '../../components/ui';
+import { useCurrentStandings } from '../../hooks/queries/useCurrentStandings';
+import { useMatchList } from '../../hooks/queries/useMatches';
+import { useGroup } from '../../hooks/useGroup';
+
+const RECENT_RESULTS = 3;
+const TOP_PLAYERS = 5;
+
+export function ClubhouseTab({ navigation }) {
+  const { season, rows } = useCurrentStandings(useGroup().id);
+  const { query, matches } = useMatchList();
+  const isNewGroup = query.data && matches.length === 0;
+  const seeAll = (tab) => ({
+    label: 'All',
+    spoken: `All ${tab.toLowerCase()}`,
+    onPress: () => navigation.navigate(tab),
+  });
+
+  return (
+    <Page>
+      <Greeting season={season} rows={rows} />
+      <NoSeasonNotice />
+      {isNewGroup && <FirstSteps />}
+      <TodaysCourts />
+      {!isNewGroup && (
+        <Section title="Recent results" action={seeAll('Matches')}>
+          {matches.length === 0 && <Loaded query={query} blocks={2} />}
+          {matches.slice(0, RECENT_RESULTS).map((match) => (
+            <ResultCard key={match.id} match={match} />
+          ))}
+        </Section>
+      )}
+      {rows?.length > 0 && (
+        <Section title="Top five" action={seeAll('Standings')}>
+          <StandingsTable rows={rows.slice(0, TOP_PLAYERS)} columns={WINS_AND_LOSSES} />
+        </Section>
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,81 @@
+import { useLeaveGroup } from '../../components/groups/useLeaveGroup';
+import { Page } from '../../components/layout/Page';
+import { AnalyticsSetting } from '../../components/settings/AnalyticsSetting';
+import { DeleteAccountItem } from '../../components/settings/DeleteAccountItem';
+import { Avatar, Card, ListItem, Section } from '../../components/ui';
+import { useGroup, useRoster } from '../../hooks/useGroup';
+import { useUnsent } from '../../hooks/useOutbox';
+import { useMe } from '../../store/account';
+import { confirm } from '../../store/overlay';
+import { signOut } from '../../store/session';
+import { matchesText } from '../../utils/numberText';
+
+function GroupItems({ open }) {
+  const group = useGroup();
+  const { leave } = useLeaveGroup();
+  return (
+    <Section title={group.name}>
+      <Card list>
+        <ListItem
+          icon="people"
+          title={group.isAdmin ? 'Group settings' : 'Players'}
+          onPress={open('GroupSettings')}
+        />
+        <ListItem icon="undo" title="Deleted matches" onPress={open('DeletedMatches')} />
+        <ListItem icon="close" tone="loss" title="Leave group" onPress={leave.run} />
+      </Card>
+    </Section>
+  );
+}
+
+export function SettingsTab({ navigation }) {
+  const me = useMe();
+  const group = useGroup();
+  const order = useRoster()?.get(me.id).order;
+  const unsentCount = useUnsent().length;
+  const open = (screen) => () => navigation.navigate(screen);
+
+  async function askToSignOut() {
+    const isSure =
+      unsentCount === 0 ||
+      (await confirm({
+        title: `${matchesText(unsentCount)} not sent yet`,
+        message: `Your group won’t see ${unsentCount === 1 ? 'it' : 'them'} until you sign in on this device again.`,
+        confirmLabel: 'Sign out anyway',
+        destructive: true,
+      }));
+    if (isSure) signOut();
+  }
+
+  return (
+    <Page>
+      <Card list>
+        <ListItem
+          leading={<Avatar player={{ ...me, order }} size={44} />}
+          title={me.displayName}
+          detail={me.email}
+          spoken="Edit profile"
+          onPress={open('EditProfile')}
+        />
+        {unsentCount > 0 && (
+          <ListItem
+            icon="pending"
+            title="Unsent matches"
+            detail={`${matchesText(unsentCount)} on this device`}
+            onPress={open('UnsentMatches')}
+          />
+        )}
+      </Card>
+      {group && <GroupItems open={open} />}
+      <Section title="Privacy">
+        <AnalyticsSetting />
+      </Section>
+      <Section title="Account">
+        <Card list>
+          <ListItem icon="signOut" title="Sign out" onPress={askToSignOut} />
+          <DeleteAccountItem />
+        </Card>
+      </Section>
+    </Page>
+  );
+}

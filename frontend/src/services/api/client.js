@@ -1,0 +1,66 @@
+import { create, isCancel } from 'axios';
+import { SERVER_ORIGIN } from '../../config/server';
+
+const NO_CONNECTION = 'This needs a connection. Check your signal and try again.';
+
+/** A failed call, with a sentence fit to show. `status` is 0 when our server did not answer. */
+class RequestFailure extends Error {
+  constructor(status, { code, message, details }, retryAfterSeconds) {
+    super(message);
+    Object.assign(this, { status, code, details, retryAfterSeconds });
+  }
+}
+
+/** The server understood and said no, so sending the same again would not help. */
+export const isRefusal = ({ status }) =>
+  status >= 400 && status < 500 && status !== 401 && status !== 429;
+
+export const sentenceFor = (error) =>
+  error instanceof RequestFailure || error.forPlayer
+    ? error.message
+    : 'Something went wrong. Please try again.';
+
+/** An error raised on the device, with a message that is written for the player. */
+export const playerError = (message) => Object.assign(new Error(message), { forPlayer: true });
+
+export const mediaAddress = (path) => SERVER_ORIGIN + path;
+
+const http = create({ baseURL: `${SERVER_ORIGIN}/api`, timeout: 15_000, validateStatus: null });
+
+let watcher = { currentToken: () => null, onReach() {}, onTokenRefused() {} };
+
+/** Lets the stores supply the token and hear outcomes without this module importing them. */
+export function watchRequests(hooks) {
+  watcher = hooks;
+}
+
+/** Resolves to the reply's `data`. Takes axios's options, and `token` to pin the account. */
+export async function request(
+  method,
+  url,
+  { token = watcher.currentToken(), headers, ...options } = {},
+) {
+  const reply = await http
+    .request({
+      method,
+      url,
+      headers: { ...headers, ...(token && { Authorization: `Bearer ${token}` }) },
+      ...options,
+    })
+    .catch((error) => {
+      if (isCancel(error)) throw error;
+    });
+
+  // A Wi-Fi sign-in page or a proxy may answer in our server's place, with any status.
+  const isOurs = typeof reply?.data?.success === 'boolean';
+  watcher.onReach(isOurs);
+  if (!isOurs) throw new RequestFailure(0, { code: 'NO_CONNECTION', message: NO_CONNECTION });
+  if (reply.data.success) return reply.data.data;
+
+  if (reply.status === 401) watcher.onTokenRefused(token);
+  throw new RequestFailure(
+    reply.status,
+    reply.data.error,
+    Number(reply.headers['retry-after']) || 0,
+  );
+}

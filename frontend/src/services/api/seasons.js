@@ -1,0 +1,3 @@
+import { groupRequest } from './groups';
+
+export const listSeasons = (groupId) => groupRequest('get', groupId, '/seasons');

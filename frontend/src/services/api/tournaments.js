@@ -1,0 +1,3 @@
+import { groupRequest } from './groups';
+
+export const listTournaments = (groupId) => groupRequest('get', groupId, '/tournaments');

@@ -1,0 +1,2 @@
+export function track() {}
+export function watchConsent() {}

@@ -1,0 +1,41 @@
+import { create } from 'zustand';
+
+// One sheet at a time, in one modal: iOS drops a modal that opens while another is closing.
+export const useOverlay = create(() => ({ sheet: null, toast: null }));
+
+let lastId = 0;
+
+export function closeSheet() {
+  const { sheet } = useOverlay.getState();
+  useOverlay.setState({ sheet: null });
+  sheet?.onClose?.();
+}
+
+/** `{ title, content }` for any content; `groupId` ties the sheet to that group being active. */
+export function openSheet(sheet) {
+  closeSheet();
+  useOverlay.setState({ sheet: { ...sheet, id: ++lastId } });
+}
+
+/** Asks `{ title, message, confirmLabel, cancelLabel?, destructive? }`; resolves to true or false. */
+export const confirm = (question) =>
+  new Promise((resolve) => {
+    const onConfirm = () => {
+      resolve(true);
+      closeSheet();
+    };
+    openSheet({
+      title: question.title,
+      question: { ...question, onConfirm },
+      onClose: () => resolve(false),
+    });
+  });
+
+export const inform = (title, message) =>
+  confirm({ title, message, confirmLabel: 'OK', cancelLabel: null });
+
+/** A passing line at the foot of the screen, with an optional `{ label, onPress }`. */
+export const showToast = (text, action) =>
+  useOverlay.setState({ toast: { text, action, id: ++lastId } });
+
+export const hideToast = () => useOverlay.setState({ toast: null });
