@@ -2,11 +2,13 @@
 
 const HOUR_MS = 3_600_000;
 const EARLIEST_DAY = '1900-01-01';
+const LAST_DAY = '9999-12-31';
 
-const utcDay = (ms) => new Date(ms).toISOString().slice(0, 10);
+export const utcDay = (ms) => new Date(ms).toISOString().slice(0, 10);
 const midnightUtc = (day) => Date.parse(`${day}T00:00:00Z`);
 
 export function isDay(text) {
+  if (typeof text !== 'string') return false;
   if (!/^\d{4}-\d{2}-\d{2}$/.test(text) || text < EARLIEST_DAY) return false;
   const ms = midnightUtc(text);
   // Engines roll 31 February over into March, so read the day back.
@@ -25,5 +27,5 @@ export const latestDayOnEarth = (ms) => utcDay(ms + 14 * HOUR_MS);
 export function yearEndFrom(day) {
   const date = new Date(midnightUtc(day));
   date.setUTCFullYear(date.getUTCFullYear() + 1);
-  return addDays(utcDay(date.getTime()), -1);
+  return utcDay(Math.min(date.getTime() - 24 * HOUR_MS, midnightUtc(LAST_DAY)));
 }

@@ -26,3 +26,13 @@ export function isClosedToNewMatch(seasons, { playedOn, seasonId }) {
     : seasonsCovering(seasons, playedOn);
   return candidates.length > 0 && !candidates.some(isOpen);
 }
+
+/** A closed season leaves out matches that were first accepted after `closedAtOrder`. */
+export const isLateFor = (season, { playedOn, order }) =>
+  !isOpen(season) && order > season.closedAtOrder && seasonCovers(season, playedOn);
+
+export const seasonCounts = (season, match) =>
+  seasonCovers(season, match.playedOn) && !isLateFor(season, match);
+
+export const isInClosedSeason = (seasons, match) =>
+  seasons.some((season) => !isOpen(season) && seasonCounts(season, match));

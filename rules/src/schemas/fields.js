@@ -24,11 +24,13 @@ export const flagField = (message) => typed(yup.boolean(), message);
 export const wholeNumberField = (min, max, message) =>
   typed(yup.number(), message).integer(say(message)).min(min, say(message)).max(max, say(message));
 
-export const listField = (item, { min, max }, message) =>
+/** `refine` may add to the rules of a list that is not too long. */
+export const listField = (item, { min, max }, message, refine = (list) => list) =>
   // Lazy, so that an overlong list is refused before any item is looked at.
   yup.lazy((value) => {
     const list = typed(yup.array(), message).min(min, say(message)).max(max, say(message));
-    return Array.isArray(value) && value.length <= max ? list.of(item) : list;
+    if (!Array.isArray(value)) return refine(list);
+    return value.length <= max ? refine(list.of(item)) : list;
   });
 
 export const recordOf = (fields, message = 'That request was not in the expected form.') =>

@@ -1,0 +1,34 @@
+import { Router } from 'express';
+import * as health from '../controllers/health.controller.js';
+import { anyone } from '../middleware/guards.js';
+import { checkRouteInput, readJson } from '../middleware/input.js';
+import account from './account.routes.js';
+import attendance from './attendance.routes.js';
+import group from './group.routes.js';
+import match from './match.routes.js';
+import player from './player.routes.js';
+import { route } from './route.js';
+import season from './season.routes.js';
+import tournament from './tournament.routes.js';
+
+/** Every route under /api. The access and junk tests walk this list. */
+export const API_ROUTES = [
+  route('GET /health', anyone, health.show),
+  ...account,
+  ...group,
+  ...player,
+  ...match,
+  ...season,
+  ...tournament,
+  ...attendance,
+];
+
+export function apiRouter() {
+  const router = Router();
+  for (const { method, path, guard, controller, reader = readJson, ...schemas } of API_ROUTES) {
+    // The guard comes first, so nothing that a stranger sends is read.
+    const admit = (req, _res, next) => guard(req).then(() => next(), next);
+    router[method.toLowerCase()](path, admit, reader, checkRouteInput(schemas), controller);
+  }
+  return router;
+}

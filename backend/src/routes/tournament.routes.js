@@ -1,0 +1,14 @@
+import { newTournamentInput } from '@doubles/rules';
+import * as tournament from '../controllers/tournament.controller.js';
+import { groupAdmin, groupMember } from '../middleware/guards.js';
+import { route } from './route.js';
+
+const TOURNAMENTS = '/groups/:groupId/tournaments';
+
+export default [
+  route(`GET ${TOURNAMENTS}`, groupMember, tournament.list),
+  route(`POST ${TOURNAMENTS}`, groupAdmin, tournament.create, { body: newTournamentInput }),
+  route(`GET ${TOURNAMENTS}/:tournamentId`, groupMember, tournament.show),
+  route(`POST ${TOURNAMENTS}/:tournamentId/start`, groupAdmin, tournament.start),
+  route(`DELETE ${TOURNAMENTS}/:tournamentId`, groupAdmin, tournament.remove),
+];

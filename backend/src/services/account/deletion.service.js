@@ -1,0 +1,37 @@
+import { FORMER_PLAYER } from '@doubles/rules';
+import { Membership } from '../../models/membership.model.js';
+import { ERASURE_MS, eraseAccountFiles, eraseAccountRecords } from '../erasure.js';
+import { withdrawFromGroup } from '../group/members.service.js';
+import { markSetupChanged } from '../ledger/writes.js';
+import { changeAccount } from './lock.js';
+
+/** Erases an account that is active in no group and gives it, or gives null. */
+const eraseIfWithdrawn = (userId) =>
+  changeAccount(
+    userId,
+    async (user, session) => {
+      const memberships = await Membership.find({ playerId: userId }).session(session).lean();
+      if (memberships.some((membership) => membership.active)) return null;
+      const groupIds = memberships.map((membership) => membership.groupId);
+      await markSetupChanged(groupIds, session);
+      await Membership.updateMany(
+        { groupId: { $in: groupIds }, linkedTo: userId },
+        { guestName: FORMER_PLAYER },
+        { session },
+      );
+      await eraseAccountRecords(userId, session);
+      return user;
+    },
+    ERASURE_MS,
+  );
+
+export async function deleteAccount(userId, mediaDir) {
+  let erased = null;
+  // Goes round again only if the same person joins a group from another device meanwhile.
+  while (!erased) {
+    const groupIds = await Membership.distinct('groupId', { playerId: userId, active: true });
+    for (const groupId of groupIds) await withdrawFromGroup(groupId, userId);
+    erased = await eraseIfWithdrawn(userId);
+  }
+  await eraseAccountFiles(erased, mediaDir);
+}

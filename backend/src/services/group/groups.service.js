@@ -1,0 +1,65 @@
+import { randomInt } from 'node:crypto';
+import { drawInviteCode, yearEndFrom } from '@doubles/rules';
+import { Group } from '../../models/group.model.js';
+import { Membership } from '../../models/membership.model.js';
+import { Season } from '../../models/season.model.js';
+import { conflict } from '../../utils/Refusal.js';
+import { changeAccount } from '../account/lock.js';
+import { ERASURE_MS, eraseGroupRecords } from '../erasure.js';
+import { roleIn } from '../ledger/access.js';
+import { forgetBook, latestBook } from '../ledger/scorebook.js';
+import { changeGroup, changeSetup } from '../ledger/writes.js';
+import { activeMembers, checkAccountCanJoin, enrol } from './enrolment.js';
+
+async function unusedInviteCode() {
+  const inviteCode = drawInviteCode(randomInt);
+  return (await Group.exists({ inviteCode })) ? unusedInviteCode() : inviteCode;
+}
+
+/** The caller's groups in the order joined, each as `{ group, role }`. */
+export const listGroups = (userId) =>
+  Membership.aggregate()
+    .match({ playerId: userId, active: true })
+    .sort({ activeSince: 1, _id: 1 })
+    .lookup({ from: 'groups', localField: 'groupId', foreignField: '_id', as: 'group' })
+    .unwind('group')
+    .project({ group: 1, role: 1 });
+
+export async function foundGroup(userId, { name, seasonName, today }) {
+  const inviteCode = await unusedInviteCode();
+  const foundedId = await changeAccount(userId, async (user, session) => {
+    await checkAccountCanJoin(user, session);
+    const group = await Group.insertOne({ name, inviteCode, createdBy: userId }, { session });
+    const { _id: groupId, revision } = group;
+    await enrol({ groupId, userId, role: 'admin', revision, session });
+    await Season.insertOne(
+      { groupId, order: revision, name: seasonName, startDate: today, endDate: yearEndFrom(today) },
+      { session },
+    );
+    return groupId;
+  });
+  return latestBook(foundedId);
+}
+
+export const updateGroup = (access, changes) =>
+  changeSetup(access, ({ session }) =>
+    Group.updateOne({ _id: access.groupId }, changes, { session }),
+  );
+
+export const rotateInviteCode = async (access) =>
+  updateGroup(access, { inviteCode: await unusedInviteCode() });
+
+export async function deleteGroup(access) {
+  const erase = ({ book, session }) => {
+    roleIn(book, access);
+    if (activeMembers(book).length > 1) {
+      throw conflict(
+        'GROUP_NOT_EMPTY',
+        'A group can be deleted only by its last member. Remove the others first, or leave it.',
+      );
+    }
+    return eraseGroupRecords(access.groupId, session);
+  };
+  await changeGroup(access.groupId, erase, ERASURE_MS);
+  forgetBook(access.groupId);
+}

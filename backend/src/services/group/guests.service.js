@@ -1,0 +1,76 @@
+import { sideOf } from '@doubles/rules';
+import { newId } from '../../models/define.js';
+import { Membership } from '../../models/membership.model.js';
+import { conflict, invalid, notFound } from '../../utils/Refusal.js';
+import { UNCHANGED, changeSetup } from '../ledger/writes.js';
+import { checkRoomInGroup, deactivate, updatePlayer } from './enrolment.js';
+import { playerView } from './views.js';
+
+function guestIn(book, guestId) {
+  const guest = book.roster.entry(guestId);
+  if (!guest?.guest) throw notFound();
+  return guest;
+}
+
+/** Changes a guest, and gives the player that their id then stands for. */
+async function changeGuest(access, guestId, change) {
+  const book = await changeSetup(access, (write) => change(write, guestIn(write.book, guestId)));
+  return playerView(book, guestId);
+}
+
+export async function addGuest(access, { displayName }) {
+  const playerId = newId();
+  const after = await changeSetup(access, ({ book, revision, session }) => {
+    checkRoomInGroup(book);
+    return Membership.insertOne(
+      { groupId: access.groupId, playerId, order: revision, guestName: displayName },
+      { session },
+    );
+  });
+  return playerView(after, playerId);
+}
+
+export const editGuest = (access, guestId, { displayName, active }) =>
+  changeGuest(access, guestId, async (write, guest) => {
+    if (guest.linkedTo) throw notFound();
+    if (displayName) await updatePlayer(write, guestId, { guestName: displayName });
+    if (active === false && guest.active) await deactivate(write, guest);
+    if (active && !guest.active) {
+      checkRoomInGroup(write.book);
+      await updatePlayer(write, guestId, { active: true, leftOn: null });
+    }
+  });
+
+function checkNeverTogether({ results, tournaments, roster }, guestId, userId) {
+  const refuse = (where) =>
+    conflict(
+      'PLAYED_TOGETHER',
+      `These two are in the same ${where}, so they can’t be one person. Choose another member, or correct that ${where} first.`,
+    );
+  if (results.some((result) => sideOf(result, guestId) && sideOf(result, userId))) {
+    throw refuse('match');
+  }
+  for (const { teams } of tournaments) {
+    const entered = teams.flat().map(roster.resolve);
+    if (entered.includes(guestId) && entered.includes(userId)) throw refuse('tournament');
+  }
+}
+
+export const linkGuest = (access, guestId, { userId }) =>
+  changeGuest(access, guestId, (write, guest) => {
+    if (guest.linkedTo === userId) return UNCHANGED;
+    if (guest.linkedTo) throw notFound();
+    const member = write.book.roster.entry(userId);
+    if (!member?.active || member.guest) {
+      throw invalid('userId', 'Choose a current member of this group.');
+    }
+    checkNeverTogether(write.book, guestId, userId);
+    return updatePlayer(write, guestId, { linkedTo: userId });
+  });
+
+export const unlinkGuest = (access, guestId) =>
+  changeGuest(access, guestId, (write, guest) => {
+    if (!guest.linkedTo) return UNCHANGED;
+    if (guest.active) checkRoomInGroup(write.book);
+    return updatePlayer(write, guestId, { linkedTo: null });
+  });

@@ -1,0 +1,72 @@
+import { CODE_NOT_RECOGNISED_TEXT, readInviteCode } from '@doubles/rules';
+import { Group } from '../../models/group.model.js';
+import { keyedQueue } from '../../utils/keyedQueue.js';
+import { Refusal } from '../../utils/Refusal.js';
+import { lockAccount } from '../account/lock.js';
+import { bookOf, latestBook } from '../ledger/scorebook.js';
+import { UNCHANGED, changeGroup } from '../ledger/writes.js';
+import { checkQuotas, spendQuotas } from '../quota.service.js';
+import { checkAccountCanJoin, checkRoomInGroup, enrol } from './enrolment.js';
+
+const GUESSES = { windowMs: 15 * 60_000, reason: 'Too many codes have been tried.' };
+
+const guessInTurn = keyedQueue();
+
+const codeNotRecognised = () => new Refusal(404, 'CODE_NOT_RECOGNISED', CODE_NOT_RECOGNISED_TEXT);
+
+function guessQuotas({ network, userId }, keyring) {
+  const byNetwork = { name: 'guesses-network', subject: keyring.digest(network), limit: 300 };
+  const byAccount = { name: 'guesses-account', subject: keyring.digest(userId), limit: 30 };
+  return (userId ? [byNetwork, byAccount] : [byNetwork]).map((quota) => ({ ...quota, ...GUESSES }));
+}
+
+async function groupWithCode(text) {
+  const { code } = readInviteCode(text);
+  return code ? Group.findOne({ inviteCode: code }).lean() : null;
+}
+
+/** Only misses count. One network's tries take turns, so a burst can't outrun the count. */
+function groupWithinGuessLimit(text, asker, keyring) {
+  const quotas = guessQuotas(asker, keyring);
+  return guessInTurn(asker.network, async () => {
+    const [group] = await Promise.all([groupWithCode(text), checkQuotas(quotas)]);
+    if (!group) await spendQuotas(quotas);
+    return group;
+  });
+}
+
+/** The group that a typed or pasted invitation leads to. `asker` is `{ network, userId? }`. */
+export async function findInvitedGroup(text, asker, { keyring, config }) {
+  const group = await (config.rateLimits
+    ? groupWithinGuessLimit(text, asker, keyring)
+    : groupWithCode(text));
+  if (!group) throw codeNotRecognised();
+  return group;
+}
+
+async function admit({ book, revision, session }, userId, inviteCode) {
+  if (book.group.inviteCode !== inviteCode) throw codeNotRecognised();
+  const known = book.roster.entry(userId);
+  if (known?.active) return UNCHANGED;
+  if (known?.barredCode === inviteCode) {
+    throw new Refusal(
+      403,
+      'REMOVED_FROM_GROUP',
+      'You were removed from this group. Ask an admin for a new invitation code.',
+    );
+  }
+  await checkAccountCanJoin(await lockAccount(userId, session), session);
+  checkRoomInGroup(book);
+  return enrol({ groupId: book.group._id, userId, role: 'member', revision, session });
+}
+
+export async function joinGroup(userId, group) {
+  try {
+    // Loaded first, so that a cold group is not locked while its matches are read.
+    await bookOf(group);
+    const outcome = await changeGroup(group._id, (write) => admit(write, userId, group.inviteCode));
+    return { book: await latestBook(group._id), alreadyMember: outcome === UNCHANGED };
+  } catch (error) {
+    throw error.code === 'NOT_FOUND' ? codeNotRecognised() : error;
+  }
+}

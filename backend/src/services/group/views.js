@@ -1,0 +1,48 @@
+import { appearancesIn } from '@doubles/rules';
+import { oncePer } from '../../utils/oncePer.js';
+import { photoUrlOf } from '../account/photoFiles.js';
+import { foldOf } from '../ledger/results.js';
+
+const appearancesOf = oncePer(appearancesIn);
+
+export function groupView(group, role, publicUrl) {
+  const inviteCode = role === 'admin' ? group.inviteCode : null;
+  return {
+    id: group._id,
+    name: group.name,
+    role,
+    inviteCode,
+    inviteUrl: inviteCode && `${publicUrl}/join/${inviteCode}`,
+    memberCount: group.memberCount,
+    revision: group.revision,
+    attendanceSource: group.attendanceSource,
+  };
+}
+
+/** The group as one of the book's members sees it. */
+export const groupViewFor = (book, userId, publicUrl) =>
+  groupView(book.group, book.roster.entry(userId).role, publicUrl);
+
+export function playerView({ roster, results }, playerId) {
+  const player = roster.find(playerId);
+  const appearances = appearancesOf(results).get(player.id);
+  return {
+    id: player.id,
+    displayName: player.displayName,
+    photoUrl: photoUrlOf(player.photoFile),
+    role: player.role,
+    rating: foldOf(results).ratingOf(player.id),
+    active: player.active,
+    guest: player.guest,
+    joinedAt: player.joinedAt,
+    leftOn: player.leftOn,
+    lastPlayedOn: appearances?.lastPlayedOn ?? null,
+    matchCount: appearances?.matchCount ?? 0,
+    linkedGuests: roster.linkedGuests
+      .filter((guest) => guest.linkedTo === player.id)
+      .map(({ id, displayName }) => ({ id, displayName })),
+  };
+}
+
+export const playerViews = (book) =>
+  book.roster.players.map((player) => playerView(book, player.id));

@@ -1,0 +1,55 @@
+import { FORMER_PLAYER } from '@doubles/rules';
+import { Membership } from '../../models/membership.model.js';
+import { Season } from '../../models/season.model.js';
+import { Tournament } from '../../models/tournament.model.js';
+import { User } from '../../models/user.model.js';
+
+const inGroup = (Model, groupId) => Model.find({ groupId }).sort({ order: 1 }).lean();
+const withId = ({ _id, ...fields }) => ({ id: _id, ...fields });
+
+async function loadPlayers(groupId) {
+  const memberships = await inGroup(Membership, groupId);
+  const playerIds = memberships.map((membership) => membership.playerId);
+  const users = await User.find({ _id: { $in: playerIds } }, 'displayName photoFile').lean();
+  const usersById = new Map(users.map((user) => [user._id, user]));
+  return memberships.map(({ _id, playerId, guestName, ...membership }) => ({
+    ...membership,
+    id: playerId,
+    guest: guestName !== null,
+    displayName: guestName ?? usersById.get(playerId)?.displayName ?? FORMER_PLAYER,
+    photoFile: usersById.get(playerId)?.photoFile ?? null,
+  }));
+}
+
+function rosterOf(everyone) {
+  const byId = new Map(everyone.map((player) => [player.id, player]));
+  const linkedGuests = everyone.filter((player) => player.linkedTo);
+  const entry = (id) => byId.get(id);
+  const find = (id) => entry(entry(id)?.linkedTo ?? id);
+  return {
+    /** Those who are listed, in first-join order. A linked guest is not among them. */
+    players: everyone.filter((player) => !player.linkedTo),
+    linkedGuests,
+    /** Equal for two rosters that resolve every id alike. */
+    links: linkedGuests.map((guest) => guest.id + guest.linkedTo).join(),
+    /** The member or guest with exactly this id. */
+    entry,
+    /** The player that an id stands for, following a guest's link. */
+    find,
+    resolve: (id) => find(id)?.id ?? id,
+  };
+}
+
+/** Everything about a group but its matches. Seasons and tournaments come oldest first. */
+export async function loadSetup(groupId) {
+  const [players, seasons, tournaments] = await Promise.all([
+    loadPlayers(groupId),
+    inGroup(Season, groupId),
+    inGroup(Tournament, groupId),
+  ]);
+  return {
+    roster: rosterOf(players),
+    seasons: seasons.map(withId),
+    tournaments: tournaments.map(withId),
+  };
+}

@@ -1,0 +1,36 @@
+import { matchWinner, positionOf } from '@doubles/rules';
+import { foldOf } from '../ledger/results.js';
+
+/** The fields that an edit replaces, with guests' links resolved. */
+export const contentView = ({ roster }, { playedOn, teamA, teamB, sets, seasonId }) => ({
+  playedOn,
+  teamA: teamA.map(roster.resolve),
+  teamB: teamB.map(roster.resolve),
+  sets: sets.map((set, index) => ({ index, ...set })),
+  seasonId,
+});
+
+const ratingChangesOf = ({ results }, match) =>
+  match.deletedAt ? [] : foldOf(results).changesAt(positionOf(results, match));
+
+/** `match` must be as the book has it: no newer, and no older. */
+export const matchView = (book, match) => ({
+  id: match._id,
+  groupId: match.groupId,
+  clientId: match.clientId,
+  ...contentView(book, match),
+  winner: matchWinner(match.sets),
+  tournamentMatchId: match.tournamentMatchId,
+  recordedBy: match.recordedBy,
+  createdAt: match.createdAt,
+  updatedAt: match.updatedAt,
+  version: match.version,
+  ratingChanges: ratingChangesOf(book, match),
+  ...(match.deletedAt && { deleted: true, deletedAt: match.deletedAt, deletedBy: match.deletedBy }),
+});
+
+export const historyView = (book, match) =>
+  match.history.map(({ before, after, ...entry }) => ({
+    ...entry,
+    ...(before && { before: contentView(book, before), after: contentView(book, after) }),
+  }));
