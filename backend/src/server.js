@@ -1,5 +1,6 @@
 import { createServer } from 'node:http';
 import { buildApp } from './app.js';
+import { OperatorError } from './config/operatorError.js';
 import { startEmbeddedDatabase } from './database/embedded.js';
 import { occupyDatabase } from './database/occupancy.js';
 import { closeDatabase, openDatabase } from './models/connection.js';
@@ -19,7 +20,9 @@ export async function startServer(env) {
     started.push(await occupyDatabase(uri));
 
     started.push(closeDatabase);
-    await openDatabase(uri);
+    await openDatabase(uri).catch((error) => {
+      throw new OperatorError(`The database could not be opened. ${error.message}`);
+    });
 
     const server = await listen(createServer(buildApp(settings)), settings);
     started.push(() => drain(server));

@@ -27,5 +27,7 @@ export async function installMissing() {
   if (isInstalled()) return;
   console.error('Installing packages. The first time, this takes a few minutes.');
   // No package needs an install script, and this project's own would come back here.
-  await runNpm(['ci', '--include=dev', '--ignore-scripts', '--no-audit', '--no-fund']);
+  const flags = ['--include=dev', '--ignore-scripts', '--no-audit', '--no-fund'];
+  // Under `npm install --global <git URL>`, npm hands its own place down to this one.
+  await runNpm(['ci', ...flags, '--global=false', '--prefix', rootDir]);
 }

@@ -1,3 +1,4 @@
+import { isIP } from 'node:net';
 import path from 'node:path';
 import { lanUrl } from './addresses.js';
 import { defaultDataDir, defaultWebDir } from './folders.js';
@@ -15,6 +16,10 @@ const isOrigin = (text) =>
 // The sentences never quote the value, which may hold a password.
 const FORMATS = {
   PORT: [(text) => isWholeNumber(text, 65535), 'a whole number up to 65535, such as 4000'],
+  HOST: [
+    (text) => isIP(text) || /^[a-z][\w.-]*$/i.test(text),
+    'an address alone, such as 127.0.0.1',
+  ],
   MONGODB_URI: [
     (text) => /^mongodb(\+srv)?:\/\/./.test(text),
     'an address that starts with mongodb:// or mongodb+srv://',

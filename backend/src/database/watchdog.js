@@ -83,6 +83,7 @@ async function watch() {
 
 // A service manager signals every process at once, but the database must outlast the server.
 for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => {});
+process.on('exit', () => mongod?.child.kill());
 
 await watch().catch(async (error) => {
   if (!process.connected) return;

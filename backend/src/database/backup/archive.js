@@ -54,7 +54,8 @@ const isNewerRelease = (other) => other.localeCompare(release, 'en', { numeric: 
 
 async function extract(file, dir) {
   const filter = (_name, entry) => ['File', 'Directory'].includes(entry.type);
-  await tar.extract({ file, cwd: dir, strict: true, preserveOwner: false, filter });
+  // The asynchronous form goes on writing after it has reported a fault.
+  tar.extract({ file, cwd: dir, sync: true, strict: true, preserveOwner: false, filter });
   return JSON.parse(await readFile(path.join(dir, MANIFEST), 'utf8'));
 }
 
