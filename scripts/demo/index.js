@@ -21,11 +21,11 @@ async function makeSampleData() {
 }
 
 await afterInstall(async () => {
-  const { PUBLIC_URL, WEB_DIR } = process.env;
   await freshWebApp();
   if (!existsSync(DATA_DIR)) await makeSampleData();
   const { serve } = await import('../../backend/src/cli/serve.js');
-  await serve({ ...withoutRealSettings(process.env), DATA_DIR, PUBLIC_URL, WEB_DIR });
+  const kept = { PUBLIC_URL: process.env.PUBLIC_URL, WEB_DIR: process.env.WEB_DIR };
+  await serve({ ...withoutRealSettings(process.env), ...kept, DATA_DIR });
   console.log(
     `Sign in as ${SAMPLE_LOGINS.admin} (an admin) or ${SAMPLE_LOGINS.member} (a member).`,
   );

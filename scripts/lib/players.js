@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { apiClient } from '../../backend/tests/support/apiClient.js';
+import { apiCaller } from '../../backend/tests/support/apiCaller.js';
 
 /** Signs in as a player does, with the code that a server without mail prints. */
 export async function signIn(server, email) {
   const from = server.printedLength();
-  const visitor = apiClient(server.url);
+  const visitor = apiCaller(server.url);
   await visitor.post('/auth/request-code', { email });
   const [, code] = await server.waitFor(/Sign-in code for \S+: (\d{6})/, from);
   const { token, user } = await visitor.post('/auth/verify', { email, code });
-  return { id: user.id, email, token, ...apiClient(server.url, token) };
+  return { id: user.id, email, token, ...apiCaller(server.url, token) };
 }
 
 export async function signUp(server, displayName, hand = 'right') {

@@ -3,7 +3,7 @@ import { jest } from '@jest/globals';
 import { groupOfFour, ratingsByName } from '../../../scripts/lib/players.js';
 import { readRunRecord } from '../../src/database/runRecord.js';
 import { verdictOf } from '../setup/harness.js';
-import { apiClient } from '../support/apiClient.js';
+import { apiCaller } from '../support/apiCaller.js';
 import { temporaryFolders } from './folders.js';
 import { keepSaving, storedClientIds } from './play.js';
 import { serverProcesses, until } from './processes.js';
@@ -28,7 +28,7 @@ const mongodPid = () => readRunRecord(env.DATA_DIR).mongodPid;
 
 /** Resends the unanswered saves, as a phone does. Each match must then be there exactly once. */
 async function expectNothingLost({ url }) {
-  const player = apiClient(url, club.admin.token);
+  const player = apiCaller(url, club.admin.token);
   const resent = saves.failures.map(({ match }) => match);
   for (const match of resent) await player.post(`${club.group}/matches`, match);
 
@@ -71,7 +71,7 @@ test('kill -9 of the database during saves loses nothing, and saves go on', asyn
   const cached = await ratingsByName(club.admin, club.group);
   await server.stop();
   const { url } = await start(env);
-  expect(await ratingsByName(apiClient(url, club.admin.token), club.group)).toEqual(cached);
+  expect(await ratingsByName(apiCaller(url, club.admin.token), club.group)).toEqual(cached);
 });
 
 test('while the database is away requests get 503, and they recover with no restart', async () => {

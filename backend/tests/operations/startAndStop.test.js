@@ -5,7 +5,7 @@ import { jest } from '@jest/globals';
 import { groupOfFour, newMatch, ratingsByName } from '../../../scripts/lib/players.js';
 import { plainClient } from '../../src/database/client.js';
 import { readRunRecord } from '../../src/database/runRecord.js';
-import { apiClient } from '../support/apiClient.js';
+import { apiCaller } from '../support/apiCaller.js';
 import { temporaryFolders } from './folders.js';
 import { keepSaving } from './play.js';
 import { expectRefusal, serverProcesses } from './processes.js';
@@ -48,7 +48,7 @@ test('a restart keeps data and sign-ins, even when the database has lost its por
   const { url } = await start({ DATA_DIR });
   stranger.close();
 
-  const ratings = await ratingsByName(apiClient(url, admin.token), group);
+  const ratings = await ratingsByName(apiCaller(url, admin.token), group);
   expect(ratings).toEqual({ Ana: 1516, Ben: 1516, Cleo: 1484, Dev: 1484 });
 });
 
@@ -58,7 +58,7 @@ test('a second server is refused on the same data folder, and runs on another', 
 
   expectRefusal(await run({ DATA_DIR }), /Another server is already using the data folder/);
   for (const { url } of [first, await start({ DATA_DIR: newFolder() })]) {
-    expect(await apiClient(url).get('/health')).toEqual({ status: 'ok' });
+    expect(await apiCaller(url).get('/health')).toEqual({ status: 'ok' });
   }
 });
 
