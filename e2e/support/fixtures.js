@@ -12,7 +12,7 @@ export const test = base.extend({
   club: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
     async ({}, use) => {
-      const club = await startClub({ RATE_LIMITS: 'off' });
+      const club = await startClub({ RATE_LIMITS: 'off', WEB_DIR: process.env.WEB_DIR });
       await use(club);
       await club.stop();
     },

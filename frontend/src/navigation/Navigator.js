@@ -8,6 +8,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { createURL } from 'expo-linking';
 import { StatusBar } from 'expo-status-bar';
 import { Suspense, useMemo, useRef } from 'react';
+import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { CrashGuard } from '../components/layout/CrashGuard';
 import { Page } from '../components/layout/Page';
@@ -22,7 +23,7 @@ import { ADDRESSES, ROUTES } from './routes';
 import { SignedInTasks } from './SignedInTasks';
 
 // Off by default on the web, where hidden tabs would stay in reach of the keyboard.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const Stack = createNativeStackNavigator();
 const linking = { prefixes: [createURL('/')], config: ADDRESSES };

@@ -1,0 +1,20 @@
+const project = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  rootDir: __dirname,
+  roots: ['<rootDir>/tests'],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/tests/support/device.js'],
+  transformIgnorePatterns: [
+    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation))',
+  ],
+  // Jest has no XMLHttpRequest, so requests reach the real server through Node's own client.
+  moduleNameMapper: { '^axios$': require.resolve('axios') },
+});
+
+module.exports = {
+  projects: [project('ios'), project('android')],
+  globalSetup: '<rootDir>/tests/support/startServer.js',
+  globalTeardown: '<rootDir>/tests/support/stopServer.js',
+  testTimeout: 120_000,
+};
