@@ -1,8 +1,12 @@
+import { stopWithNpm } from '../../backend/src/cli/stopWithNpm.js';
 import { exitWithFault } from '../../backend/src/config/operatorError.js';
 import { installMissing } from './dependencies.js';
 
 /** Installs what is missing, then runs a step, which must import packages only from then on. */
-export const afterInstall = (step) => installMissing().then(step).catch(exitWithFault);
+export function afterInstall(step) {
+  stopWithNpm();
+  return installMissing().then(step).catch(exitWithFault);
+}
 
 export async function freshWebApp(folder = process.env.WEB_DIR) {
   const { buildWebIfStale } = await import('../web/build.js');

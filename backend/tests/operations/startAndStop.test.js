@@ -37,6 +37,15 @@ test('Ctrl-C during saves fails none of them with an error, and leaves nothing r
   expect(() => process.kill(mongodPid, 0)).toThrow('ESRCH');
 });
 
+test('stopping only npm stops the server behind it too', async () => {
+  const DATA_DIR = newFolder();
+  const server = await start({ DATA_DIR }, { command: ['npm', 'run', 'api'] });
+  const { mongodPid } = readRunRecord(DATA_DIR);
+
+  await server.stop();
+  expect(() => process.kill(mongodPid, 0)).toThrow('ESRCH');
+});
+
 test('a restart keeps data and sign-ins, even when the database has lost its port', async () => {
   const DATA_DIR = newFolder();
   const first = await start({ DATA_DIR });
