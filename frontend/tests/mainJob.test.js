@@ -1,6 +1,6 @@
 import { emailedCode, groupOfFour, newEmail } from './support/api';
 import { launchApp, signInOnPhone } from './support/app';
-import { phone } from './support/phone';
+import { phone, setConnected } from './support/phone';
 
 test('a newcomer signs in, sets up a profile and creates a group', async () => {
   const email = newEmail();
@@ -45,4 +45,46 @@ test('a two-set win is recorded with a haptic, and moves the ratings', async () 
   expect(await savedMatches()).toMatchObject([
     { winner: 'A', sets: [{ gamesB: 3 }, { gamesB: 4 }] },
   ]);
+});
+
+test('with no connection after a restart, the app browses and records, then syncs', async () => {
+  const { ann, savedMatches } = await groupOfFour();
+  signInOnPhone(ann);
+  const online = launchApp();
+  await online.waitFor(() =>
+    expect(phone.storage.get('cache')).toMatch(/(?=.*"pages")(?=.*"seasons")(?=.*"linkedGuests")/),
+  );
+
+  setConnected(false);
+  const { see, tap } = launchApp();
+  await see(/^Offline, updated/);
+  for (const label of ['Record match', 'Bo', 'Cy', 'Di', 'Set 1, Cy & Di: 3', 'Save match'])
+    await tap(label);
+  await see('Pending');
+
+  setConnected(true);
+  await see('1500 → 1516');
+  expect(await savedMatches()).toHaveLength(1);
+});
+
+test('the system’s date picker gives the day on the phone’s own clock', async () => {
+  signInOnPhone((await groupOfFour()).ann);
+  const { see, tap, screen } = launchApp();
+  await tap('Record match');
+  await tap('Date: Today');
+
+  let picker;
+  if (require('react-native').Platform.OS === 'android') {
+    await tap(/^Another day: /);
+    [picker] =
+      require('@react-native-community/datetimepicker').DateTimePickerAndroid.open.mock.lastCall;
+  } else {
+    picker = (await screen.findByLabelText('Another day')).props;
+  }
+  await require('@testing-library/react-native/pure').act(() =>
+    picker.onValueChange({}, new Date(2025, 6, 3, 23, 59)),
+  );
+  await tap('Use this date');
+
+  expect(await see('3 Jul 2025')).toBeTruthy();
 });

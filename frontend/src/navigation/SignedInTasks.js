@@ -5,6 +5,7 @@ import { useAttendanceUpload } from '../hooks/useAttendanceUpload';
 import { useGroup } from '../hooks/useGroup';
 import { useMe } from '../store/account';
 import { watchConsent } from '../store/analytics';
+import { dropOtherGroups } from '../store/groupList';
 import { runOutbox } from '../store/outbox/sender';
 import { loadLaterScreens } from './later';
 
@@ -13,10 +14,12 @@ const POLL_MS = 15_000;
 /** The work that goes on behind the screens while someone is signed in. It draws nothing. */
 export function SignedInTasks() {
   const userId = useMe()?.id;
-  useGroups(POLL_MS);
+  const groups = useGroups(POLL_MS).data;
   usePrefetchedGroup(useGroup()?.id);
   useAttendanceUpload();
 
+  // In an effect, because a screen still showing a lost group would fetch it again.
+  useEffect(() => groups && dropOtherGroups(groups), [groups]);
   useEffect(() => runOutbox(userId), [userId]);
   useEffect(() => watchConsent(), [userId]);
   useEffect(() => {

@@ -8,10 +8,6 @@ const exiting = new Set();
 
 const cachedGroups = () => serverCache.getQueryData(cacheKeys.groups) ?? [];
 
-// Put off until the screens have moved on, since one still showing the group would fetch it again.
-const dropGroupData = (groupId) =>
-  setTimeout(() => serverCache.removeQueries({ queryKey: cacheKeys.group(groupId) }), 100);
-
 function reportLoss(lost, remaining) {
   const next = remaining.find((group) => group.id === chosenGroupId()) ?? remaining[0];
   const names = lost.map((group) => group.name).join(' or ');
@@ -29,12 +25,10 @@ export async function pollGroups({ signal }) {
   const lost = [];
   for (const known of cachedGroups()) {
     const latest = groups.find((group) => group.id === known.id);
-    if (!latest) lost.push(known);
-    else if (latest.revision !== known.revision) refreshGroup(known.id);
+    if (!latest && !exiting.has(known.id)) lost.push(known);
+    if (latest && latest.revision !== known.revision) refreshGroup(known.id);
   }
-  lost.forEach((group) => dropGroupData(group.id));
-  const taken = lost.filter(({ id }) => !exiting.has(id));
-  if (taken.length > 0) reportLoss(taken, groups);
+  if (lost.length > 0) reportLoss(lost, groups);
 
   // Whatever failed on a bad signal gets another go, now that the server has answered.
   serverCache.refetchQueries(
@@ -75,11 +69,17 @@ export async function exitGroup(groupId, call) {
   try {
     await call(groupId);
     await editList((groups) => groups.filter(({ id }) => id !== groupId));
-    dropGroupData(groupId);
   } finally {
     exiting.delete(groupId);
   }
 }
+
+/** Drops what is cached of any group that is not among `groups`. */
+export const dropOtherGroups = (groups) =>
+  serverCache.removeQueries({
+    predicate: ({ queryKey: [kind, groupId] }) =>
+      kind === 'group' && groupId && !groups.some(({ id }) => id === groupId),
+  });
 
 /** After a write: the list carries the role and revision, and the rest hangs off the group. */
 export const refreshAfterWrite = (groupId) =>

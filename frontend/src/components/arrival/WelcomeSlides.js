@@ -33,7 +33,7 @@ export function Scenery({ art = clubhouse }) {
   return (
     <LinearGradient
       colors={[palette.skyTop, palette.skyBottom]}
-      end={{ x: 0.5, y: 0.6 }}
+      locations={[0, 0.6]}
       style={styles.sky}
     >
       <Image source={art} alt="" contentFit="cover" style={styles.art} />

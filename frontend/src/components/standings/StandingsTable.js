@@ -11,7 +11,7 @@ import { Avatar, Card, Row, Tappable, Text, useFirstRows } from '../ui';
 import { RANK, RATING } from './columns';
 
 const CHARACTER = 8.5;
-const FACES_FROM_WIDTH = 360;
+const ROOMY_WIDTH = 360;
 
 /** Ranked players, with `columns` between name and rating. A tap on a heading explains it. */
 export function StandingsTable({ rows, rankColumn = RANK, columns }) {
@@ -19,14 +19,21 @@ export function StandingsTable({ rows, rankColumn = RANK, columns }) {
   const navigation = useNavigation();
   const roster = useRoster();
   const myId = useMe().id;
-  const hasFaces = useWindowDimensions().width >= FACES_FROM_WIDTH;
+  const isRoomy = useWindowDimensions().width >= ROOMY_WIDTH;
   const [shown, showAll] = useFirstRows(rows);
   const formatRating = ratingColumn(rows.map((row) => row.rating));
 
   const [rank, ...figures] = [rankColumn, ...columns, RATING].map((column) => {
     const text = (row) => String(column.read(row, formatRating));
     const longest = Math.max(2, column.heading.length - 1, ...shown.map((row) => text(row).length));
-    return { ...column, text, box: { width: textRoom(longest * CHARACTER + 10), minWidth: 0 } };
+    return {
+      ...column,
+      text,
+      box: {
+        width: textRoom(longest * CHARACTER + (isRoomy && column !== rankColumn ? 14 : 8)),
+        minWidth: 0,
+      },
+    };
   });
 
   const heading = (column) => (
@@ -58,7 +65,7 @@ export function StandingsTable({ rows, rankColumn = RANK, columns }) {
           {rank.text(row)}
         </Text>
         <Row style={styles.player}>
-          {hasFaces && <Avatar player={player} size={26} />}
+          {isRoomy && <Avatar player={player} size={26} />}
           <Text kind="small" strong={row.playerId === myId} numberOfLines={2}>
             {player.label}
           </Text>

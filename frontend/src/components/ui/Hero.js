@@ -23,6 +23,7 @@ export function Hero({ leading, eyebrow, title, picker, stats, centred, children
   return (
     <LinearGradient
       colors={[palette.hero, palette.heroEnd]}
+      start={{ x: 0, y: 0 }}
       end={{ x: 1, y: 1 }}
       style={styles.hero}
     >

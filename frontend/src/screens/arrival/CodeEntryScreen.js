@@ -31,7 +31,8 @@ export function CodeEntryScreen({ navigation }) {
       verify.reset();
     },
   });
-  const needsNewCode = NEEDS_NEW_CODE.includes(verify.error?.code);
+  const needsNewCode =
+    NEEDS_NEW_CODE.includes(verify.error?.code) || verify.error?.details?.attemptsLeft === 0;
   const submit = (typed) => verify.isPending || verify.mutate({ email, code: typed });
 
   useEffect(() => {

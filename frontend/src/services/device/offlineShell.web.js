@@ -1,16 +1,22 @@
-import { onForeground } from './lifecycle';
+import { onVisibility } from './lifecycle';
 
 /** Stores the web app for use with no connection. Browsers allow it on HTTPS and localhost only. */
 export async function keepAppOffline() {
-  if (__DEV__ || !navigator.serviceWorker) return;
+  const { serviceWorker } = navigator;
+  if (__DEV__ || !serviceWorker) return;
 
-  const isUpdate = Boolean(navigator.serviceWorker.controller);
-  navigator.serviceWorker.addEventListener('controllerchange', () => {
-    // A new release takes over while nobody is looking, never under a thumb.
-    if (isUpdate) addEventListener('visibilitychange', () => document.hidden && location.reload());
+  let release = serviceWorker.controller;
+  let isOutdated = false;
+  serviceWorker.addEventListener('controllerchange', () => {
+    isOutdated = Boolean(release);
+    release = serviceWorker.controller;
   });
 
   // With no signal these fail, and the next visit tries again.
-  const registration = await navigator.serviceWorker.register('/sw.js').catch(() => null);
-  onForeground(() => registration?.update().catch(() => null));
+  const registration = await serviceWorker.register('/sw.js').catch(() => null);
+  onVisibility((isVisible) => {
+    if (isVisible) registration?.update().catch(() => null);
+    // A new release takes over while nobody is looking, never under a thumb.
+    else if (isOutdated) location.reload();
+  });
 }

@@ -53,6 +53,7 @@ export function sendOutbox() {
   pass.done = sendInOrder().then(
     () => {
       running = null;
+      failures = 0;
       return pass.again && sendOutbox();
     },
     (error) => {
@@ -66,10 +67,13 @@ export function sendOutbox() {
 /** Keeps the signed-in account's queue moving. Returns a function that stops it. */
 export function runOutbox(userId) {
   const stops = [onReconnect(sendOutbox), onForeground(sendOutbox)];
+  // For what no event announces, such as a match left behind by another tab.
+  const sweep = setInterval(() => failures === 0 && sendOutbox(), LONGEST_WAIT_MS);
   dropOldReceipts(userId).then(sendOutbox);
   return () => {
     stops.forEach((stop) => stop());
     clearTimeout(timer);
+    clearInterval(sweep);
     failures = 0;
   };
 }
