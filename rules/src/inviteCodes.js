@@ -68,7 +68,7 @@ export function readInviteCode(text) {
 }
 
 const LOCAL_HOST =
-  /^https?:\/\/(localhost|[^./:]+|[^/:]+\.(local|lan|home\.arpa)|\[(::1|f[cde][^\]]*)\]|(10|127)(\.\d+){3}|(192\.168|169\.254|172\.(1[6-9]|2\d|3[01]))(\.\d+){2})([:/]|$)/i;
+  /^https?:\/\/(localhost|[^./:[]+|[^/:]+\.(local|lan|home\.arpa)|\[(::1|f[cde][^\]]*)\]|(10|127)(\.\d+){3}|(192\.168|169\.254|172\.(1[6-9]|2\d|3[01]))(\.\d+){2})([:/]|$)/i;
 
 /** Whether only devices on the server's own network can open this link. */
 export const isLocalLink = (url) => LOCAL_HOST.test(url);

@@ -28,10 +28,12 @@ export function sideOf({ a1, a2, b1, b2 }, playerId) {
   return b1 === playerId || b2 === playerId ? 'B' : null;
 }
 
-/** The tenths that each player of team A gains, which each player of team B loses. */
-function gainOfTeamA(winner, meanA, meanB) {
-  return winner === 'A' ? tenthsAtStake(meanA, meanB) : -tenthsAtStake(meanB, meanA);
-}
+// A power costs more than all the rest of a replay step, and the same gaps keep coming up.
+const stakesByGap = new Map();
+
+/** The tenths at stake when the winners' two ratings add up to `gap` more than the losers'. */
+const stakeAt = (gap) =>
+  stakesByGap.get(gap) ?? stakesByGap.set(gap, tenthsAtStake(gap / 2, 0)).get(gap);
 
 /** Replays sorted results from 1500. Gives the final ratings and each result's changes. */
 export function foldRatings(results) {
@@ -49,9 +51,8 @@ export function foldRatings(results) {
       playerFor(result.b1),
       playerFor(result.b2),
     ];
-    const meanA = (four[0].tenths + four[1].tenths) / 2;
-    const meanB = (four[2].tenths + four[3].tenths) / 2;
-    const gain = gainOfTeamA(winner, meanA, meanB);
+    const leadOfA = four[0].tenths + four[1].tenths - four[2].tenths - four[3].tenths;
+    const gain = winner === 'A' ? stakeAt(leadOfA) : -stakeAt(-leadOfA);
     gains[position] = gain;
     for (let seat = 0; seat < 4; seat += 1) {
       tenthsBefore[position * 4 + seat] = four[seat].tenths;

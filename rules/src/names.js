@@ -6,8 +6,8 @@ const UNSEEN =
 
 export const tidyName = (text) =>
   text
-    .normalize('NFC')
     .replace(UNSEEN, '')
+    .normalize('NFC')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim();
 

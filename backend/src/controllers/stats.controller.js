@@ -1,12 +1,12 @@
 import { readHeadToHead, readPlayerProfile, readStandings } from '../services/stats.service.js';
 import { reply } from '../utils/reply.js';
 
-export function standings(req, res) {
-  reply(res, readStandings(req.access.book, req.input.seasonId));
+export async function standings(req, res) {
+  reply(res, await readStandings(req.access.book, req.input.seasonId));
 }
 
-export function profile(req, res) {
-  reply(res, readPlayerProfile(req.access.book, req.params.playerId));
+export async function profile(req, res) {
+  reply(res, await readPlayerProfile(req.access.book, req.params.playerId));
 }
 
 export async function headToHead(req, res) {

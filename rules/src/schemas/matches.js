@@ -79,7 +79,7 @@ export const newMatchInput = matchRecord({
     /^[\w-]{8,64}$/.test(text),
   ),
   tournamentMatchId: idField('Choose one of this group’s tournament rounds.').notRequired(),
-  allowDuplicate: flagField('allowDuplicate is true or false.').optional(),
+  allowDuplicate: flagField('The allowDuplicate flag is true or false.').optional(),
 });
 
 export const matchEditInput = matchRecord({

@@ -4,6 +4,7 @@ import { Login } from '../../models/login.model.js';
 import { SignInCode } from '../../models/signInCode.model.js';
 import { User } from '../../models/user.model.js';
 import { Refusal, signedOut } from '../../utils/Refusal.js';
+import { sharedLookup } from '../../utils/sharedLookup.js';
 import { refundQuotas, spendQuotas } from '../quota.service.js';
 import { userView } from './profile.service.js';
 
@@ -80,9 +81,11 @@ export async function verifyCode({ email, code }, { keyring }) {
   return { token: keyring.tokenFor(login), user: userView(user) };
 }
 
+const findLogin = sharedLookup((ids) => Login.find({ _id: { $in: ids } }, '_id').lean());
+
 /** Refuses a token whose login has been revoked. */
 export async function confirmLogin({ loginId }) {
-  if (!(await Login.exists({ _id: loginId }))) throw signedOut();
+  if (!(await findLogin(loginId))) throw signedOut();
 }
 
 export async function endLogin({ loginId }) {

@@ -4,6 +4,7 @@ import { Group } from '../../models/group.model.js';
 import { Membership } from '../../models/membership.model.js';
 import { Season } from '../../models/season.model.js';
 import { conflict } from '../../utils/Refusal.js';
+import { sharedLookup } from '../../utils/sharedLookup.js';
 import { changeAccount } from '../account/lock.js';
 import { ERASURE_MS, eraseGroupRecords } from '../erasure.js';
 import { roleIn } from '../ledger/access.js';
@@ -16,14 +17,17 @@ async function unusedInviteCode() {
   return (await Group.exists({ inviteCode })) ? unusedInviteCode() : inviteCode;
 }
 
-/** The caller's groups in the order joined, each as `{ group, role }`. */
-export const listGroups = (userId) =>
+const findMemberships = sharedLookup((userIds) =>
   Membership.aggregate()
-    .match({ playerId: userId, active: true })
+    .match({ playerId: { $in: userIds }, active: true })
     .sort({ activeSince: 1, _id: 1 })
     .lookup({ from: 'groups', localField: 'groupId', foreignField: '_id', as: 'group' })
     .unwind('group')
-    .project({ group: 1, role: 1 });
+    .group({ _id: '$playerId', held: { $push: { group: '$group', role: '$role' } } }),
+);
+
+/** The caller's groups in the order joined, each as `{ group, role }`. */
+export const listGroups = async (userId) => (await findMemberships(userId))?.held ?? [];
 
 export async function foundGroup(userId, { name, seasonName, today }) {
   const inviteCode = await unusedInviteCode();

@@ -1,4 +1,4 @@
-import { foldRatings, inReplayOrder, tallySets } from '@doubles/rules';
+import { foldRatings, inReplayOrder, positionOf, tallySets } from '@doubles/rules';
 import { Match } from '../../models/match.model.js';
 import { oncePer } from '../../utils/oncePer.js';
 
@@ -33,10 +33,11 @@ export const changeOf = (match, roster) => [
 /** New results, with a Map of changes applied. The old ones stay as they are for their readers. */
 export function withChanges(results, changes) {
   if (changes.size === 0) return results;
-  return results
-    .filter((result) => !changes.has(result.order))
-    .concat([...changes.values()].filter(Boolean))
-    .sort(inReplayOrder);
+  const changed = results.filter((result) => !changes.has(result.order));
+  for (const result of [...changes.values()].filter(Boolean).sort(inReplayOrder)) {
+    changed.splice(positionOf(changed, result), 0, result);
+  }
+  return changed;
 }
 
 /** The changes to a group's matches after revision `since`. */

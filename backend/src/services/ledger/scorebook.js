@@ -2,6 +2,7 @@ import { LRUCache } from 'lru-cache';
 import { Group } from '../../models/group.model.js';
 import { keyedQueue } from '../../utils/keyedQueue.js';
 import { notFound } from '../../utils/Refusal.js';
+import { sharedLookup } from '../../utils/sharedLookup.js';
 import { changeOf, loadChanges, withChanges } from './results.js';
 import { loadSetup } from './setup.js';
 
@@ -43,7 +44,7 @@ async function catchUp(group) {
   return keep({ group, roster, seasons, tournaments, results });
 }
 
-export const readGroup = (groupId) => Group.findById(groupId).lean().exec();
+export const readGroup = sharedLookup((ids) => Group.find({ _id: { $in: ids } }).lean());
 
 /** The book of a group that `readGroup` has just given, or a newer one. */
 export async function bookOf(group) {

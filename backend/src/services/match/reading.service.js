@@ -1,7 +1,8 @@
 import { cursorAt, positionOf, readCursor, seasonCounts, sideOf } from '@doubles/rules';
 import { Match } from '../../models/match.model.js';
-import { notFound } from '../../utils/Refusal.js';
+import { notFound, unavailable } from '../../utils/Refusal.js';
 import { playerIn, seasonIn } from '../ledger/access.js';
+import { answerOnce } from '../ledger/answers.js';
 import { latestBook } from '../ledger/scorebook.js';
 import { historyView, matchView } from './views.js';
 
@@ -20,15 +21,18 @@ export const matchesOf = (book, results) =>
  * Answers with full matches. `choose(book)` gives `{ results, answer(viewOf) }`. If one of them is
  * corrected meanwhile it chooses again, so a score never appears with another's rating changes.
  */
-export async function withMatches(book, choose) {
-  const { results, answer } = choose(book);
-  const matches = results.length > 0 ? await matchesOf(book, results) : [];
-  if (matches.length < results.length || matches.some(isNewerThan(book))) {
-    return withMatches(await latestBook(book.group._id), choose);
-  }
-  const byOrder = new Map(matches.map((match) => [match.order, match]));
-  return answer((result) => matchView(book, byOrder.get(result.order)));
-}
+export const withMatches = (book, question, choose) =>
+  answerOnce(book, question, async () => {
+    const { results, answer } = choose(book);
+    const matches = results.length > 0 ? await matchesOf(book, results) : [];
+    if (matches.length < results.length || matches.some(isNewerThan(book))) {
+      const latest = await latestBook(book.group._id);
+      if (latest.group.revision === book.group.revision) throw unavailable();
+      return withMatches(latest, question, choose);
+    }
+    const byOrder = new Map(matches.map((match) => [match.order, match]));
+    return answer((result) => matchView(book, byOrder.get(result.order)));
+  });
 
 /** Up to `count` results that pass the filters, newest first, from after the cursor. */
 function newestResults(book, { playerId, seasonId, cursor }, count) {
@@ -47,7 +51,7 @@ function newestResults(book, { playerId, seasonId, cursor }, count) {
 }
 
 export const listMatches = (firstBook, query) =>
-  withMatches(firstBook, (book) => {
+  withMatches(firstBook, ['matches', query], (book) => {
     const limit = Number(query.limit ?? PAGE_SIZE);
     const found = newestResults(book, query, limit + 1);
     const results = found.slice(0, limit);
