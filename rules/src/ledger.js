@@ -35,40 +35,75 @@ const stakesByGap = new Map();
 const stakeAt = (gap) =>
   stakesByGap.get(gap) ?? stakesByGap.set(gap, tenthsAtStake(gap / 2, 0)).get(gap);
 
-/** Replays sorted results from 1500. Gives the final ratings and each result's changes. */
-export function foldRatings(results) {
-  const players = new Map();
-  const playerFor = (id) => players.get(id) ?? players.set(id, { tenths: STARTING_TENTHS }).get(id);
-  const tenthsBefore = new Int32Array(results.length * 4);
-  const gains = new Int16Array(results.length);
+// A "replay" holds each player's `tenths`, and for each result its four players' tenths `before` it
+// and the `gains` of team A.
 
-  results.forEach((result, position) => {
-    const winner = winnerOfTally(result.tally);
-    if (winner === 'none') return;
-    const four = [
-      playerFor(result.a1),
-      playerFor(result.a2),
-      playerFor(result.b1),
-      playerFor(result.b2),
-    ];
-    const leadOfA = four[0].tenths + four[1].tenths - four[2].tenths - four[3].tenths;
-    const gain = winner === 'A' ? stakeAt(leadOfA) : -stakeAt(-leadOfA);
-    gains[position] = gain;
-    for (let seat = 0; seat < 4; seat += 1) {
-      tenthsBefore[position * 4 + seat] = four[seat].tenths;
-      four[seat].tenths += seat < 2 ? gain : -gain;
-    }
+const blankReplay = (results) => ({
+  results,
+  players: new Map(),
+  before: new Int32Array(results.length * 4),
+  gains: new Int16Array(results.length),
+});
+
+const playerIn = ({ players }, id) =>
+  players.get(id) ?? players.set(id, { tenths: STARTING_TENTHS }).get(id);
+
+function playResult(replay, position) {
+  const { a1, a2, b1, b2, tally } = replay.results[position];
+  const four = [
+    playerIn(replay, a1),
+    playerIn(replay, a2),
+    playerIn(replay, b1),
+    playerIn(replay, b2),
+  ];
+  const leadOfA = four[0].tenths + four[1].tenths - four[2].tenths - four[3].tenths;
+  const winner = winnerOfTally(tally);
+  let gain = 0;
+  if (winner !== 'none') gain = winner === 'A' ? stakeAt(leadOfA) : -stakeAt(-leadOfA);
+  replay.gains[position] = gain;
+  for (let seat = 0; seat < 4; seat += 1) {
+    replay.before[position * 4 + seat] = four[seat].tenths;
+    four[seat].tenths += seat < 2 ? gain : -gain;
+  }
+}
+
+/** Takes over the opening results that `earlier` shares, if they are most of it. Gives their count. */
+function resume(replay, earlier) {
+  const differs = earlier.results.findIndex((result, index) => result !== replay.results[index]);
+  const shared = differs === -1 ? earlier.results.length : differs;
+  if (shared < earlier.results.length * 0.75) return 0;
+
+  replay.before.set(earlier.before.subarray(0, shared * 4));
+  replay.gains.set(earlier.gains.subarray(0, shared));
+  for (const [id, { tenths }] of earlier.players) replay.players.set(id, { tenths });
+  for (let position = earlier.results.length - 1; position >= shared; position -= 1) {
+    playersOf(earlier.results[position]).forEach((id, seat) => {
+      playerIn(replay, id).tenths = earlier.before[position * 4 + seat];
+    });
+  }
+  return shared;
+}
+
+function changesAt({ results, before, gains }, position) {
+  if (winnerOfTally(results[position].tally) === 'none') return [];
+  return playersOf(results[position]).map((userId, seat) => {
+    const tenths = before[position * 4 + seat];
+    const gain = seat < 2 ? gains[position] : -gains[position];
+    return { userId, before: fromTenths(tenths), after: fromTenths(tenths + gain) };
   });
+}
 
+/**
+ * Replays sorted results from 1500. Gives the final ratings and each result's changes. An `earlier`
+ * fold only saves time, by sparing the results that both begin with.
+ */
+export function foldRatings(results, earlier) {
+  const replay = blankReplay(results);
+  const start = earlier ? resume(replay, earlier.replay) : 0;
+  for (let position = start; position < results.length; position += 1) playResult(replay, position);
   return {
-    ratingOf: (playerId) => fromTenths(players.get(playerId)?.tenths ?? STARTING_TENTHS),
-    changesAt(position) {
-      if (winnerOfTally(results[position].tally) === 'none') return [];
-      return playersOf(results[position]).map((userId, seat) => {
-        const before = tenthsBefore[position * 4 + seat];
-        const after = before + (seat < 2 ? gains[position] : -gains[position]);
-        return { userId, before: fromTenths(before), after: fromTenths(after) };
-      });
-    },
+    replay,
+    ratingOf: (playerId) => fromTenths(replay.players.get(playerId)?.tenths ?? STARTING_TENTHS),
+    changesAt: (position) => changesAt(replay, position),
   };
 }

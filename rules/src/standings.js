@@ -38,7 +38,7 @@ export function standingsOf(results, season, fold = foldRatings(results)) {
     addToRecord(recordIn(records, result.b2), result.tally, 'B');
   });
 
-  const { ratingOf } = end === results.length ? fold : foldRatings(results.slice(0, end));
+  const { ratingOf } = end === results.length ? fold : foldRatings(results.slice(0, end), fold);
   const rows = [...records].map(([playerId, { played, won, lost, setsWon, setsLost }]) => ({
     playerId,
     played,

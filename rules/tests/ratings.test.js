@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import {
   explainResult,
   flipSet,
@@ -60,6 +61,20 @@ test('each change starts where the last one ended, and its explanation gives its
       for (const { userId, after } of changes) current[userId] = after;
     });
     expect(PLAYERS.map(fold.ratingOf)).toEqual(Object.values(current));
+  });
+});
+
+test('resuming from an earlier fold gives the same as starting afresh', () => {
+  forAll(anyMatches, anyMatches, fc.nat(12), (first, second, dropped) => {
+    const old = resultsOf(first);
+    const results = [...old.slice(0, Math.max(0, old.length - dropped)), ...resultsOf(second)];
+    const figuresOf = (fold) => [
+      PLAYERS.map(fold.ratingOf),
+      results.map((_, at) => fold.changesAt(at)),
+    ];
+    const earlier = foldRatings(old);
+    expect(figuresOf(foldRatings(results, earlier))).toEqual(figuresOf(foldRatings(results)));
+    expect(PLAYERS.map(earlier.ratingOf)).toEqual(ratingsAfter(first));
   });
 });
 

@@ -1,5 +1,9 @@
-/** Remembers `compute(object)` for as long as that object lives. The object must not change. */
+/**
+ * Remembers `compute(object, hint)` for as long as that object lives. The object must not change,
+ * and the hint must not affect the answer.
+ */
 export function oncePer(compute) {
   const answers = new WeakMap();
-  return (object) => answers.get(object) ?? answers.set(object, compute(object)).get(object);
+  return (object, hint) =>
+    answers.get(object) ?? answers.set(object, compute(object, hint)).get(object);
 }

@@ -9,6 +9,8 @@ const days = new Map();
 const tallies = new Map();
 const shared = (pool, key, value) => pool.get(key) ?? pool.set(key, value).get(key);
 
+export const foldOf = oncePer(foldRatings);
+
 /** The compact form of a match that the rules fold over, with guests' links resolved. */
 export function resultOf(match, { resolve }) {
   const tally = tallySets(match.sets);
@@ -37,6 +39,8 @@ export function withChanges(results, changes) {
   for (const result of [...changes.values()].filter(Boolean).sort(inReplayOrder)) {
     changed.splice(positionOf(changed, result), 0, result);
   }
+  // Folded now, while the old fold is at hand to resume from.
+  foldOf(changed, foldOf(results));
   return changed;
 }
 
@@ -52,5 +56,3 @@ export async function loadChanges(group, since, roster) {
   }
   return changes;
 }
-
-export const foldOf = oncePer(foldRatings);
