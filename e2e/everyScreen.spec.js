@@ -7,7 +7,7 @@ import { expect, test } from './support/fixtures.js';
 
 const DISPLAYS = [
   { width: 320, height: 640, colorScheme: 'dark' },
-  { width: 390, height: 844, colorScheme: 'light', textSize: '150%' },
+  { width: 390, height: 844, colorScheme: 'light', textSize: 24 },
   { width: 1280, height: 800, colorScheme: 'light' },
 ];
 
@@ -23,8 +23,7 @@ function textOutOfView() {
     .map((node) => node.textContent);
 }
 
-async function faultsOn(page, textSize = '100%') {
-  await page.evaluate((size) => (document.documentElement.style.fontSize = size), textSize);
+async function faultsOn(page) {
   await expect(page.getByRole('button').first()).toBeVisible();
   await expect(page.getByRole('progressbar', { name: /^(Loading|Updating)$/ })).toHaveCount(0);
   await page.evaluate(axe.source);
@@ -37,8 +36,8 @@ async function faultsOn(page, textSize = '100%') {
   ];
 }
 
-for (const { width, height, colorScheme, textSize } of DISPLAYS) {
-  const display = { viewport: { width, height }, colorScheme, timezoneId: 'UTC' };
+for (const { width, height, ...settings } of DISPLAYS) {
+  const display = { viewport: { width, height }, ...settings, timezoneId: 'UTC' };
 
   test(`every screen opens from its address, fits and passes axe at ${width} wide`, async ({
     club,
@@ -60,16 +59,16 @@ for (const { width, height, colorScheme, textSize } of DISPLAYS) {
       const page = await openPhone({ as, ...display });
       for (const path of paths) {
         await page.goto(path);
-        expect.soft(await faultsOn(page, textSize), path).toEqual([]);
+        expect.soft(await faultsOn(page), path).toEqual([]);
         expect.soft(page.url()).toBe(club.url + path);
         await expect.soft(control(page, 'Try again'), path).toHaveCount(0);
       }
     }
 
     const invited = await openPhone({ path: `/join/${group.inviteCode}`, ...display });
-    expect.soft(await faultsOn(invited, textSize), 'an invitation').toEqual([]);
+    expect.soft(await faultsOn(invited), 'an invitation').toEqual([]);
     const page = await openPhone({ as: admin, ...display });
     await tap(page, /Switch group$/);
-    expect(await faultsOn(page, textSize), 'a sheet').toEqual([]);
+    expect(await faultsOn(page), 'a sheet').toEqual([]);
   });
 }

@@ -17,7 +17,9 @@ test('the stored web app picks up a new release by itself, while it is out of si
   const club = await startClub({ WEB_DIR: webDir });
   try {
     const page = await openPhone({ origin: club.url });
-    await page.waitForFunction('navigator.serviceWorker.controller');
+    await expect
+      .poll(() => page.evaluate('navigator.serviceWorker.controller?.state'))
+      .toBe('activated');
 
     const next = path.join(webDir, '.next');
     await cp(built, next, { recursive: true, filter: isPlainFile });

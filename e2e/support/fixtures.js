@@ -20,14 +20,14 @@ export const test = base.extend({
   ],
 
   /**
-   * Opens the app on a new phone, signed in if given `as`. Other options are the browser context's.
+   * Opens the app on a new phone, signed in if given `as`, with `textSize` in place of 16. Other options are the browser context's.
    * The test fails if any of its phones logs an error or a warning.
    */
   async openPhone({ browser, club }, use) {
     const contexts = [];
     const complaints = [];
 
-    await use(async ({ as, path = '/', origin = club.url, ...options } = {}) => {
+    await use(async ({ as, path = '/', origin = club.url, textSize, ...options } = {}) => {
       const storageState = as && (await signedInState(origin, as));
       const context = await browser.newContext({
         ...PHONE,
@@ -42,6 +42,10 @@ export const test = base.extend({
         if (isComplaint && !EXPECTED_NOISE.test(message.text())) complaints.push(message.text());
       });
       const page = await context.newPage();
+      if (textSize) {
+        const session = await context.newCDPSession(page);
+        await session.send('Page.setFontSizes', { fontSizes: { standard: textSize } });
+      }
       await page.goto(path);
       return page;
     });

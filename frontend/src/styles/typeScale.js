@@ -1,12 +1,21 @@
-import { PixelRatio, Platform } from 'react-native';
+import { PixelRatio, Platform, useWindowDimensions } from 'react-native';
 import { TITLE_FONT } from './tokens';
 
-// Phones scale points with the system's text size; browsers do so only for rem.
-const scaled = (points) => (Platform.OS === 'web' ? `${points / 16}rem` : points);
+const isWeb = Platform.OS === 'web';
+
+/** How much larger than standard the player has set their phone's or browser's text. */
+const TEXT_SCALE = isWeb
+  ? parseFloat(getComputedStyle(document.documentElement).fontSize) / 16
+  : PixelRatio.getFontScale();
 
 /** A length that grows with the text size, for a box that has to fit some text. */
-export const textRoom = (points) =>
-  scaled(points * (Platform.OS === 'web' ? 1 : PixelRatio.getFontScale()));
+export const textRoom = (points) => points * TEXT_SCALE;
+
+/** False on a narrow phone or with large text, where names need the space that faces would take. */
+export const useIsRoomy = () => useWindowDimensions().width >= textRoom(360);
+
+// Phones enlarge text by themselves.
+const scaled = (points) => (isWeb ? textRoom(points) : points);
 
 const sized = (size, line, rest) => ({ fontSize: scaled(size), lineHeight: scaled(line), ...rest });
 

@@ -9,10 +9,18 @@ const newcomer = (id) => ({
   active: true,
 });
 
+// Isolated, or a right-to-left name would turn a score beside it round, from 6–3 to 3–6.
+const isolated = (name) =>
+  /[\u0590-\u08ff\ufb1d-\ufefc]/.test(name) ? `\u2068${name}\u2069` : name;
+
 /** The group's players, each with a `label` that tells namesakes apart, and look-ups by id. */
 export function buildRoster(list) {
   const labels = playerLabels(list);
-  const players = list.map((player, order) => ({ ...player, label: labels.get(player.id), order }));
+  const players = list.map((player, order) => ({
+    ...player,
+    label: isolated(labels.get(player.id)),
+    order,
+  }));
   // A match that is still on this device may name a guest who has since been linked to a member.
   const byId = new Map(
     players.flatMap((player) => [player, ...player.linkedGuests].map(({ id }) => [id, player])),

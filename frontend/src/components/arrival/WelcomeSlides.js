@@ -36,7 +36,7 @@ export function Scenery({ art = clubhouse }) {
       locations={[0, 0.6]}
       style={styles.sky}
     >
-      <Image source={art} alt="" contentFit="cover" style={styles.art} />
+      <Image source={art} accessibilityLabel="" contentFit="cover" style={styles.art} />
     </LinearGradient>
   );
 }

@@ -17,7 +17,7 @@ export function Greeting({ season, rows }) {
   return (
     <Hero
       eyebrow={season?.name ?? 'All time'}
-      title={`Good ${partOfDay(new Date(useMinute()).getHours())}, ${me.displayName}`}
+      title={`Good ${partOfDay(new Date(useMinute()).getHours())}, ${me.displayName.split(' ')[0]}`}
       stats={[
         { label: 'Rating', value: ratingText(useRoster().get(me.id).rating) },
         { label: 'Rank', value: row ? rankText(row.rank) : '–' },

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useRoster } from '../../hooks/useGroup';
 import { themedStyles } from '../../styles/scheme';
 import { RADIUS } from '../../styles/tokens';
+import { textRoom } from '../../styles/typeScale';
 import { ratingColumn } from '../../utils/numberText';
 import { noWinnerText, sidesOf } from '../../utils/resultText';
 import { Avatar, Card, Row, Section, Tappable, Text } from '../ui';
@@ -91,9 +92,9 @@ export function RatingChanges({ match }) {
 
 const useStyles = themedStyles((palette) => ({
   row: { justifyContent: 'flex-end', rowGap: 0 },
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: 80 },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: textRoom(110) },
   figures: { fontVariant: ['tabular-nums'] },
-  moved: { minWidth: 44, textAlign: 'right' },
+  moved: { minWidth: textRoom(44), textAlign: 'right' },
   track: { height: 8, borderRadius: RADIUS.round, backgroundColor: palette.line },
   chance: { height: 8, borderRadius: RADIUS.round, backgroundColor: palette.action },
 }));

@@ -2,11 +2,13 @@ import { View } from 'react-native';
 import { useRoster } from '../../hooks/useGroup';
 import { themedStyles } from '../../styles/scheme';
 import { RADIUS, SPACE, TOUCH } from '../../styles/tokens';
+import { useIsRoomy } from '../../styles/typeScale';
 import { Avatar, Icon, Row, Stack, Tappable, Text } from '../ui';
 
 function Seat({ playerId, team, isNext, onStand, onFind }) {
   const styles = useStyles();
   const roster = useRoster();
+  const isRoomy = useIsRoomy();
   if (!playerId) {
     return (
       <Tappable
@@ -27,7 +29,7 @@ function Seat({ playerId, team, isNext, onStand, onFind }) {
       onPress={() => onStand(playerId)}
       style={styles.seat}
     >
-      <Avatar player={player} size={26} />
+      {isRoomy && <Avatar player={player} size={26} />}
       <Text kind="small" strong grow numberOfLines={2}>
         {player.label}
       </Text>

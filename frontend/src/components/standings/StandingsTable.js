@@ -1,17 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useRoster } from '../../hooks/useGroup';
 import { useMe } from '../../store/account';
 import { inform } from '../../store/overlay';
 import { themedStyles } from '../../styles/scheme';
 import { SPACE } from '../../styles/tokens';
-import { textRoom } from '../../styles/typeScale';
+import { textRoom, useIsRoomy } from '../../styles/typeScale';
 import { ratingColumn } from '../../utils/numberText';
 import { Avatar, Card, Row, Tappable, Text, useFirstRows } from '../ui';
 import { RANK, RATING } from './columns';
 
 const CHARACTER = 8.5;
-const ROOMY_WIDTH = 360;
 
 /** Ranked players, with `columns` between name and rating. A tap on a heading explains it. */
 export function StandingsTable({ rows, rankColumn = RANK, columns }) {
@@ -19,7 +18,7 @@ export function StandingsTable({ rows, rankColumn = RANK, columns }) {
   const navigation = useNavigation();
   const roster = useRoster();
   const myId = useMe().id;
-  const isRoomy = useWindowDimensions().width >= ROOMY_WIDTH;
+  const isRoomy = useIsRoomy();
   const [shown, showAll] = useFirstRows(rows);
   const formatRating = ratingColumn(rows.map((row) => row.rating));
 
@@ -30,7 +29,7 @@ export function StandingsTable({ rows, rankColumn = RANK, columns }) {
       ...column,
       text,
       box: {
-        width: textRoom(longest * CHARACTER + (isRoomy && column !== rankColumn ? 14 : 8)),
+        width: textRoom(longest * CHARACTER + (isRoomy && column !== rankColumn ? 14 : 6)),
         minWidth: 0,
       },
     };
@@ -109,6 +108,6 @@ const useStyles = themedStyles((palette) => ({
   row: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACE.md },
   ruled: { minHeight: 48, borderTopWidth: 1, borderTopColor: palette.line },
   mine: { backgroundColor: palette.highlight },
-  player: { flexGrow: 1, flexShrink: 0, width: textRoom(52) },
+  player: { flexGrow: 1, flexShrink: 0, width: textRoom(56) },
   figure: { flexShrink: 0, textAlign: 'right', fontVariant: ['tabular-nums'] },
 }));

@@ -12,7 +12,7 @@ export function Avatar({ player, size = 28, previewUri, style }) {
       <Text allowFontScaling={false} style={[styles.initial, { fontSize: size * 0.44 }]}>
         {[...(player.displayName || '?')][0].toUpperCase()}
       </Text>
-      {uri && <Image source={uri} alt="" style={StyleSheet.absoluteFill} />}
+      {uri && <Image source={uri} accessibilityLabel="" style={StyleSheet.absoluteFill} />}
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import { themedStyles } from '../../styles/scheme';
 import { RADIUS, SPACE } from '../../styles/tokens';
+import { textRoom } from '../../styles/typeScale';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -29,7 +30,7 @@ const useStyles = themedStyles((palette) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
-    maxWidth: '100%',
+    maxWidth: Math.min(textRoom(200), 288),
     paddingHorizontal: SPACE.md,
     borderRadius: RADIUS.round,
     borderWidth: 1,

@@ -9,7 +9,7 @@ import { Text } from './Text';
 export function EmptyState({ title, text, children }) {
   return (
     <Stack style={styles.frame}>
-      <Image source={racket} alt="" style={styles.picture} />
+      <Image source={racket} accessibilityLabel="" style={styles.picture} />
       <Stack gap="xs">
         <Text kind="heading" heading centred>
           {title}

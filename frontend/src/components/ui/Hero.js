@@ -3,6 +3,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import courtCorner from '../../../assets/art/court-corner.svg';
 import { themedStyles, usePalette } from '../../styles/scheme';
 import { RADIUS, SPACE } from '../../styles/tokens';
+import { textRoom } from '../../styles/typeScale';
 import { Icon } from './Icon';
 import { Row, Stack } from './Stack';
 import { Tappable } from './Tappable';
@@ -27,7 +28,7 @@ export function Hero({ leading, eyebrow, title, picker, stats, centred, children
       end={{ x: 1, y: 1 }}
       style={styles.hero}
     >
-      <Image source={courtCorner} alt="" style={styles.art} />
+      <Image source={courtCorner} accessibilityLabel="" style={styles.art} />
       <Row gap="md" style={centred ? styles.centredHead : styles.head}>
         {leading}
         <Stack gap="xs" grow>
@@ -75,13 +76,16 @@ const useStyles = themedStyles((palette) => ({
     justifyContent: 'flex-start',
     gap: SPACE.sm,
     marginVertical: -SPACE.sm,
+    paddingVertical: SPACE.sm,
   },
   tiles: { alignItems: 'stretch' },
   tile: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: '28%',
-    padding: 10,
+    flexBasis: textRoom(78),
+    paddingVertical: 10,
+    paddingLeft: 10,
+    paddingRight: 4,
     gap: 2,
     borderRadius: RADIUS.control,
     backgroundColor: palette.heroTile,

@@ -40,6 +40,6 @@ const styles = StyleSheet.create({
   ...TYPE_SCALE,
   strong: { fontWeight: '600' },
   centred: { textAlign: 'center' },
-  grow: { flex: 1 },
-  shrink: { flexShrink: 1 },
+  grow: { flex: 1, minWidth: 0 },
+  shrink: { flexShrink: 1, minWidth: 0 },
 });

@@ -24,7 +24,7 @@ import { dayText } from '../../utils/dayText';
 import { byLabel } from '../../utils/roster';
 
 function ListEnd({ query }) {
-  if (!query.hasNextPage) return null;
+  if (!query.isFetchingNextPage && !query.isFetchNextPageError) return null;
   return (
     <Stack style={styles.item}>
       {query.isFetchNextPageError ? (
