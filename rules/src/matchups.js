@@ -1,6 +1,6 @@
 import { pairAverage } from './elo.js';
 
-export const COURT_SIZE = 4;
+const COURT_SIZE = 4;
 
 const idsOf = (players) => players.map((player) => player.id);
 const averageOf = (pair) => pairAverage(pair.map((player) => player.rating));
