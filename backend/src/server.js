@@ -1,9 +1,11 @@
 import { createServer } from 'node:http';
+import { CLIP_LIMITS } from '@doubles/rules';
 import { buildApp } from './app.js';
 import { OperatorError } from './config/operatorError.js';
 import { startEmbeddedDatabase } from './database/embedded.js';
 import { occupyDatabase } from './database/occupancy.js';
 import { closeDatabase, openDatabase } from './models/connection.js';
+import { startVideoRunner } from './services/video/runner.js';
 import { drain, listen, settingsWithFreePort } from './web/listener.js';
 
 /** Starts each part in order. `stop` ends them in reverse, as does a failure on the way. */
@@ -24,8 +26,11 @@ export async function startServer(env) {
       throw new OperatorError(`The database could not be opened. ${error.message}`);
     });
 
-    const server = await listen(createServer(buildApp(settings)), settings);
+    const patience = { requestTimeout: CLIP_LIMITS.uploadMs };
+    const server = await listen(createServer(patience, buildApp(settings)), settings);
     started.push(() => drain(server));
+    // Last, so that it stops first: Ctrl-C also kills its worker, which is no fault of the clip.
+    started.push(startVideoRunner(settings));
   } catch (error) {
     await stop();
     throw error;

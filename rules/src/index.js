@@ -1,5 +1,7 @@
 export * from './analytics.js';
 export * from './brackets.js';
+export * from './clips.js';
+export * from './coach.js';
 export * from './dates.js';
 export * from './duplicates.js';
 export * from './elo.js';

@@ -1,9 +1,10 @@
 import { MongoDBStorage, Umzug } from 'umzug';
 import * as scorebook from './001-scorebook.js';
+import * as coaching from './002-coaching.js';
 import { withLease } from './lease.js';
 
 // Add to the end, and never change one that has been released.
-const MIGRATIONS = [scorebook];
+const MIGRATIONS = [scorebook, coaching];
 
 /** Brings a database up to this release's format. */
 export async function migrate(db) {

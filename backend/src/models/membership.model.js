@@ -17,4 +17,5 @@ export const Membership = defineModel('Membership', 'memberships', {
   guestName: nullable(String),
   // The member that a guest turned out to be.
   linkedTo: nullable(String),
+  coachQuestions: { type: Number, default: 0 },
 });

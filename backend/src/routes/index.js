@@ -4,12 +4,14 @@ import { anyone } from '../middleware/guards.js';
 import { checkRouteInput, readJson } from '../middleware/input.js';
 import account from './account.routes.js';
 import attendance from './attendance.routes.js';
+import coach from './coach.routes.js';
 import group from './group.routes.js';
 import match from './match.routes.js';
 import player from './player.routes.js';
 import { route } from './route.js';
 import season from './season.routes.js';
 import tournament from './tournament.routes.js';
+import video from './video.routes.js';
 
 /** Every route under /api. The access and junk tests walk this list. */
 export const API_ROUTES = [
@@ -21,6 +23,8 @@ export const API_ROUTES = [
   ...season,
   ...tournament,
   ...attendance,
+  ...coach,
+  ...video,
 ];
 
 export function apiRouter() {

@@ -1,5 +1,6 @@
 import { AnalyticsEvent } from '../models/analyticsEvent.model.js';
 import { Attendance } from '../models/attendance.model.js';
+import { CoachMessage } from '../models/coachMessage.model.js';
 import { Group } from '../models/group.model.js';
 import { Login } from '../models/login.model.js';
 import { Match } from '../models/match.model.js';
@@ -8,11 +9,13 @@ import { Season } from '../models/season.model.js';
 import { SessionLog } from '../models/sessionLog.model.js';
 import { Tournament } from '../models/tournament.model.js';
 import { User } from '../models/user.model.js';
+import { VideoReview } from '../models/videoReview.model.js';
 import { removePhotoFile } from './account/photoFiles.js';
+import { removeClipsOf } from './video/clipFiles.js';
 
 // Everything that goes with a group or an account is listed here.
-const BY_GROUP_ID = [Attendance, Match, Membership, Season, Tournament];
-const BY_USER_ID = [AnalyticsEvent, Login, SessionLog];
+const BY_GROUP_ID = [Attendance, CoachMessage, Match, Membership, Season, Tournament];
+const BY_USER_ID = [AnalyticsEvent, CoachMessage, Login, SessionLog, VideoReview];
 
 /** Erasing years of records takes longer than an ordinary transaction may. */
 export const ERASURE_MS = 55_000;
@@ -30,4 +33,5 @@ export async function eraseAccountRecords(userId, session) {
 /** Runs once the account's records are gone. */
 export async function eraseAccountFiles(user, mediaDir) {
   await removePhotoFile(user.photoFile, mediaDir);
+  await removeClipsOf(user._id, mediaDir);
 }

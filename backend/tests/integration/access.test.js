@@ -47,6 +47,7 @@ const EXPECTED = {
   'GET /attendance/:date': ['200', '200'],
   'PUT /attendance/:date': [NO, '200', 'changes'],
   'GET /matchups': ['200', '200'],
+  'GET /coach-messages': ['200', '200'],
 };
 
 const OPEN_TO_VISITORS = [
@@ -54,6 +55,7 @@ const OPEN_TO_VISITORS = [
   'POST /auth/request-code',
   'POST /auth/verify',
   'GET /media/photos/:file',
+  'GET /media/videos/:videoId/:pass',
   'GET /invites/:code',
 ];
 

@@ -6,8 +6,8 @@ Logging.level = LogLevel.Silent;
 // Not ALL_FORMATS: that includes playlists, which make the reader open other files.
 const CAMERA_FORMATS = [MP4, QTFF, WEBM, MATROSKA];
 
-/** The length of a file's picture track in seconds, or null when the file isn't video. */
-export async function readClipSeconds(path) {
+/** A file's `mediaType` and the `seconds` of its picture track, or null when it isn't video. */
+export async function inspectClip(path) {
   const input = new Input({ source: new FilePathSource(path), formats: CAMERA_FORMATS });
   try {
     const track = await input.getPrimaryVideoTrack();
@@ -15,7 +15,7 @@ export async function readClipSeconds(path) {
     // A clip trimmed on a phone keeps its cut frames at negative times, and they never play.
     const start = Math.max(0, await track.getFirstTimestamp());
     const seconds = (await track.computeDuration()) - start;
-    return seconds > 0 ? seconds : null;
+    return seconds > 0 ? { seconds, mediaType: (await input.getFormat()).mimeType } : null;
   } catch (error) {
     // A fault of the disk is ours, and says nothing about the file.
     if (error.syscall) throw error;
@@ -24,3 +24,5 @@ export async function readClipSeconds(path) {
     input.dispose();
   }
 }
+
+export const readClipSeconds = async (path) => (await inspectClip(path))?.seconds ?? null;

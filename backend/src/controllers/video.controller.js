@@ -1,0 +1,47 @@
+import { findPlayable } from '../services/video/playback.js';
+import {
+  deleteReview,
+  listReviews,
+  readReview,
+  retryReview,
+  submitClip,
+} from '../services/video/reviews.service.js';
+import { reply } from '../utils/reply.js';
+
+const named = (req) => ({ _id: req.params.videoId, userId: req.caller.userId });
+
+export async function list(req, res) {
+  reply(res, await listReviews(req.caller.userId, req.app.locals));
+}
+
+export async function upload(req, res) {
+  reply(res, await submitClip(req.caller.userId, req.receiveClip, req.app.locals), 201);
+}
+
+export async function show(req, res) {
+  reply(res, await readReview(named(req), req.app.locals));
+}
+
+export async function retry(req, res) {
+  reply(res, await retryReview(named(req), req.app.locals));
+}
+
+export async function remove(req, res) {
+  await deleteReview(named(req), req.app.locals);
+  reply(res);
+}
+
+export async function play(req, res, next) {
+  const { file, mediaType } = await findPlayable(req.params, req.app.locals);
+  const options = {
+    // The data folder itself may sit under a dotted name, such as ~/.local.
+    dotfiles: 'allow',
+    headers: { 'Content-Type': mediaType, 'Cross-Origin-Resource-Policy': 'cross-origin' },
+  };
+  res.sendFile(file, options, (error) => {
+    // A player drops its request whenever it seeks.
+    if (!error || res.destroyed) return;
+    if (error.status === 416) res.status(416).end();
+    else next(error);
+  });
+}
