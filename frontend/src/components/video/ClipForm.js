@@ -1,0 +1,54 @@
+import { CLIP_LIMITS_TEXT, STROKES } from '@doubles/rules';
+import { useState } from 'react';
+import { useClipUpload } from '../../hooks/useClipUpload';
+import { secondsText, strokeText } from '../../utils/clipText';
+import { Button, Card, ListItem, Notice, Segmented, Stack, Text } from '../ui';
+import { ProgressLine } from './ProgressLine';
+
+const optionFor = (stroke) => ({ value: stroke, label: strokeText(stroke) });
+
+export function ClipForm({ onUploaded }) {
+  const [stroke, setStroke] = useState(STROKES[0]);
+  const { clip, problem, progress, isUploading, choose, upload, cancel } =
+    useClipUpload(onUploaded);
+
+  if (isUploading) {
+    return (
+      <Card>
+        <ProgressLine label="Uploading" share={progress} />
+        <Button kind="secondary" label="Cancel upload" onPress={cancel} />
+      </Card>
+    );
+  }
+  return (
+    <Stack>
+      <Text kind="small" tone="muted">
+        Film one stroke from the side, with your whole body in view and nobody else in the picture.
+        A clip can be {CLIP_LIMITS_TEXT}. Only you can see it.
+      </Text>
+      <Segmented
+        label="Stroke"
+        options={STROKES.map(optionFor)}
+        value={stroke}
+        onChange={setStroke}
+      />
+      <Notice isProblem text={problem} />
+      {clip ? (
+        <>
+          <Card list>
+            <ListItem
+              icon="video"
+              title={clip.name}
+              detail={clip.seconds && secondsText(clip.seconds)}
+            >
+              <Button kind="link" label="Change" spoken="Change clip" onPress={choose} />
+            </ListItem>
+          </Card>
+          <Button label="Upload for review" onPress={() => upload(stroke)} />
+        </>
+      ) : (
+        <Button icon="video" label="Choose a clip" onPress={choose} />
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,36 @@
+import { CLIP_LIMITS, CLIP_TOO_LARGE, NOT_A_CLIP, clipLengthProblem } from '@doubles/rules';
+import { launchImageLibraryAsync } from 'expo-image-picker';
+import { Platform } from 'react-native';
+import { playerError } from '../api/client';
+
+// The picker counts in seconds in a browser, and in milliseconds on a phone.
+const UNITS_PER_SECOND = Platform.OS === 'web' ? 1 : 1000;
+
+// A browser gives 0 for a format that it can't play, and Infinity for some WebM recordings.
+const secondsOf = ({ duration }) =>
+  duration > 0 && Number.isFinite(duration) ? duration / UNITS_PER_SECOND : null;
+
+// What the device can't measure is left to the server.
+function problemWith({ type, fileSize }, seconds) {
+  if (type === 'image') return NOT_A_CLIP;
+  const tooLarge = fileSize > CLIP_LIMITS.bytes && CLIP_TOO_LARGE;
+  return (seconds !== null && clipLengthProblem(seconds)) || tooLarge;
+}
+
+/** Lets the player choose a clip, and gives it or null. One outside the limits is refused. */
+export async function pickClip() {
+  const picked = await launchImageLibraryAsync({
+    mediaTypes: ['videos'],
+    shouldDownloadFromNetwork: true,
+  }).catch(() => {
+    throw playerError(NOT_A_CLIP);
+  });
+  if (picked.canceled) return null;
+
+  const [asset] = picked.assets;
+  const seconds = secondsOf(asset);
+  const problem = problemWith(asset, seconds);
+  if (problem) throw playerError(problem);
+  const name = asset.fileName ?? 'Your clip';
+  return { uri: asset.uri, name, type: asset.mimeType ?? 'video/mp4', seconds };
+}
