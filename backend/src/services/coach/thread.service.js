@@ -54,7 +54,7 @@ const saveMessages = ({ groupId, userId }, messages) =>
     if (matchedCount === 0) throw notFound();
     const shared = { userId, groupId, createdAt: new Date() };
     const documents = messages.map((message) => ({ ...shared, ...message }));
-    return CoachMessage.insertMany(documents, { session });
+    return CoachMessage.create(documents, { session, ordered: true });
   });
 
 /** Stores a question with its answer. Gives the answer, with the stored `question` in it. */
