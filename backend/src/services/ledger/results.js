@@ -1,4 +1,4 @@
-import { foldRatings, inReplayOrder, positionOf, tallySets } from '@doubles/rules';
+import { foldRatings, inReplayOrder, playersOf, positionOf, tallySets } from '@doubles/rules';
 import { Match } from '../../models/match.model.js';
 import { oncePer } from '../../utils/oncePer.js';
 
@@ -11,20 +11,46 @@ const shared = (pool, key, value) => pool.get(key) ?? pool.set(key, value).get(k
 
 export const foldOf = oncePer(foldRatings);
 
+// The ids as they were entered, for the few results in which a guest's link replaces one.
+const enteredIds = new WeakMap();
+
+function seated({ order, playedOn, tally, slot }, entered, { entry, resolve }) {
+  const four = entered.map(resolve);
+  const result = {
+    order,
+    playedOn,
+    a1: four[0],
+    a2: four[1],
+    b1: four[2],
+    b2: four[3],
+    tally,
+    slot,
+  };
+  if (four.some((id, seat) => id !== entered[seat])) {
+    // The roster's own strings, so that a copy of each is not kept for every match.
+    enteredIds.set(
+      result,
+      entered.map((id) => entry(id)?.id ?? id),
+    );
+  }
+  return result;
+}
+
 /** The compact form of a match that the rules fold over, with guests' links resolved. */
-export function resultOf(match, { resolve }) {
+export function resultOf(match, roster) {
   const tally = tallySets(match.sets);
-  return {
+  const facts = {
     order: match.order,
     playedOn: shared(days, match.playedOn, match.playedOn),
-    a1: resolve(match.teamA[0]),
-    a2: resolve(match.teamA[1]),
-    b1: resolve(match.teamB[0]),
-    b2: resolve(match.teamB[1]),
     tally: shared(tallies, Object.values(tally).join(), tally),
     slot: match.tournamentMatchId ? { id: match.tournamentMatchId, matchId: match._id } : null,
   };
+  return seated(facts, [...match.teamA, ...match.teamB], roster);
 }
+
+/** The same results under a roster whose guests are linked differently. */
+export const relinked = (results, roster) =>
+  results.map((result) => seated(result, enteredIds.get(result) ?? playersOf(result), roster));
 
 /** What a stored match does to the ledger: its result, or null once it is deleted. */
 export const changeOf = (match, roster) => [

@@ -3,7 +3,7 @@ import { Group } from '../../models/group.model.js';
 import { keyedQueue } from '../../utils/keyedQueue.js';
 import { notFound } from '../../utils/Refusal.js';
 import { sharedLookup } from '../../utils/sharedLookup.js';
-import { changeOf, loadChanges, withChanges } from './results.js';
+import { changeOf, loadChanges, relinked, withChanges } from './results.js';
 import { loadSetup } from './setup.js';
 
 // A "book" is one group as of one revision: { group, roster, seasons, tournaments, results }.
@@ -37,10 +37,12 @@ async function catchUp(group) {
   const old = books.get(group._id);
   const sameSetup = old?.group.setupRevision === group.setupRevision;
   const { roster, seasons, tournaments } = sameSetup ? old : await loadSetup(group._id);
-  // Results hold resolved ids, so they are read afresh when a guest's link changes.
-  const base = old?.roster.links === roster.links ? old : undefined;
-  const changes = await loadChanges(group, base?.group.revision ?? 0, roster);
-  const results = withChanges(base?.results ?? [], changes);
+  const changes = await loadChanges(group, old?.group.revision ?? 0, roster);
+  const known = old?.results ?? [];
+  const results = withChanges(
+    old?.roster.links === roster.links ? known : relinked(known, roster),
+    changes,
+  );
   return keep({ group, roster, seasons, tournaments, results });
 }
 
