@@ -65,7 +65,8 @@ async function insertMatch(write, input) {
   const result = resultOf(match, book.roster);
   if (!input.allowDuplicate) await checkNotDuplicate(book, match, result);
   if (result.slot) checkSlotChange(book, null, result);
-  await Match.insertMany([match], { session, lean: true });
+  // Not insertMany, whose bulk error would hide a lost connection behind a 500.
+  await Match.collection.insertOne(match, { session });
   return match;
 }
 
