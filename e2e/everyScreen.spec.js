@@ -15,7 +15,7 @@ const DISPLAYS = [
 function textOutOfView() {
   const scrollsSideways = (node) =>
     node && (getComputedStyle(node).overflowX === 'auto' || scrollsSideways(node.parentElement));
-  return [...document.querySelectorAll('#root [dir="auto"]')]
+  return [...document.querySelectorAll('#root [dir]')]
     .filter((node) => {
       const { left, right, width } = node.getBoundingClientRect();
       return width > 0 && (left < 0 || right > innerWidth + 1) && !scrollsSideways(node);

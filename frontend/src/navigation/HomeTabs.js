@@ -7,6 +7,7 @@ import { CoachTab } from '../screens/tabs/CoachTab';
 import { MatchesTab } from '../screens/tabs/MatchesTab';
 import { SettingsTab } from '../screens/tabs/SettingsTab';
 import { StandingsTab } from '../screens/tabs/StandingsTab';
+import { useChosenGroupId } from '../store/activeGroup';
 import { useArrival } from '../store/arrival';
 
 const Tab = createBottomTabNavigator();
@@ -22,6 +23,8 @@ export const TABS = [
 const drawBar = (props) => <BottomBar {...props} tabs={TABS} />;
 
 export function HomeTabs({ navigation }) {
+  const chosenGroupId = useChosenGroupId();
+
   useEffect(() => {
     const { invitation } = useArrival.getState();
     if (invitation && navigation.isFocused()) navigation.navigate('Join', { code: invitation });
@@ -29,9 +32,12 @@ export function HomeTabs({ navigation }) {
 
   return (
     <Tab.Navigator tabBar={drawBar} screenOptions={{ headerShown: false }}>
-      {TABS.map(({ name, component }) => (
-        <Tab.Screen key={name} name={name} component={component} options={{ title: name }} />
-      ))}
+      {/* Another group starts the tabs afresh, so only the one in view is drawn again. */}
+      <Tab.Group navigationKey={chosenGroupId}>
+        {TABS.map(({ name, component }) => (
+          <Tab.Screen key={name} name={name} component={component} options={{ title: name }} />
+        ))}
+      </Tab.Group>
     </Tab.Navigator>
   );
 }

@@ -10,6 +10,7 @@ import { runOutbox } from '../store/outbox/sender';
 import { loadLaterScreens } from './later';
 
 const POLL_MS = 15_000;
+const AFTER_FIRST_SCREEN_MS = 3000;
 
 /** The work that goes on behind the screens while someone is signed in. It draws nothing. */
 export function SignedInTasks() {
@@ -24,7 +25,8 @@ export function SignedInTasks() {
   useEffect(() => watchConsent(), [userId]);
   useEffect(() => {
     // Fetched ahead, so that they open at a court with no signal. Opening one tries again.
-    loadLaterScreens().catch(() => {});
+    const timer = setTimeout(() => loadLaterScreens().catch(() => {}), AFTER_FIRST_SCREEN_MS);
+    return () => clearTimeout(timer);
   }, []);
 
   return null;

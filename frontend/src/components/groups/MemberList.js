@@ -3,24 +3,21 @@ import { useMinute } from '../../hooks/useToday';
 import { agoText } from '../../utils/dayText';
 import { countText } from '../../utils/numberText';
 import { PlayerList } from '../players/PlayerList';
-import { Icon, Pill, Section, Text } from '../ui';
+import { Icon, Pill, Section } from '../ui';
 import { useAddGuest } from './useAddGuest';
 import { usePlayerMenu } from './usePlayerMenu';
 
 const NEWCOMER_MS = 24 * 3_600_000;
 
-function Standing({ player, now }) {
+function Standing({ player }) {
   if (player.guest) return <Pill label="Guest" />;
-  if (!player.active) return null;
-  if (player.role === 'admin') return <Pill tone="gain" label="Admin" />;
-  return (
-    now - new Date(player.joinedAt) < NEWCOMER_MS && (
-      <Text kind="small" tone="muted">
-        Joined {agoText(player.joinedAt, now)}
-      </Text>
-    )
-  );
+  return player.active && player.role === 'admin' && <Pill tone="gain" label="Admin" />;
 }
+
+const arrivalText = ({ active, guest, joinedAt }, now) =>
+  active && !guest && now - new Date(joinedAt) < NEWCOMER_MS
+    ? `Joined ${agoText(joinedAt, now)}`
+    : undefined;
 
 /** The group's players. `newestFirst` suits watching people arrive, and leaves out those who left. */
 export function MemberList({ newestFirst }) {
@@ -33,9 +30,10 @@ export function MemberList({ newestFirst }) {
 
   const rows = {
     onPick: usePlayerMenu(),
+    detail: newestFirst ? (player) => arrivalText(player, now) : undefined,
     trailing: (player) => (
       <>
-        <Standing player={player} now={now} />
+        <Standing player={player} />
         <Icon name="forward" tone="muted" />
       </>
     ),

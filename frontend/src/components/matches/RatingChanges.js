@@ -4,39 +4,40 @@ import { View } from 'react-native';
 import { useRoster } from '../../hooks/useGroup';
 import { themedStyles } from '../../styles/scheme';
 import { RADIUS } from '../../styles/tokens';
-import { textRoom } from '../../styles/typeScale';
+import { textRoom, useIsRoomy } from '../../styles/typeScale';
 import { ratingColumn } from '../../utils/numberText';
 import { noWinnerText, sidesOf } from '../../utils/resultText';
-import { Avatar, Card, Row, Section, Tappable, Text } from '../ui';
+import { Avatar, Card, ListItem, Section, Text } from '../ui';
 
 function ChangeRow({ change: { userId, before, after }, format }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const player = useRoster().get(userId);
   const moved = signedText(after - before);
+  const steps = `${format(before)} → ${format(after)}`;
+  const isRoomy = useIsRoomy();
   return (
-    <Tappable
-      label={`${player.label}: from ${ratingText(before)} to ${ratingText(after)}, ${moved}`}
+    <ListItem
+      leading={<Avatar player={player} />}
+      title={player.label}
+      detail={!isRoomy && steps}
+      spoken={`${player.label}: from ${ratingText(before)} to ${ratingText(after)}, ${moved}`}
       onPress={() => navigation.push('Player', { playerId: userId })}
     >
-      <Row wrap style={styles.row}>
-        <Row style={styles.name}>
-          <Avatar player={player} />
-          <Text numberOfLines={2}>{player.label}</Text>
-        </Row>
+      {isRoomy && (
         <Text kind="small" tone="muted" style={styles.figures}>
-          {format(before)} → {format(after)}
+          {steps}
         </Text>
-        <Text
-          kind="small"
-          tone={after < before ? 'loss' : 'gain'}
-          strong
-          style={[styles.figures, styles.moved]}
-        >
-          {moved}
-        </Text>
-      </Row>
-    </Tappable>
+      )}
+      <Text
+        kind="small"
+        tone={after < before ? 'loss' : 'gain'}
+        strong
+        style={[styles.figures, styles.moved]}
+      >
+        {moved}
+      </Text>
+    </ListItem>
   );
 }
 
@@ -91,10 +92,8 @@ export function RatingChanges({ match }) {
 }
 
 const useStyles = themedStyles((palette) => ({
-  row: { justifyContent: 'flex-end', rowGap: 0 },
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: textRoom(110) },
-  figures: { fontVariant: ['tabular-nums'] },
-  moved: { minWidth: textRoom(44), textAlign: 'right' },
+  figures: { flexShrink: 0, fontVariant: ['tabular-nums'] },
+  moved: { minWidth: textRoom(40), textAlign: 'right' },
   track: { height: 8, borderRadius: RADIUS.round, backgroundColor: palette.line },
   chance: { height: 8, borderRadius: RADIUS.round, backgroundColor: palette.action },
 }));

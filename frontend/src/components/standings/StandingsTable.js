@@ -108,6 +108,6 @@ const useStyles = themedStyles((palette) => ({
   row: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACE.md },
   ruled: { minHeight: 48, borderTopWidth: 1, borderTopColor: palette.line },
   mine: { backgroundColor: palette.highlight },
-  player: { flexGrow: 1, flexShrink: 0, width: textRoom(56) },
+  player: { flexGrow: 1, flexShrink: 0, width: textRoom(46) },
   figure: { flexShrink: 0, textAlign: 'right', fontVariant: ['tabular-nums'] },
 }));

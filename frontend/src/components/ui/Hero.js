@@ -9,6 +9,8 @@ import { Row, Stack } from './Stack';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
+const roomFor = (label) => ({ flexBasis: textRoom(Math.max(6, label.length) * 9.5 + 14) });
+
 /**
  * The dark card at the top of a screen. `stats` is up to three `{ label, value }`, and `picker`,
  * `{ label, onPress }`, makes the title a control.
@@ -49,7 +51,7 @@ export function Hero({ leading, eyebrow, title, picker, stats, centred, children
       {stats && (
         <Row wrap style={styles.tiles}>
           {stats.map(({ label, value }) => (
-            <Stack key={label} gap="none" accessible style={styles.tile}>
+            <Stack key={label} gap="none" accessible style={[styles.tile, roomFor(label)]}>
               <Text kind="eyebrow" tone="heroMuted">
                 {label}
               </Text>
@@ -82,7 +84,6 @@ const useStyles = themedStyles((palette) => ({
   tile: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: textRoom(78),
     paddingVertical: 10,
     paddingLeft: 10,
     paddingRight: 4,

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { TOUCH } from '../../styles/tokens';
+import { SPACE, TOUCH } from '../../styles/tokens';
 import { Button } from './Button';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
@@ -9,7 +9,7 @@ export function Section({ title, action, children }) {
   return (
     <Stack gap="none">
       <Row spread style={styles.head}>
-        <Text kind="heading" heading>
+        <Text kind="heading" heading style={styles.title}>
           {title}
         </Text>
         {action && <Button kind="link" {...action} />}
@@ -19,4 +19,7 @@ export function Section({ title, action, children }) {
   );
 }
 
-const styles = StyleSheet.create({ head: { minHeight: TOUCH, marginTop: -4 } });
+const styles = StyleSheet.create({
+  head: { minHeight: TOUCH, marginTop: -4 },
+  title: { paddingVertical: SPACE.sm },
+});

@@ -18,6 +18,8 @@ export function Text({
   const tones = useTones();
   return (
     <NativeText
+      // Browsers would turn a whole English sentence round if it began with an Arabic or Hebrew name.
+      dir="ltr"
       {...(heading && { role: 'heading', 'aria-level': HEADING_LEVELS[kind] ?? 3 })}
       style={[
         styles[kind],
