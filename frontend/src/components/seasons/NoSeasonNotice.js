@@ -1,1 +1,35 @@
-export const NoSeasonNotice = () => null;
+import { openSeasonOn, SEASON_CLOSED_TEXT, seasonsCovering } from '@doubles/rules';
+import { useNavigation } from '@react-navigation/native';
+import { useSeasons } from '../../hooks/queries/useGroupData';
+import { useGroup } from '../../hooks/useGroup';
+import { useToday } from '../../hooks/useToday';
+import { Notice } from '../ui';
+
+/** Tells an admin when no open season covers today. */
+export function NoSeasonNotice() {
+  const navigation = useNavigation();
+  const { isAdmin } = useGroup();
+  const seasons = useSeasons().data;
+  const today = useToday();
+  if (!isAdmin || !seasons || openSeasonOn(seasons, today)) return null;
+
+  const [closed] = seasonsCovering(seasons, today);
+  return closed ? (
+    <Notice
+      icon="calendar"
+      title={SEASON_CLOSED_TEXT}
+      text={`Today’s matches can’t be recorded until you reopen ${closed.name} or start a new season.`}
+      action={{ label: 'Manage seasons', onPress: () => navigation.navigate('Seasons') }}
+    />
+  ) : (
+    <Notice
+      icon="calendar"
+      title="No season covers today"
+      text="Matches still count for ratings, but for no season’s table."
+      action={{
+        label: 'Start a season',
+        onPress: () => navigation.navigate('SeasonForm', { seasonId: 'new' }),
+      }}
+    />
+  );
+}

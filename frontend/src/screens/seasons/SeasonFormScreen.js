@@ -1,1 +1,25 @@
-export const SeasonFormScreen = () => null;
+import { Page } from '../../components/layout/Page';
+import { EditSeasonForm } from '../../components/seasons/EditSeasonForm';
+import { NewSeasonForm } from '../../components/seasons/NewSeasonForm';
+import { Button, EmptyState, Loaded } from '../../components/ui';
+import { useSeasons } from '../../hooks/queries/useGroupData';
+
+export function SeasonFormScreen({ navigation, route }) {
+  const { seasonId } = route.params;
+  const query = useSeasons();
+  const season = query.data?.find(({ id }) => id === seasonId);
+  if (season) return <EditSeasonForm key={season.id} season={season} />;
+  if (query.data && seasonId === 'new') return <NewSeasonForm seasons={query.data} />;
+
+  return (
+    <Page title="Season">
+      <Loaded query={query}>
+        {() => (
+          <EmptyState title="No such season" text="It may belong to another of your groups.">
+            <Button label="See all seasons" onPress={() => navigation.popTo('Seasons')} />
+          </EmptyState>
+        )}
+      </Loaded>
+    </Page>
+  );
+}

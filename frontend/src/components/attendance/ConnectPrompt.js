@@ -1,0 +1,17 @@
+import { useNavigation } from '@react-navigation/native';
+import { Card, ListItem } from '../ui';
+
+export function ConnectPrompt() {
+  const navigation = useNavigation();
+  return (
+    <Card list>
+      <ListItem
+        icon="ticked"
+        title="Connect attendance"
+        detail="Get even matchups for whoever is coming"
+        spoken="Connect attendance"
+        onPress={() => navigation.navigate('Attendance')}
+      />
+    </Card>
+  );
+}

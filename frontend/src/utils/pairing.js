@@ -1,0 +1,13 @@
+export const lacksPartner = (team) => team.length < 2;
+
+/** Takes an entered player out. Anyone else partners whoever is waiting, or starts a new team. */
+export function toggleEntrant(teams, playerId) {
+  if (teams.flat().includes(playerId)) {
+    return teams
+      .map((team) => team.filter((id) => id !== playerId))
+      .filter((team) => team.length > 0);
+  }
+  const waiting = teams.find(lacksPartner);
+  if (!waiting) return [...teams, [playerId]];
+  return teams.map((team) => (team === waiting ? [...team, playerId] : team));
+}
