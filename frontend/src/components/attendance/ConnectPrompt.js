@@ -9,7 +9,6 @@ export function ConnectPrompt() {
         icon="ticked"
         title="Connect attendance"
         detail="Get even matchups for whoever is coming"
-        spoken="Connect attendance"
         onPress={() => navigation.navigate('Attendance')}
       />
     </Card>
