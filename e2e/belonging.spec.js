@@ -71,18 +71,18 @@ test('a guest added mid-match later joins, is linked, and can be unlinked', asyn
   await joinAll(group, [gustav]);
   await page.goto('/group');
   await see(page, 'Gustav');
-  await tap(page, 'Gus');
+  await tap(page, 'Gus Guest');
   await tapInSheet(page, 'Link to member');
   await tapInSheet(page, /^Gustav/);
   await see(page, /^1 match will move to Gustav/);
   await tapInSheet(page, 'Link');
-  await expect(control(page, 'Gus')).toBeHidden();
+  await expect(control(page, 'Gus Guest')).toBeHidden();
   expect(await ratingOf(gustav)).toBe(1516);
 
   await tap(page, 'Gustav');
   await tapInSheet(page, 'Unlink guest Gus');
   await tapInSheet(page, 'Unlink');
-  await expect(control(page, 'Gus')).toBeVisible();
+  await expect(control(page, 'Gus Guest')).toBeVisible();
   expect(await ratingOf(gustav)).toBe(1500);
 });
 
@@ -99,11 +99,11 @@ test('an admin renames the group, and renames and retires a guest', async ({ clu
   await tapInSheet(page, 'Save name');
   await see(page, '<b>Mondays</b>');
 
-  await tap(page, 'Guest 0');
+  await tap(page, 'Guest 0 Guest');
   await tapInSheet(page, 'Rename');
   await field(page, 'Guest’s name').fill('Zoë');
   await tapInSheet(page, 'Save name');
-  await tap(page, 'Zoë');
+  await tap(page, 'Zoë Guest');
   await tapInSheet(page, /^Retire guest/);
   await see(page, 'No longer playing');
 });

@@ -16,7 +16,7 @@ test('Matches filters by player and season, and its address keeps the filter', a
   const page = await openPhone({ as: ann, path: '/matches' });
   await expect(results(page)).toHaveCount(3);
 
-  await tap(page, 'Player: all');
+  await tap(page, 'Player: All players');
   await tapInSheet(page, /^Di/);
   await expect(results(page)).toHaveCount(2);
   await tap(page, 'Season: All time');
@@ -53,7 +53,7 @@ test('a profile reads by touch, and leads to the record with and against a partn
   await record('6-3 6-4', { playedOn: '2025-03-03' });
   await record('2-6 1-2u', {}, [ann, cy, bo, di]);
   const page = await openPhone({ as: ann, path: '/standings' });
-  await tap(page, 'About Set difference');
+  await tap(page, 'About Sets, Set difference');
   await see(page, /^Completed sets won, less those lost/);
   await tap(page, 'OK');
 
@@ -63,7 +63,7 @@ test('a profile reads by touch, and leads to the record with and against a partn
   await see(page, '3 Mar 2025');
   await see(page, '1516');
 
-  await tap(page, 'Bo, Won 1, lost 0 together');
+  await tap(page, 'Bo Won 1, lost 0 together');
   await page.reload();
   await see(page, 'Played 1. Ann won 0, Bo won 1.');
   await see(page, 'Played 1. They won 1 and lost 0.');

@@ -23,7 +23,7 @@ module.exports = {
   android: {
     package: appId,
     adaptiveIcon: { foregroundImage: './assets/emblem.png', backgroundColor: CLUB_GREEN },
-    // Libraries add these by default. The system's picker needs none, and calendars are only read.
+    // Libraries add these by default. The system's picker needs none, and no advert id is read.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',

@@ -35,6 +35,9 @@
       #root:empty {
         background: #123524 url('/icon-192.png') center / 96px no-repeat;
       }
+      [data-initial]::before {
+        content: attr(data-initial);
+      }
       @media (prefers-color-scheme: dark) {
         html {
           background: #0d1712;

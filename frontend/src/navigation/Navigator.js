@@ -17,6 +17,7 @@ import { ToastHost } from '../components/layout/ToastHost';
 import { Skeleton } from '../components/ui';
 import { stageOf, useAccount } from '../store/account';
 import { track } from '../store/analytics';
+import { closeSheet } from '../store/overlay';
 import { usePalette } from '../styles/scheme';
 import { PALETTES } from '../styles/tokens';
 import { ADDRESSES, ROUTES } from './routes';
@@ -59,7 +60,10 @@ export function Navigator() {
 
   function onScreenShown() {
     const { key, name } = container.getCurrentRoute();
-    if (key !== shownKey.current) track('screen_viewed', name);
+    if (key === shownKey.current) return;
+    // The browser's Back button can leave a screen from under its sheet.
+    if (shownKey.current) closeSheet();
+    track('screen_viewed', name);
     shownKey.current = key;
   }
 

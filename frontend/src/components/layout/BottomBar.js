@@ -9,7 +9,7 @@ export function BottomBar({ tabs, state, navigation, insets }) {
   const hasGroup = Boolean(useGroup());
 
   return (
-    <View style={styles.layer}>
+    <View style={[styles.layer, hasGroup && styles.raised]}>
       {hasGroup && (
         <View style={styles.recordRow}>
           <Tappable
@@ -60,10 +60,11 @@ const RECORD_ROW = RECORD_SIZE + SPACE.md;
 
 const useStyles = themedStyles((palette) => ({
   layer: { pointerEvents: 'box-none' },
+  // Reaches up over the screen, so that the floating button is within its bounds.
+  raised: { marginTop: -RECORD_ROW },
   recordRow: {
     ...COLUMN,
     height: RECORD_ROW,
-    marginTop: -RECORD_ROW,
     paddingRight: SPACE.lg,
     alignItems: 'flex-end',
     pointerEvents: 'box-none',

@@ -22,6 +22,7 @@ function ChangeRow({ change: { userId, before, after }, format }) {
       title={player.label}
       detail={!isRoomy && steps}
       spoken={`${player.label}: from ${ratingText(before)} to ${ratingText(after)}, ${moved}`}
+      content="figures"
       onPress={() => navigation.push('Player', { playerId: userId })}
     >
       {isRoomy && (

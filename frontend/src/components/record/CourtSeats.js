@@ -10,14 +10,15 @@ function Seat({ playerId, team, isNext, onStand, onFind }) {
   const roster = useRoster();
   const isRoomy = useIsRoomy();
   if (!playerId) {
+    const prompt = isNext ? 'Tap a name' : 'Player';
     return (
       <Tappable
-        label={`Choose a player for team ${team}`}
+        label={`${prompt}, for team ${team}`}
         onPress={onFind}
         style={[styles.seat, styles.empty, isNext && styles.next]}
       >
         <Text kind="small" tone={isNext ? 'heroText' : 'courtLine'} numberOfLines={1}>
-          {isNext ? 'Tap a name' : 'Player'}
+          {prompt}
         </Text>
       </Tappable>
     );

@@ -38,7 +38,11 @@ export function StandingsTable({ rows, rankColumn = RANK, columns }) {
   const heading = (column) => (
     <Tappable
       key={column.name}
-      label={`About ${column.name}`}
+      label={
+        column.heading === column.name
+          ? `About ${column.name}`
+          : `About ${column.heading}, ${column.name}`
+      }
       onPress={() => inform(column.name, column.help)}
       style={column.box}
     >
@@ -57,6 +61,7 @@ export function StandingsTable({ rows, rankColumn = RANK, columns }) {
       <Tappable
         key={row.playerId}
         label={`${player.label}: ${spoken}`}
+        content="figures"
         onPress={() => navigation.navigate('Player', { playerId: row.playerId })}
         style={[styles.row, styles.ruled, row.playerId === myId && styles.mine]}
       >

@@ -1,7 +1,8 @@
 import { Image } from 'expo-image';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { mediaAddress } from '../../services/api/client';
 import { AVATAR_COLOURS, PALETTES, RADIUS } from '../../styles/tokens';
+import { Initial } from './Initial';
 
 /** A player's photo over their initial. `previewUri` shows a picture that is not uploaded yet. */
 export function Avatar({ player, size = 28, previewUri, style }) {
@@ -9,9 +10,10 @@ export function Avatar({ player, size = 28, previewUri, style }) {
   const backgroundColor = AVATAR_COLOURS[(player.order ?? 0) % AVATAR_COLOURS.length];
   return (
     <View aria-hidden style={[styles.disc, { width: size, height: size, backgroundColor }, style]}>
-      <Text allowFontScaling={false} style={[styles.initial, { fontSize: size * 0.44 }]}>
-        {[...(player.displayName || '?')][0].toUpperCase()}
-      </Text>
+      <Initial
+        letter={[...(player.displayName || '?')][0].toUpperCase()}
+        style={[styles.initial, { fontSize: size * 0.44 }]}
+      />
       {uri && <Image source={uri} accessibilityLabel="" style={StyleSheet.absoluteFill} />}
     </View>
   );

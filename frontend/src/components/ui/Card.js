@@ -8,7 +8,7 @@ export function Card({ list, flush, label, onPress, style, ...rest }) {
   const styles = useStyles();
   const look = [styles.card, list && styles.list, flush && styles.flush, style];
   return onPress ? (
-    <Tappable label={label} onPress={onPress} style={look} {...rest} />
+    <Tappable label={label} content="figures" onPress={onPress} style={look} {...rest} />
   ) : (
     <Stack style={look} {...rest} />
   );

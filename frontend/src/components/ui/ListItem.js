@@ -35,6 +35,7 @@ export function ListItem({
   return (
     <Tappable
       label={spoken ?? (detail ? `${title}, ${detail}` : title)}
+      content="words"
       onPress={onPress}
       style={styles.item}
       {...rest}

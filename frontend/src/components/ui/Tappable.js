@@ -1,12 +1,29 @@
-import { Pressable, StyleSheet } from 'react-native';
+import { Platform, Pressable, StyleSheet, View } from 'react-native';
 import { TOUCH } from '../../styles/tokens';
 
-/** The base of every control: labelled, big enough for a thumb, and visibly pressed. */
-export function Tappable({ label, role = 'button', disabled, onPress, style, ...rest }) {
+const isWeb = Platform.OS === 'web';
+
+/**
+ * The base of every control: labelled, big enough for a thumb, and visibly pressed. Voice control
+ * needs a label to hold the words on show, so a control with more than that sets `content`:
+ *
+ *   "words"    a browser names it by all the text in it
+ *   "figures"  scores or columns that make no sense read in order, so `label` stands in for them
+ */
+export function Tappable({
+  label,
+  content,
+  role = 'button',
+  disabled,
+  onPress,
+  style,
+  children,
+  ...rest
+}) {
   return (
     <Pressable
       role={role}
-      aria-label={label}
+      aria-label={isWeb && content ? undefined : label}
       disabled={disabled}
       onPress={() => onPress()}
       style={({ pressed }) => [
@@ -16,7 +33,15 @@ export function Tappable({ label, role = 'button', disabled, onPress, style, ...
         disabled && styles.disabled,
       ]}
       {...rest}
-    />
+    >
+      {isWeb && content === 'figures' ? (
+        <View role="img" aria-label={label} style={styles.unboxed}>
+          {children}
+        </View>
+      ) : (
+        children
+      )}
+    </Pressable>
   );
 }
 
@@ -24,4 +49,5 @@ const styles = StyleSheet.create({
   target: { minHeight: TOUCH, minWidth: TOUCH, justifyContent: 'center' },
   pressed: { opacity: 0.6 },
   disabled: { opacity: 0.5 },
+  unboxed: { display: 'contents' },
 });

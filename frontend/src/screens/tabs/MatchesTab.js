@@ -106,7 +106,7 @@ export function MatchesTab({ navigation, route }) {
           icon="person"
           opens
           label={player?.label ?? 'All players'}
-          spoken={`Player: ${player?.label ?? 'all'}`}
+          spoken={`Player: ${player?.label ?? 'All players'}`}
           onPress={choosePlayer}
         />
         <Chip

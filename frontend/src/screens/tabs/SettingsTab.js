@@ -54,7 +54,6 @@ export function SettingsTab({ navigation }) {
           leading={<Avatar player={{ ...me, order }} size={44} />}
           title={me.displayName}
           detail={me.email}
-          spoken="Edit profile"
           onPress={open('EditProfile')}
         />
         {unsentCount > 0 && (

@@ -31,7 +31,7 @@ async function sendInOrder() {
       (match) => isOwnerHere() && keepSavedMatch(match),
     );
     if (result?.refusal && isOwnerHere())
-      showToast('A match is not saved yet. Open it to see why.');
+      showToast('A match needs your attention before it counts.');
     failures = 0;
   }
 }
