@@ -7,8 +7,7 @@ export const toTenths = (rating) => Math.round(rating * 10);
 export const fromTenths = (tenths) => tenths / 10;
 
 /** A team's expected score, given each team's mean rating in tenths. */
-export const winChance = (teamTenths, rivalTenths) =>
-  1 / (1 + 10 ** ((rivalTenths - teamTenths) / 4000));
+const winChance = (teamTenths, rivalTenths) => 1 / (1 + 10 ** ((rivalTenths - teamTenths) / 4000));
 
 /** The tenths that each winner gains and each loser gives up. */
 export const tenthsAtStake = (winnerTenths, loserTenths) =>

@@ -1,6 +1,6 @@
 import { LIMITS } from './limits.js';
 
-export const INVITE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
+const INVITE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 export const INVITE_LENGTH = 8;
 export const CODE_NOT_RECOGNISED_TEXT = 'Code not recognised';
 

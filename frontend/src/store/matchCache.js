@@ -6,7 +6,7 @@ export const matchListKey = (groupId, { playerId, seasonId } = {}) =>
 
 export const matchKey = (groupId, matchId) => cacheKeys.group(groupId, 'match', matchId);
 
-export const newestFirst = (a, b) =>
+const newestFirst = (a, b) =>
   b.playedOn.localeCompare(a.playedOn) || b.createdAt.localeCompare(a.createdAt);
 
 /** A match as some cached list has it, so that its own screen opens at once and offline. */
