@@ -46,6 +46,7 @@ module.exports = {
         microphonePermission: false,
       },
     ],
+    // On Android this adds WRITE_CALENDAR too: the library refuses to read without it.
     [
       'expo-calendar',
       {

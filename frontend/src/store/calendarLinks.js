@@ -44,7 +44,9 @@ export function useCalendarLink(group) {
 }
 
 async function upload(userId, groupId, { series, sentDays }) {
-  const note = (changes) => setLink(userId, groupId, { series, sentDays, ...changes });
+  // An account that was deleted meanwhile must leave nothing behind.
+  const note = (changes) =>
+    currentUserId() === userId && setLink(userId, groupId, { series, sentDays, ...changes });
   if (!(await mayReadCalendar())) return note({ problem: 'denied' });
   const today = localDay(new Date());
   const records = await readSeries(series, today, CALENDAR_DAYS);

@@ -1,0 +1,72 @@
+import { signIn } from '../backend/tests/support/people.js';
+import { control, see, tap, tapInSheet } from './support/actions.js';
+import { expect, test } from './support/fixtures.js';
+
+const WORKOUT = /^Split step and go /;
+
+function countWakeLocks() {
+  window.locksHeld = 0;
+  navigator.wakeLock.request = async () => {
+    window.locksHeld += 1;
+    return { release: () => (window.locksHeld -= 1) };
+  };
+}
+
+test('a workout keeps time through the background, holds the screen on and is logged', async ({
+  club,
+  openPhone,
+}) => {
+  const ann = await signIn(club, 'Ann');
+  const page = await openPhone({ as: ann, path: '/exercises' });
+  await tap(page, 'Strength', 'checkbox');
+  await expect(control(page, WORKOUT)).toHaveCount(0);
+  await tap(page, 'Footwork', 'checkbox');
+  await tap(page, WORKOUT);
+
+  await page.evaluate(countWakeLocks);
+  const locksHeld = () => page.evaluate(() => window.locksHeld);
+  const start = Date.now();
+  // The clock jumps while no timer fires, as it does for an app in the background.
+  const jumpTo = (seconds) => page.clock.setFixedTime(start + seconds * 1000);
+  const countdown = page.getByRole('timer');
+
+  await jumpTo(0);
+  await tap(page, 'Start');
+  await expect(countdown).toHaveText('1:30');
+  await expect.poll(locksHeld).toBe(1);
+  await jumpTo(145);
+  await see(page, 'Step 3 of 15');
+  await expect(countdown).toHaveText('0:35');
+
+  await tap(page, 'Pause');
+  await expect.poll(locksHeld).toBe(0);
+  await jumpTo(1000);
+  await tap(page, 'Resume');
+  await jumpTo(1005);
+  await expect(countdown).toHaveText('0:30');
+  await tap(page, 'Next step');
+  await see(page, 'Step 4 of 15');
+  await jumpTo(5000);
+  await see(page, /^That’s the last step/);
+  await expect.poll(locksHeld).toBe(0);
+
+  await tap(page, 'Mark done');
+  await see(page, 'Your log');
+  await see(page, /^\d+ \w+ \d{4}, \d\d:\d\d$/);
+  expect(await ann.get('/me/session-logs')).toMatchObject([{ sessionId: 'split-step-and-go' }]);
+});
+
+test('the catalogue and timers work with no signal, and logging says that it needs one', async ({
+  club,
+  openPhone,
+}) => {
+  const page = await openPhone({ as: await signIn(club, 'Ann'), path: '/exercises' });
+  await see(page, 'Workouts that you mark done appear here.');
+  await page.context().setOffline(true);
+  await tap(page, WORKOUT);
+  await tap(page, 'Start');
+  await tap(page, 'Mark done');
+  await see(page, /^This needs a connection/);
+  await tapInSheet(page, 'OK');
+  await see(page, 'Step 1 of 15');
+});
