@@ -26,7 +26,14 @@ export function buildRoster(list) {
     players.flatMap((player) => [player, ...player.linkedGuests].map(({ id }) => [id, player])),
   );
   const get = (id) => byId.get(id) ?? newcomer(id);
-  return { players, get, teamName: (ids) => ids.map((id) => get(id).label).join(' & ') };
+  // Decided for the whole group, so that its cards all have one shape.
+  const hasLongNames = players.some(({ active, label }) => active && label.length > 9);
+  return {
+    players,
+    get,
+    hasLongNames,
+    teamName: (ids) => ids.map((id) => get(id).label).join(' & '),
+  };
 }
 
 export const byLabel = (a, b) => a.label.localeCompare(b.label);
@@ -38,3 +45,5 @@ export function searchPlayers(players, text) {
   const wanted = plainText(text);
   return players.filter((player) => plainText(player.label).includes(wanted));
 }
+
+export const firstName = ({ displayName }) => displayName.split(' ')[0];

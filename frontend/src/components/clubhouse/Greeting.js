@@ -3,6 +3,7 @@ import { useRoster } from '../../hooks/useGroup';
 import { useMinute } from '../../hooks/useToday';
 import { useMe } from '../../store/account';
 import { rankText, recordText } from '../../utils/numberText';
+import { firstName } from '../../utils/roster';
 import { Hero } from '../ui';
 
 function partOfDay(hour) {
@@ -17,7 +18,7 @@ export function Greeting({ season, rows }) {
   return (
     <Hero
       eyebrow={season?.name ?? 'All time'}
-      title={`Good ${partOfDay(new Date(useMinute()).getHours())}, ${me.displayName.split(' ')[0]}`}
+      title={`Good ${partOfDay(new Date(useMinute()).getHours())}, ${firstName(me)}`}
       stats={[
         { label: 'Rating', value: ratingText(useRoster().get(me.id).rating) },
         { label: 'Rank', value: row ? rankText(row.rank) : '–' },

@@ -11,7 +11,7 @@ export function Team({ ids, isWinner, tone = 'text', withoutFaces }) {
   const hasFaces = useIsRoomy() && !withoutFaces;
   const players = ids.map(roster.get);
   const name = roster.teamName(ids);
-  const isLong = name.length > ONE_LINE;
+  const isLong = roster.hasLongNames || name.length > ONE_LINE;
 
   return (
     <Row grow>

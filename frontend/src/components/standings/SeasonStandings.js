@@ -5,6 +5,7 @@ import { useStandings } from '../../hooks/queries/useGroupData';
 import { useRoster } from '../../hooks/useGroup';
 import { useToday } from '../../hooks/useToday';
 import { spanText } from '../../utils/dayText';
+import { firstName } from '../../utils/roster';
 import { Button, EmptyState, Hero, Loaded, Pill, Row } from '../ui';
 import { RECORD_COLUMNS } from './columns';
 import { offerSeasons } from './offerSeasons';
@@ -13,7 +14,9 @@ import { StandingsTable } from './StandingsTable';
 function leaderText(rows, roster) {
   const leaders = rows.filter((row) => row.rank === 1);
   if (leaders.length === 0) return '–';
-  return leaders.length === 1 ? roster.get(leaders[0].playerId).label : `${leaders.length} level`;
+  return leaders.length === 1
+    ? firstName(roster.get(leaders[0].playerId))
+    : `${leaders.length} level`;
 }
 
 export function SeasonStandings({ seasons }) {
