@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useRoster } from '../../hooks/useGroup';
 import { useStartMatch } from '../../hooks/useStartMatch';
 import { SPACE } from '../../styles/tokens';
+import { NetLine } from './NetLine';
 import { Team } from '../players/Team';
 import { Button, Card, Row, Text } from '../ui';
 
@@ -21,6 +22,7 @@ export function CourtCard({ court: { teamA, teamB, ratingA, ratingB }, number })
   return (
     <Card>
       <Side ids={teamA} rating={ratingA} />
+      <NetLine />
       <Side ids={teamB} rating={ratingB} />
       <Row spread style={styles.foot}>
         <Text kind="small" tone="muted">

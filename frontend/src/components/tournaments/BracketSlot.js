@@ -4,21 +4,25 @@ import { useRoster } from '../../hooks/useGroup';
 import { useStartMatch } from '../../hooks/useStartMatch';
 import { roundText, slotTeams } from '../../utils/bracketText';
 import { ResultCard } from '../matches/ResultCard';
+import { NetLine } from '../attendance/NetLine';
 import { Team } from '../players/Team';
-import { Button, Card, Pill, Row, Text } from '../ui';
+import { Button, Card, Pill, Row, Stack, Text } from '../ui';
 
 /** A slot's two lines: each a team, or the match whose winners will fill it. */
 function Sides({ tournament, slot }) {
   const feeder = (side) =>
     `${roundText(tournament, slot.round - 1)}, match ${slot.slot * 2 + side + 1}`;
   return [slot.teamIndexA, slot.teamIndexB].map((teamIndex, side) => (
-    <Row key={side}>
-      {teamIndex === null ? (
-        <Text tone="muted">Winners of {feeder(side).toLowerCase()}</Text>
-      ) : (
-        <Team ids={tournament.teams[teamIndex]} isWinner={teamIndex === slot.winnerTeamIndex} />
-      )}
-    </Row>
+    <Stack key={side} gap="sm">
+      {side > 0 && <NetLine />}
+      <Row>
+        {teamIndex === null ? (
+          <Text tone="muted">Winners of {feeder(side).toLowerCase()}</Text>
+        ) : (
+          <Team ids={tournament.teams[teamIndex]} isWinner={teamIndex === slot.winnerTeamIndex} />
+        )}
+      </Row>
+    </Stack>
   ));
 }
 
