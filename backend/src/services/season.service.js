@@ -4,7 +4,7 @@ import { Season } from '../models/season.model.js';
 import { oncePer } from '../utils/oncePer.js';
 import { invalid } from '../utils/Refusal.js';
 import { seasonIn } from './ledger/access.js';
-import { changeSetup } from './ledger/writes.js';
+import { UNCHANGED, changeSetup } from './ledger/writes.js';
 
 function seasonView({ results }, season) {
   const { id, groupId, name, startDate, endDate, status, closedAt } = season;
@@ -16,12 +16,22 @@ export const listSeasons = oncePer((book) =>
   book.seasons.map((season) => seasonView(book, season)),
 );
 
+/** A repeat of an open season gives that one, since a retry must not leave two that can't be deleted. */
 export async function addSeason(access, fields) {
-  const _id = newId();
-  const book = await changeSetup(access, ({ revision, session }) =>
-    Season.insertOne({ _id, groupId: access.groupId, order: revision, ...fields }, { session }),
-  );
-  return seasonView(book, seasonIn(book, _id));
+  const isRepeat = (season) =>
+    season.status === 'open' &&
+    Object.entries(fields).every(([name, value]) => season[name] === value);
+  let id;
+  const after = await changeSetup(access, ({ book, revision, session }) => {
+    const repeated = book.seasons.find(isRepeat);
+    id = repeated?.id ?? newId();
+    if (repeated) return UNCHANGED;
+    return Season.insertOne(
+      { _id: id, groupId: access.groupId, order: revision, ...fields },
+      { session },
+    );
+  });
+  return seasonView(after, seasonIn(after, id));
 }
 
 function closingFields(season, status, revision) {

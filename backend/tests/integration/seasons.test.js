@@ -90,3 +90,11 @@ test('a season’s dates stay in order, and moving them does not trap its matche
   await ann.delete(`${path}/matches/${match.id}`);
   expect(await verdictOf(ann.attempt.post(`${path}/matches/${match.id}/restore`))).toBe('200');
 });
+
+test('sending a new season twice makes one', async () => {
+  const { ann, path, addMarch } = await groupWithSeason();
+  const [first, second] = await Promise.all([addMarch(), addMarch()]);
+
+  expect(second.id).toBe(first.id);
+  expect(await ann.get(`${path}/seasons`)).toHaveLength(2);
+});

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useRoster } from '../../hooks/useGroup';
 import { useStartMatch } from '../../hooks/useStartMatch';
 import { SPACE } from '../../styles/tokens';
-import { NetLine } from './NetLine';
+import { NetLine } from '../players/NetLine';
 import { Team } from '../players/Team';
 import { Button, Card, Row, Text } from '../ui';
 

@@ -1,19 +1,25 @@
+import { matchWinner } from '@doubles/rules';
 import { useTournaments } from '../../hooks/queries/useGroupData';
-import { useRoster } from '../../hooks/useGroup';
+import { useGroup, useRoster } from '../../hooks/useGroup';
+import { useUnsent } from '../../hooks/useOutbox';
 import { roundText, slotTeams } from '../../utils/bracketText';
 import { Chip, offerChoices } from '../ui';
 
 /** Offers the open slots of running tournaments. Choosing one seats its two pairs. */
 export function RoundChip({ draft, change }) {
   const roster = useRoster();
+  // A round whose result is waiting on this device is taken, though the server can't know it yet.
+  const taken = useUnsent(useGroup().id)
+    .filter(({ discarded, entry }) => !discarded && matchWinner(entry.sets) !== 'none')
+    .map(({ entry }) => entry.tournamentMatchId);
+  const isOffered = ({ id, open }) =>
+    open && (id === draft.tournamentMatchId || !taken.includes(id));
   const slots = (useTournaments().data ?? []).flatMap((tournament) =>
-    tournament.matches
-      .filter((slot) => slot.open)
-      .map((slot) => ({
-        id: slot.id,
-        name: `${tournament.name}: ${roundText(tournament, slot.round)}`,
-        ...slotTeams(tournament, slot),
-      })),
+    tournament.matches.filter(isOffered).map((slot) => ({
+      id: slot.id,
+      name: `${tournament.name}: ${roundText(tournament, slot.round)}`,
+      ...slotTeams(tournament, slot),
+    })),
   );
   if (slots.length === 0 && !draft.tournamentMatchId) return null;
 

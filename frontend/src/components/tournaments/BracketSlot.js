@@ -4,7 +4,7 @@ import { useRoster } from '../../hooks/useGroup';
 import { useStartMatch } from '../../hooks/useStartMatch';
 import { roundText, slotTeams } from '../../utils/bracketText';
 import { ResultCard } from '../matches/ResultCard';
-import { NetLine } from '../attendance/NetLine';
+import { NetLine } from '../players/NetLine';
 import { Team } from '../players/Team';
 import { Button, Card, Pill, Row, Stack, Text } from '../ui';
 
