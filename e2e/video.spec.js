@@ -47,7 +47,7 @@ test('a clip with nobody in it plays, fails, is retried and is deleted', async (
   await see(page, 'Review failed', ANALYSIS);
 
   await page.goto('/videos');
-  await tap(page, /^Serve, .*Failed$/);
+  await tap(page, /^Serve .*Failed$/);
   const [{ id }] = await ann.get('/videos');
   await tap(page, 'Delete review');
   await tapInSheet(page, 'Delete');

@@ -1,17 +1,19 @@
 const { version } = require('./package.json');
 
-// The web app is served by the API itself, and a development build finds it through Metro.
-const isPhoneRelease = process.env.NODE_ENV === 'production' && !process.env.DOUBLES_WEB_BUILD;
-if (isPhoneRelease && !/^https:\/\/[^/\s]+\/?$/.test(process.env.EXPO_PUBLIC_API_URL ?? '')) {
-  throw new Error(
-    'A release build needs your server’s HTTPS address. Set EXPO_PUBLIC_API_URL, for example to https://tennis.example.org.',
-  );
+function checkApiAddress() {
+  // The web app is served by the API itself, and a development build finds it through Metro.
+  const isPhoneRelease = process.env.NODE_ENV === 'production' && !process.env.DOUBLES_WEB_BUILD;
+  if (isPhoneRelease && !/^https:\/\/[^/\s]+\/?$/.test(process.env.EXPO_PUBLIC_API_URL ?? '')) {
+    throw new Error(
+      'A release build needs your server’s HTTPS address. Set EXPO_PUBLIC_API_URL, for example to https://tennis.example.org.',
+    );
+  }
 }
 
 const appId = process.env.APP_ID ?? 'org.example.doublestennis';
 const CLUB_GREEN = '#123524';
 
-module.exports = {
+const config = {
   name: 'Doubles Tennis Tracker',
   slug: 'doubles-tennis-tracker',
   scheme: 'doublestennis',
@@ -59,4 +61,10 @@ module.exports = {
       { userTrackingPermission: 'Count which screens are used, on your club’s own server.' },
     ],
   ],
+};
+
+// A function, because Expo loads this file before it has set NODE_ENV.
+module.exports = () => {
+  checkApiAddress();
+  return config;
 };

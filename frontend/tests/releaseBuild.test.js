@@ -1,9 +1,14 @@
+import { spawnSync } from 'node:child_process';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { Platform } from 'react-native';
+import appConfig from '../app.config';
+
 function configWith(env) {
   const real = process.env;
   process.env = { ...real, EXPO_PUBLIC_API_URL: undefined, ...env };
   try {
-    jest.resetModules();
-    return require('../app.config');
+    return appConfig();
   } finally {
     process.env = real;
   }
@@ -24,4 +29,22 @@ test.each([
   { NODE_ENV: 'development' },
 ])('a build with %j goes ahead', (env) => {
   expect(configWith(env).scheme).toBe('doublestennis');
+});
+
+// The second is what Xcode and Gradle run for a release.
+test.each([
+  ['export', '--output-dir', 'dist-refused'],
+  ['export:embed', '--dev', 'false', '--bundle-output', path.join(tmpdir(), 'refused.bundle')],
+])('expo %s stops when there is no API address', (...args) => {
+  const { status, stderr, stdout } = spawnSync(
+    process.execPath,
+    [require.resolve('expo/bin/cli'), ...args, '--platform', Platform.OS],
+    {
+      cwd: path.dirname(require.resolve('../app.config')),
+      env: { PATH: process.env.PATH, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+      encoding: 'utf8',
+    },
+  );
+  expect(stdout + stderr).toContain('Set EXPO_PUBLIC_API_URL');
+  expect(status).not.toBe(0);
 });
