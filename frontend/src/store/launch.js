@@ -5,13 +5,13 @@ import { onOtherTabWrite } from '../services/device/otherTabs';
 import { currentUserId, useAccount } from './account';
 import { noteNetwork, noteReach, onReconnect } from './connection';
 import { loadOutbox, OUTBOX_PREFIX } from './outbox/items';
-import { reloadStores } from './persisted';
+import { KEPT_PREFIX, reloadStores } from './persisted';
 import { cacheKeys, serverCache } from './serverCache';
 import { ACCOUNT_KEY, handleRefusedToken, resumeSession } from './session';
 
 function followOtherTab(key) {
   if (key === ACCOUNT_KEY) resumeSession();
-  else if (key === 'drafts') reloadStores(key);
+  else if (key === `${KEPT_PREFIX}drafts`) reloadStores('drafts');
   else if (key.startsWith(OUTBOX_PREFIX) && currentUserId()) loadOutbox(currentUserId());
 }
 

@@ -2,26 +2,31 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { storage } from '../services/device/storage';
 
-/** A store that is kept on the device under `name`. Launch reads it back with `reloadStores`. */
+export const KEPT_PREFIX = 'kept/';
+
+// Modules load on first use, so launch reads every store's text for those that are made later.
+const texts = new Map();
+const stores = new Map();
+
+const keptStorage = createJSONStorage(() => ({
+  getItem: (key) => texts.get(key) ?? null,
+  setItem(key, text) {
+    texts.set(key, text);
+    return storage.setItem(key, text);
+  },
+}));
+
+/** A store that is kept on the device under `name`. */
 export function persistedStore(name, initial) {
-  const store = create(
-    persist(() => initial, {
-      name,
-      version: 1,
-      storage: createJSONStorage(() => storage),
-      skipHydration: true,
-    }),
-  );
-  stores.push(store);
-  return store;
+  const key = KEPT_PREFIX + name;
+  stores.set(key, create(persist(() => initial, { name: key, version: 1, storage: keptStorage })));
+  return stores.get(key);
 }
 
-const stores = [];
-
 /** Reads back the store kept under `name`, or all of them. */
-export const reloadStores = (name) =>
-  Promise.all(
-    stores
-      .filter((store) => !name || store.persist.getOptions().name === name)
-      .map((store) => store.persist.rehydrate()),
-  );
+export async function reloadStores(name = '') {
+  for (const [key, text] of await storage.entriesUnder(KEPT_PREFIX + name)) {
+    texts.set(key, text);
+    stores.get(key)?.persist.rehydrate();
+  }
+}

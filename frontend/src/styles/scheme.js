@@ -12,11 +12,10 @@ export const usePalette = () => PALETTES[useContext(Scheme)];
 
 /** Turns `palette => styles` into a hook that gives the current theme's style sheet. */
 export function themedStyles(build) {
-  const sheets = {
-    light: StyleSheet.create(build(PALETTES.light)),
-    dark: StyleSheet.create(build(PALETTES.dark)),
-  };
+  const sheets = new Map();
+  const sheetFor = (palette) =>
+    sheets.get(palette) ?? sheets.set(palette, StyleSheet.create(build(palette))).get(palette);
   return function useStyles() {
-    return sheets[useContext(Scheme)];
+    return sheetFor(usePalette());
   };
 }

@@ -16,9 +16,9 @@ export const storage = {
     }
   },
 
-  async valuesUnder(prefix) {
+  async entriesUnder(prefix) {
     const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
     const pairs = await AsyncStorage.multiGet(keys);
-    return pairs.map(([, text]) => text).filter(Boolean);
+    return pairs.filter(([, text]) => text);
   },
 };

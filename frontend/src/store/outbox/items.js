@@ -29,8 +29,8 @@ const keyOf = ({ userId, clientId }) => `${OUTBOX_PREFIX}${userId}/${clientId}`;
 const writing = new Mutex();
 
 async function readAll(userId) {
-  const texts = await storage.valuesUnder(`${OUTBOX_PREFIX}${userId}/`);
-  return texts.map((text) => JSON.parse(text)).sort((a, b) => a.queuedAt - b.queuedAt);
+  const entries = await storage.entriesUnder(`${OUTBOX_PREFIX}${userId}/`);
+  return entries.map(([, text]) => JSON.parse(text)).sort((a, b) => a.queuedAt - b.queuedAt);
 }
 
 /** Reads an account's items from disk, oldest first, and shows them to the screens. */
