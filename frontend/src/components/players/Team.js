@@ -3,7 +3,7 @@ import { useRoster } from '../../hooks/useGroup';
 import { useIsRoomy } from '../../styles/typeScale';
 import { Avatar, Icon, Row, Stack, Text } from '../ui';
 
-const ONE_LINE = 18;
+const ONE_LINE = 21;
 
 /** A pair's faces and names, filling the row that it is in. Long names get a line each. */
 export function Team({ ids, isWinner, tone = 'text', withoutFaces }) {

@@ -18,7 +18,8 @@ export function StandingsTable({ rows, rankColumn = RANK, columns }) {
   const navigation = useNavigation();
   const roster = useRoster();
   const myId = useMe().id;
-  const isRoomy = useIsRoomy();
+  // Years of results need the width that faces would take.
+  const isRoomy = useIsRoomy() && !rows.some((row) => row.played >= 100);
   const [shown, showAll] = useFirstRows(rows);
   const formatRating = ratingColumn(rows.map((row) => row.rating));
 
