@@ -1,10 +1,13 @@
-import { addGuests, groupOfFour } from '../backend/tests/support/scorebook.js';
+import { addGuests, groupOfFour } from '../backend/tests/support/groups.js';
 import { control, see, tap, tapGames, tapInSheet, text } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
 import { today } from './support/today.js';
 
-test('check 8: six attendees make one court, with two sitting out', async ({ club, openPhone }) => {
-  const { ann, bo, cy, di, group, path, record } = await groupOfFour(club);
+test('check 8: six attendees make one court, with two sitting out', async ({
+  server,
+  openPhone,
+}) => {
+  const { ann, bo, cy, di, group, path, record } = await groupOfFour(server);
   const guests = await addGuests(ann, group, 3);
   await record('6-3 6-4', {}, [ann, bo, guests[0], guests[1]]);
 
@@ -34,8 +37,8 @@ test('check 8: six attendees make one court, with two sitting out', async ({ clu
   expect(latest).toMatchObject({ teamA: [ann.id, guests[0].id], teamB: [bo.id, cy.id] });
 });
 
-test('members see no prompt, and can’t connect a source', async ({ club, openPhone }) => {
-  const { bo } = await groupOfFour(club);
+test('members see no prompt, and can’t connect a source', async ({ server, openPhone }) => {
+  const { bo } = await groupOfFour(server);
   const page = await openPhone({ as: bo });
   await see(page, 'Ready for the first match');
   await expect(control(page, /^Connect attendance/)).toHaveCount(0);
@@ -44,10 +47,10 @@ test('members see no prompt, and can’t connect a source', async ({ club, openP
 });
 
 test('fewer than four is said, failed ticks are kept, and disconnecting clears it', async ({
-  club,
+  server,
   openPhone,
 }) => {
-  const { ann, bo, path } = await groupOfFour(club);
+  const { ann, bo, path } = await groupOfFour(server);
   await ann.put(`${path}/attendance-source`, { type: 'list' });
   await ann.put(`${path}/attendance/${today()}`, { attendees: [ann.id, bo.id] });
   const page = await openPhone({ as: ann });

@@ -1,5 +1,5 @@
 import { PRACTICE_NOTE } from '@doubles/rules';
-import { groupOfFour } from '../backend/tests/support/scorebook.js';
+import { groupOfFour } from '../backend/tests/support/groups.js';
 import { field, openTab, see, tap, tapInSheet, text } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
 
@@ -10,8 +10,8 @@ async function ask(page, words) {
   await tap(page, 'Send');
 }
 
-test('a conversation with the coach', async ({ club, openPhone }) => {
-  const { ann, bo, cy, path, record } = await groupOfFour(club);
+test('a conversation with the coach', async ({ server, openPhone }) => {
+  const { ann, bo, cy, path, record } = await groupOfFour(server);
   await record();
   for (const displayName of ['Sam Jones', 'Sam Patel']) {
     await ann.post(`${path}/guests`, { displayName });
@@ -52,8 +52,8 @@ test('a conversation with the coach', async ({ club, openPhone }) => {
   await see(await openPhone({ as: bo, path: '/coach/chat' }), 'Ask about your game');
 });
 
-test('a question that cannot be sent is explained and kept', async ({ club, openPhone }) => {
-  const { ann, group } = await groupOfFour(club);
+test('a question that cannot be sent is explained and kept', async ({ server, openPhone }) => {
+  const { ann, group } = await groupOfFour(server);
   const page = await openPhone({ as: ann, path: '/coach/chat' });
   await see(page, 'Ask about your game');
   await ask(page, 'x'.repeat(1001));

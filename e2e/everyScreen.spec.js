@@ -1,6 +1,6 @@
 import axe from 'axe-core';
 import { signIn } from '../backend/tests/support/people.js';
-import { newGroup } from '../backend/tests/support/scorebook.js';
+import { newGroup } from '../backend/tests/support/groups.js';
 import { control, tap } from './support/actions.js';
 import { awkwardGroup } from './support/awkwardGroup.js';
 import { expect, test } from './support/fixtures.js';
@@ -40,18 +40,18 @@ for (const { width, height, ...settings } of DISPLAYS) {
   const display = { viewport: { width, height }, ...settings, timezoneId: 'UTC' };
 
   test(`every screen opens from its address, fits and passes axe at ${width} wide`, async ({
-    club,
+    server,
     openPhone,
   }) => {
     test.slow();
-    const { admin, group, addresses } = await awkwardGroup(club);
-    const founder = await signIn(club, 'Eli');
+    const { admin, group, addresses } = await awkwardGroup(server);
+    const founder = await signIn(server, 'Eli');
     await newGroup(founder);
     const visits = [
       [admin, addresses],
       [founder, ['/', '/matches', '/standings']],
-      [await signIn(club, 'Fay'), ['/']],
-      [await signIn(club), ['/setup']],
+      [await signIn(server, 'Fay'), ['/']],
+      [await signIn(server), ['/setup']],
       [undefined, ['/welcome']],
     ];
 
@@ -60,7 +60,7 @@ for (const { width, height, ...settings } of DISPLAYS) {
       for (const path of paths) {
         await page.goto(path);
         expect.soft(await faultsOn(page), path).toEqual([]);
-        expect.soft(page.url()).toBe(club.url + path);
+        expect.soft(page.url()).toBe(server.url + path);
         await expect.soft(control(page, 'Try again'), path).toHaveCount(0);
       }
     }

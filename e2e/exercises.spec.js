@@ -12,11 +12,11 @@ function countWakeLocks() {
   };
 }
 
-test('a workout keeps time through the background, holds the screen on and is logged', async ({
-  club,
+test('an exercise keeps time through the background, holds the screen on and is logged', async ({
+  server,
   openPhone,
 }) => {
-  const ann = await signIn(club, 'Ann');
+  const ann = await signIn(server, 'Ann');
   const page = await openPhone({ as: ann, path: '/exercises' });
   await tap(page, 'Strength', 'checkbox');
   await expect(control(page, WORKOUT)).toHaveCount(0);
@@ -57,11 +57,11 @@ test('a workout keeps time through the background, holds the screen on and is lo
 });
 
 test('the catalogue and timers work with no signal, and logging says that it needs one', async ({
-  club,
+  server,
   openPhone,
 }) => {
-  const page = await openPhone({ as: await signIn(club, 'Ann'), path: '/exercises' });
-  await see(page, 'Workouts that you mark done appear here.');
+  const page = await openPhone({ as: await signIn(server, 'Ann'), path: '/exercises' });
+  await see(page, 'Exercises that you mark done appear here.');
   await page.context().setOffline(true);
   await tap(page, WORKOUT);
   await tap(page, 'Start');

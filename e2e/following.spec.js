@@ -1,14 +1,14 @@
-import { addGuests, groupOfFour } from '../backend/tests/support/scorebook.js';
+import { addGuests, groupOfFour } from '../backend/tests/support/groups.js';
 import { control, see, tap, tapInSheet, text } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
 
 const results = (page) => control(page, / beat /);
 
 test('Matches filters by player and season, and its address keeps the filter', async ({
-  club,
+  server,
   openPhone,
 }) => {
-  const { ann, bo, cy, group, record } = await groupOfFour(club);
+  const { ann, bo, cy, group, record } = await groupOfFour(server);
   const [guest] = await addGuests(ann, group, 1);
   await record('6-1');
   await record('6-2', {}, [ann, bo, cy, guest]);
@@ -27,11 +27,11 @@ test('Matches filters by player and season, and its address keeps the filter', a
   await expect(results(page)).toHaveAccessibleName(/6–1/);
 });
 
-test('a long book pages to its first match while drawing only a window of it', async ({
-  club,
+test('a long scorebook pages to its first match while drawing only a window of it', async ({
+  server,
   openPhone,
 }) => {
-  const { ann, record } = await groupOfFour(club);
+  const { ann, record } = await groupOfFour(server);
   await record('6-0', { playedOn: '2015-01-01' });
   await Promise.all(Array.from({ length: 300 }, () => record('6-1', { allowDuplicate: true })));
   const page = await openPhone({ as: ann, path: '/matches' });
@@ -46,10 +46,10 @@ test('a long book pages to its first match while drawing only a window of it', a
 });
 
 test('a profile reads by touch, and leads to the record with and against a partner', async ({
-  club,
+  server,
   openPhone,
 }) => {
-  const { ann, bo, cy, di, record } = await groupOfFour(club);
+  const { ann, bo, cy, di, record } = await groupOfFour(server);
   await record('6-3 6-4', { playedOn: '2025-03-03' });
   await record('2-6 1-2u', {}, [ann, cy, bo, di]);
   const page = await openPhone({ as: ann, path: '/standings' });
@@ -70,8 +70,8 @@ test('a profile reads by touch, and leads to the record with and against a partn
   await expect(text(page, 'Unfinished')).toHaveCount(1);
 });
 
-test('a pull on the list fetches a new result without waiting', async ({ club, openPhone }) => {
-  const { bo, record } = await groupOfFour(club);
+test('a pull on the list fetches a new result without waiting', async ({ server, openPhone }) => {
+  const { bo, record } = await groupOfFour(server);
   const page = await openPhone({ as: bo, path: '/matches' });
   await see(page, 'No matches yet');
   await record('6-3');

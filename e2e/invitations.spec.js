@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import { newEmail, signIn } from '../backend/tests/support/people.js';
-import { groupOfFour, newGroup } from '../backend/tests/support/scorebook.js';
+import { groupOfFour, newGroup } from '../backend/tests/support/groups.js';
 import {
   control,
   field,
@@ -17,10 +17,10 @@ const spaced = (code) => `${code.slice(0, 4)} ${code.slice(4)}`;
 const isActive = (page, name) => expect(control(page, `${name}. Switch group`)).toBeVisible();
 
 test('a newcomer goes from the link to the Clubhouse, through restarts on the way', async ({
-  club,
+  server,
   openPhone,
 }) => {
-  const { ann, group } = await groupOfFour(club);
+  const { ann, group } = await groupOfFour(server);
   const organiser = await openPhone({ as: ann, path: '/invite' });
   const page = await openPhone({ path: new URL(group.inviteUrl).pathname });
   await see(page, 'Monday Group');
@@ -30,7 +30,7 @@ test('a newcomer goes from the link to the Clubhouse, through restarts on the wa
   const email = newEmail();
   await requestCode(page, email);
   await page.goto('/');
-  await field(page, 'Sign-in code').fill(club.mailbox.codeFor(email));
+  await field(page, 'Sign-in code').fill(server.mailbox.codeFor(email));
   await see(page, 'Dominant hand');
   await page.reload();
   await setUpProfile(page, 'Eli');
@@ -45,11 +45,11 @@ test('a newcomer goes from the link to the Clubhouse, through restarts on the wa
 });
 
 test('signed in, another group’s link takes one tap and makes it active', async ({
-  club,
+  server,
   openPhone,
 }) => {
-  const { bo } = await groupOfFour(club);
-  const other = await newGroup(await signIn(club, 'Eli'), 'Thursday Four');
+  const { bo } = await groupOfFour(server);
+  const other = await newGroup(await signIn(server, 'Eli'), 'Thursday Four');
   const page = await openPhone({ as: bo, path: `/join/${other.inviteCode.toLowerCase()}` });
 
   await tap(page, 'Join Thursday Four');
@@ -58,18 +58,18 @@ test('signed in, another group’s link takes one tap and makes it active', asyn
 });
 
 test('an invitation outlives a token that had expired, but not a tap on Back', async ({
-  club,
+  server,
   openPhone,
 }) => {
-  const { group } = await groupOfFour(club);
-  const eli = await signIn(club, 'Eli');
+  const { group } = await groupOfFour(server);
+  const eli = await signIn(server, 'Eli');
   const page = await openPhone({ as: eli });
   await see(page, 'No groups yet');
   await eli.post('/auth/sign-out');
 
   await page.goto(`/join/${group.inviteCode}`);
   await requestCode(page, eli.email);
-  await field(page, 'Sign-in code').fill(club.mailbox.codeFor(eli.email));
+  await field(page, 'Sign-in code').fill(server.mailbox.codeFor(eli.email));
   await expect(control(page, 'Join Monday Group')).toBeVisible();
 
   await tap(page, 'Back');
@@ -79,10 +79,10 @@ test('an invitation outlives a token that had expired, but not a tap on Back', a
 });
 
 test('the shared message, pasted whole, names the group and joins it', async ({
-  club,
+  server,
   openPhone,
 }) => {
-  const { ann, group } = await groupOfFour(club);
+  const { ann, group } = await groupOfFour(server);
   const organiser = await openPhone({
     as: ann,
     path: '/invite',
@@ -95,7 +95,7 @@ test('the shared message, pasted whole, names the group and joins it', async ({
   expect(message).toContain(group.inviteUrl);
   expect(message).toContain(spaced(group.inviteCode));
 
-  const page = await openPhone({ as: await signIn(club, 'Eli'), path: '/join' });
+  const page = await openPhone({ as: await signIn(server, 'Eli'), path: '/join' });
   const code = field(page, 'Invitation code');
   await code.fill('K7MO');
   await see(page, 'Codes never contain 0, O, 1, I or L. Check the “O”.');
@@ -111,10 +111,10 @@ test('the shared message, pasted whole, names the group and joins it', async ({
 });
 
 test('the QR card is shared as a picture that holds the code’s squares', async ({
-  club,
+  server,
   openPhone,
 }) => {
-  const page = await openPhone({ as: (await groupOfFour(club)).ann, path: '/invite' });
+  const page = await openPhone({ as: (await groupOfFour(server)).ann, path: '/invite' });
   const download = page.waitForEvent('download');
   await tap(page, 'Share the QR card as a picture');
 
@@ -131,11 +131,11 @@ test('the QR card is shared as a picture that holds the code’s squares', async
   expect((await sharp(middle).stats()).channels[0].stdev).toBeGreaterThan(80);
 });
 
-test('rotating asks first, and ends the old link at once', async ({ club, openPhone }) => {
-  const { ann, group } = await groupOfFour(club);
+test('rotating asks first, and ends the old link at once', async ({ server, openPhone }) => {
+  const { ann, group } = await groupOfFour(server);
   const organiser = await openPhone({ as: ann, path: '/invite' });
   const latecomer = await openPhone({
-    as: await signIn(club, 'Eli'),
+    as: await signIn(server, 'Eli'),
     path: `/join/${group.inviteCode}`,
   });
   await see(latecomer, '4 members');
@@ -156,8 +156,8 @@ test('rotating asks first, and ends the old link at once', async ({ club, openPh
   await isActive(latecomer, 'Monday Group');
 });
 
-test('an admin’s own code just switches to that group', async ({ club, openPhone }) => {
-  const { ann } = await groupOfFour(club);
+test('an admin’s own code just switches to that group', async ({ server, openPhone }) => {
+  const { ann } = await groupOfFour(server);
   const second = await newGroup(ann, 'Thursday Four');
   const page = await openPhone({ as: ann, path: `/join/${second.inviteCode}` });
 

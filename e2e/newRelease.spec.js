@@ -2,7 +2,7 @@ import { cp, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { defaultWebDir } from '../backend/src/config/folders.js';
-import { startClub } from '../backend/tests/support/club.js';
+import { startTestServer } from '../backend/tests/support/testServer.js';
 import { addCompressedCopies, addServiceWorker } from '../scripts/web/finish.js';
 import { expect, test } from './support/fixtures.js';
 
@@ -14,9 +14,9 @@ test('the stored web app picks up a new release by itself, while it is out of si
   const webDir = await mkdtemp(path.join(tmpdir(), 'doubles-release-'));
   const built = process.env.WEB_DIR ?? defaultWebDir;
   await cp(built, webDir, { recursive: true });
-  const club = await startClub({ WEB_DIR: webDir });
+  const server = await startTestServer({ WEB_DIR: webDir });
   try {
-    const page = await openPhone({ origin: club.url });
+    const page = await openPhone({ origin: server.url });
     await expect
       .poll(() => page.evaluate('navigator.serviceWorker.controller?.state'))
       .toBe('activated');
@@ -38,7 +38,7 @@ test('the stored web app picks up a new release by itself, while it is out of si
       await expect(page.locator('#new-release')).toHaveCount(1, { timeout: 1000 });
     }).toPass({ timeout: 30_000 });
   } finally {
-    await club.stop();
+    await server.stop();
     await rm(webDir, { recursive: true });
   }
 });

@@ -1,4 +1,4 @@
-import { groupOfFour } from '../backend/tests/support/scorebook.js';
+import { groupOfFour } from '../backend/tests/support/groups.js';
 import {
   control,
   enterWin,
@@ -16,8 +16,8 @@ import { expect, test } from './support/fixtures.js';
 const WITHIN_30_SECONDS = { timeout: 30_000 };
 
 /** Ann's phone, with the app and her group stored on it, now in airplane mode. */
-async function offlineAnn({ club, openPhone }, prepare) {
-  const four = await groupOfFour(club);
+async function offlineAnn({ server, openPhone }, prepare) {
+  const four = await groupOfFour(server);
   await prepare?.(four);
   const page = await openPhone({ as: four.ann });
   await page.evaluate('navigator.serviceWorker.ready');
@@ -39,10 +39,10 @@ async function saveWin(page, losingGames) {
 }
 
 test('check 9: a match recorded in airplane mode is Pending, then reaches the others', async ({
-  club,
+  server,
   openPhone,
 }) => {
-  const { page, bo, reconnect } = await offlineAnn({ club, openPhone });
+  const { page, bo, reconnect } = await offlineAnn({ server, openPhone });
   const other = await openPhone({ as: bo });
   await saveWin(page);
 
@@ -58,10 +58,10 @@ test('check 9: a match recorded in airplane mode is Pending, then reaches the ot
 });
 
 test('the app opens and browses after two restarts offline, and other actions say why not', async ({
-  club,
+  server,
   openPhone,
 }) => {
-  const { page } = await offlineAnn({ club, openPhone }, ({ record }) => record('6-3 6-4'));
+  const { page } = await offlineAnn({ server, openPhone }, ({ record }) => record('6-3 6-4'));
   await page.goto('/standings');
   await expect(control(page, /^Cy: .*Rating 1484$/)).toBeVisible();
   await openTab(page, 'Matches');
@@ -77,8 +77,8 @@ test('the app opens and browses after two restarts offline, and other actions sa
   await expect(field(page, 'Guest’s name')).toHaveValue('Gus');
 });
 
-test('pending matches are edited or discarded before they go', async ({ club, openPhone }) => {
-  const { page, losingGames, reconnect, bo, path } = await offlineAnn({ club, openPhone });
+test('pending matches are edited or discarded before they go', async ({ server, openPhone }) => {
+  const { page, losingGames, reconnect, bo, path } = await offlineAnn({ server, openPhone });
   await saveWin(page, [0]);
   await tap(page, 'Discard');
   await tapInSheet(page, 'Discard');
@@ -95,10 +95,10 @@ test('pending matches are edited or discarded before they go', async ({ club, op
 });
 
 test('a match refused by a closed season is held, and doesn’t block the one behind it', async ({
-  club,
+  server,
   openPhone,
 }) => {
-  const { page, ann, path, losingGames, reconnect } = await offlineAnn({ club, openPhone });
+  const { page, ann, path, losingGames, reconnect } = await offlineAnn({ server, openPhone });
   await enterWin(page, [1]);
   await tap(page, 'Date: Today');
   await field(page, 'Another day').fill('2025-06-01');
@@ -124,8 +124,11 @@ test('a match refused by a closed season is held, and doesn’t block the one be
   expect(await losingGames()).toEqual([2, 1]);
 });
 
-test('two tabs keep each other’s matches, and each is saved once', async ({ club, openPhone }) => {
-  const { page, losingGames, reconnect } = await offlineAnn({ club, openPhone });
+test('two tabs keep each other’s matches, and each is saved once', async ({
+  server,
+  openPhone,
+}) => {
+  const { page, losingGames, reconnect } = await offlineAnn({ server, openPhone });
   const second = await page.context().newPage();
   await second.goto('/');
 
@@ -140,11 +143,11 @@ test('two tabs keep each other’s matches, and each is saved once', async ({ cl
 });
 
 test('signing out or leaving with an unsent match asks first, and it goes at the next sign-in', async ({
-  club,
+  server,
   openPhone,
 }) => {
   const { page, ann, losingGames, reconnect } = await offlineAnn(
-    { club, openPhone },
+    { server, openPhone },
     ({ ann, bo, path }) => ann.patch(`${path}/players/${bo.id}`, { role: 'admin' }),
   );
   await saveWin(page, [4]);
@@ -160,6 +163,6 @@ test('signing out or leaving with an unsent match asks first, and it goes at the
   await reconnect();
   await requestCode(page, ann.email);
   expect(await losingGames()).toEqual([]);
-  await field(page, 'Sign-in code').fill(club.mailbox.codeFor(ann.email));
+  await field(page, 'Sign-in code').fill(server.mailbox.codeFor(ann.email));
   await expect.poll(losingGames).toEqual([4]);
 });

@@ -1,4 +1,4 @@
-import { addGuests, groupOfFour } from '../backend/tests/support/scorebook.js';
+import { addGuests, groupOfFour } from '../backend/tests/support/groups.js';
 import {
   control,
   enterWin,
@@ -21,10 +21,10 @@ async function watchThumb(page) {
 }
 
 test('two sets take 8 taps from any tab, and the next match 3, with no keyboard', async ({
-  club,
+  server,
   openPhone,
 }) => {
-  const { ann, cy, path } = await groupOfFour(club);
+  const { ann, cy, path } = await groupOfFour(server);
   const page = await openPhone({ as: ann, path: '/settings' });
   let thumb = await watchThumb(page);
   await enterWin(page);
@@ -45,10 +45,10 @@ test('two sets take 8 taps from any tab, and the next match 3, with no keyboard'
 });
 
 test('a match tiebreak decides a split, and its draft survives leaving and a restart', async ({
-  club,
+  server,
   openPhone,
 }) => {
-  const { ann, playerOf } = await groupOfFour(club);
+  const { ann, playerOf } = await groupOfFour(server);
   const page = await openPhone({ as: ann });
   await enterWin(page, [4]);
   await tap(page, 'Add a set');
@@ -75,10 +75,10 @@ test('a match tiebreak decides a split, and its draft survives leaving and a res
 });
 
 test('the recorder need not have played, and finds players by search in a big group', async ({
-  club,
+  server,
   openPhone,
 }) => {
-  const { ann, group, path } = await groupOfFour(club);
+  const { ann, group, path } = await groupOfFour(server);
   await addGuests(ann, group, 20);
   const zoe = await ann.post(`${path}/guests`, { displayName: 'Zoë' });
   const page = await openPhone({ as: ann, path: '/record' });
@@ -99,11 +99,11 @@ test('the recorder need not have played, and finds players by search in a big gr
   await expect(page.getByRole('checkbox').nth(3)).toHaveAccessibleName('Zoë');
 });
 
-test('a match that is already in the book is shown, and can be kept or dropped', async ({
-  club,
+test('a match that is already in the scorebook is shown, and can be kept or dropped', async ({
+  server,
   openPhone,
 }) => {
-  const { ann, bo, cy, di, path, record } = await groupOfFour(club);
+  const { ann, bo, cy, di, path, record } = await groupOfFour(server);
   await record('3-6 4-6', { playedOn: new Date().toISOString().slice(0, 10) }, [di, cy, bo, ann]);
   const count = async () => (await ann.get(`${path}/matches`)).items.length;
   const page = await openPhone({ as: ann, timezoneId: 'UTC' });
@@ -123,8 +123,8 @@ test('a match that is already in the book is shown, and can be kept or dropped',
   expect(await count()).toBe(2);
 });
 
-test('at 17:31 on 3 July in Los Angeles, the date is 3 July', async ({ club, openPhone }) => {
-  const { ann, path } = await groupOfFour(club);
+test('at 17:31 on 3 July in Los Angeles, the date is 3 July', async ({ server, openPhone }) => {
+  const { ann, path } = await groupOfFour(server);
   const page = await openPhone({ as: ann, path: 'about:blank', timezoneId: 'America/Los_Angeles' });
   await page.clock.setSystemTime(new Date('2025-07-03T17:31:00-07:00'));
   await page.goto('/');
@@ -137,10 +137,10 @@ test('at 17:31 on 3 July in Los Angeles, the date is 3 July', async ({ club, ope
 
 for (const timezoneId of ['America/Los_Angeles', 'Pacific/Auckland']) {
   test(`a match on a season’s first day shows that day and counts, in ${timezoneId}`, async ({
-    club,
+    server,
     openPhone,
   }) => {
-    const page = await openPhone({ as: (await groupOfFour(club)).ann, timezoneId });
+    const page = await openPhone({ as: (await groupOfFour(server)).ann, timezoneId });
     await enterWin(page, [3]);
     await tap(page, 'Date: Today');
     await field(page, 'Another day').fill('2025-01-01');

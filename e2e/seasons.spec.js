@@ -1,4 +1,4 @@
-import { groupOfFour } from '../backend/tests/support/scorebook.js';
+import { groupOfFour } from '../backend/tests/support/groups.js';
 import { control, enterWin, field, see, tap, tapInSheet, text } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
 import { today } from './support/today.js';
@@ -7,10 +7,10 @@ const addSeason = (admin, path, name) =>
   admin.post(`${path}/seasons`, { name, startDate: today(-30), endDate: today(30) });
 
 test('check 11: a closed season refuses a match with "Season closed"', async ({
-  club,
+  server,
   openPhone,
 }) => {
-  const { ann, path } = await groupOfFour(club);
+  const { ann, path } = await groupOfFour(server);
   await addSeason(ann, path, 'Winter');
   const page = await openPhone({ as: ann, path: '/seasons' });
   await tap(page, /^Winter .*Open$/);
@@ -28,10 +28,10 @@ test('check 11: a closed season refuses a match with "Season closed"', async ({
 });
 
 test('only admins are told that no season covers today, and one starts it', async ({
-  club,
+  server,
   openPhone,
 }) => {
-  const { ann, bo, path } = await groupOfFour(club);
+  const { ann, bo, path } = await groupOfFour(server);
   const member = await openPhone({ as: bo });
   await see(member, 'Ready for the first match');
   await expect(text(member, 'No season covers today')).toHaveCount(0);
@@ -60,10 +60,10 @@ test('only admins are told that no season covers today, and one starts it', asyn
 });
 
 test('a new season can end the current one the day before, and be edited', async ({
-  club,
+  server,
   openPhone,
 }) => {
-  const { ann, path } = await groupOfFour(club);
+  const { ann, path } = await groupOfFour(server);
   await addSeason(ann, path, 'Winter');
   const page = await openPhone({ as: ann, path: '/seasons' });
   await tap(page, 'New season');
@@ -84,8 +84,8 @@ test('a new season can end the current one the day before, and be edited', async
   );
 });
 
-test('reopening a season says how many matches will join it', async ({ club, openPhone }) => {
-  const { ann, path, record } = await groupOfFour(club);
+test('reopening a season says how many matches will join it', async ({ server, openPhone }) => {
+  const { ann, path, record } = await groupOfFour(server);
   const { id } = await addSeason(ann, path, 'Winter');
   await addSeason(ann, path, 'All year');
   await ann.patch(`${path}/seasons/${id}`, { status: 'closed' });

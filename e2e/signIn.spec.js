@@ -1,12 +1,12 @@
 import sharp from 'sharp';
-import { apiCaller } from '../backend/tests/support/apiCaller.js';
+import { apiCaller } from '../scripts/lib/apiCaller.js';
 import { newEmail, signIn } from '../backend/tests/support/people.js';
-import { groupOfFour } from '../backend/tests/support/scorebook.js';
+import { groupOfFour } from '../backend/tests/support/groups.js';
 import { control, field, openTab, requestCode, see, setUpProfile, tap } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
 
 test('a bad address and a short name are explained, and what was typed stays', async ({
-  club,
+  server,
   openPhone,
 }) => {
   const page = await openPhone();
@@ -17,19 +17,19 @@ test('a bad address and a short name are explained, and what was typed stays', a
 
   const email = newEmail();
   await requestCode(page, email);
-  await field(page, 'Sign-in code').fill(club.mailbox.messagesTo(email)[0].subject);
+  await field(page, 'Sign-in code').fill(server.mailbox.messagesTo(email)[0].subject);
   await setUpProfile(page, ' A ');
   await see(page, 'Your name needs 2 to 30 characters.');
 });
 
 test('five wrong codes call for a new one, which works when pasted with a space', async ({
-  club,
+  server,
   openPhone,
 }) => {
-  const { email } = await signIn(club, 'Ann');
+  const { email } = await signIn(server, 'Ann');
   const page = await openPhone();
   await requestCode(page, ` ${email.toUpperCase()} `);
-  const right = club.mailbox.codeFor(email);
+  const right = server.mailbox.codeFor(email);
 
   for (let attempt = 1; attempt <= 5; attempt += 1) {
     const refused = page.waitForResponse('**/auth/verify');
@@ -43,7 +43,7 @@ test('five wrong codes call for a new one, which works when pasted with a space'
 
   await tap(page, 'Send a new code');
   await see(page, /A new code is on its way/);
-  await field(page, 'Sign-in code').fill(`${club.mailbox.codeFor(email)} `);
+  await field(page, 'Sign-in code').fill(`${server.mailbox.codeFor(email)} `);
   await see(page, 'No groups yet');
 });
 
@@ -56,8 +56,8 @@ test('Back from Code Entry returns to Welcome for good', async ({ openPhone }) =
   await expect(control(page, 'Email me a code')).toBeVisible();
 });
 
-test('a photo chosen at Profile Setup is uploaded and shown', async ({ club, openPhone }) => {
-  const ann = await signIn(club);
+test('a photo chosen at Profile Setup is uploaded and shown', async ({ server, openPhone }) => {
+  const ann = await signIn(server);
   const page = await openPhone({ as: ann });
   const choose = async (file) => {
     const chooser = page.waitForEvent('filechooser');
@@ -87,10 +87,10 @@ test('a photo chosen at Profile Setup is uploaded and shown', async ({ club, ope
 });
 
 test('a revoked token leads to Welcome, and a failing network never does', async ({
-  club,
+  server,
   openPhone,
 }) => {
-  const { ann } = await groupOfFour(club);
+  const { ann } = await groupOfFour(server);
   const page = await openPhone({ as: ann, serviceWorkers: 'block' });
   await see(page, 'Ready for the first match');
 
@@ -109,10 +109,10 @@ test('a revoked token leads to Welcome, and a failing network never does', async
 });
 
 test('signing out revokes the token and leaves nothing of the group on the device', async ({
-  club,
+  server,
   openPhone,
 }) => {
-  const { ann } = await groupOfFour(club);
+  const { ann } = await groupOfFour(server);
   const page = await openPhone({ as: ann });
   const stored = () => page.evaluate('JSON.stringify(localStorage)');
   await expect.poll(stored).toContain('Monday Group');
@@ -122,7 +122,7 @@ test('signing out revokes the token and leaves nothing of the group on the devic
 
   await expect(control(page, 'Email me a code')).toBeVisible();
   await expect
-    .poll(async () => (await apiCaller(club.url, ann.token).attempt.get('/me')).status)
+    .poll(async () => (await apiCaller(server.url, ann.token).attempt.get('/me')).status)
     .toBe(401);
   await page.reload();
   expect(await stored()).not.toMatch(/Monday Group|example\.com|eyJ/);

@@ -1,12 +1,12 @@
-import { addGuests, groupOfFour } from '../backend/tests/support/scorebook.js';
+import { addGuests, groupOfFour } from '../backend/tests/support/groups.js';
 import { control, field, see, tap, tapGames, tapInSheet } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
 
 const LIST = '/standings?view=tournaments';
 const OPEN_SLOT = /^Record this match: /;
 
-async function groupWithDraft(club) {
-  const { ann, bo, four, group, path } = await groupOfFour(club);
+async function groupWithDraft(server) {
+  const { ann, bo, four, group, path } = await groupOfFour(server);
   const ids = [...four, ...(await addGuests(ann, group, 4))].map(({ id }) => id);
   const teams = [0, 2, 4, 6].map((index) => ids.slice(index, index + 2));
   const { id } = await ann.post(`${path}/tournaments`, { name: 'Club Cup', teams });
@@ -27,10 +27,10 @@ async function recordUpset(page) {
 }
 
 test('five pairs are entered, and play through the bracket to a champion', async ({
-  club,
+  server,
   openPhone,
 }) => {
-  const { ann, group, path } = await groupOfFour(club);
+  const { ann, group, path } = await groupOfFour(server);
   const guests = (await addGuests(ann, group, 6)).map((guest) => guest.displayName);
   const page = await openPhone({ as: ann, path: LIST });
   await see(page, 'No tournaments yet');
@@ -65,10 +65,10 @@ test('five pairs are entered, and play through the bracket to a champion', async
 });
 
 test('a round recorded with no signal shows as pending, then advances its winners', async ({
-  club,
+  server,
   openPhone,
 }) => {
-  const { ann, bo, path, address } = await groupWithDraft(club);
+  const { ann, bo, path, address } = await groupWithDraft(server);
   await ann.post(`${path}${address}/start`);
   const page = await openPhone({ as: bo, path: address });
   await expect(control(page, OPEN_SLOT)).toHaveCount(2);
@@ -85,10 +85,10 @@ test('a round recorded with no signal shows as pending, then advances its winner
 });
 
 test('an unplayed tournament can be deleted, and its address then says so', async ({
-  club,
+  server,
   openPhone,
 }) => {
-  const { ann, address } = await groupWithDraft(club);
+  const { ann, address } = await groupWithDraft(server);
   const page = await openPhone({ as: ann, path: address });
   await tap(page, 'Delete tournament');
   await tapInSheet(page, 'Delete tournament');

@@ -11,15 +11,15 @@ async function chooseClip(page, buffer) {
   await (await chooser).setFiles({ name: 'stroke.webm', mimeType: 'video/webm', buffer });
 }
 
-async function openVideos({ club, openPhone }) {
-  const ann = await signIn(club, 'Ann');
+async function openVideos({ server, openPhone }) {
+  const ann = await signIn(server, 'Ann');
   const page = await openPhone({ as: ann, path: '/videos' });
   await see(page, 'No reviews yet');
   return { ann, page };
 }
 
-test('check 12: a 30-second video is rejected before upload', async ({ club, openPhone }) => {
-  const { page } = await openVideos({ club, openPhone });
+test('check 12: a 30-second video is rejected before upload', async ({ server, openPhone }) => {
+  const { page } = await openVideos({ server, openPhone });
   const methods = new Set();
   page.on('request', (request) => methods.add(request.method()));
   await chooseClip(page, await clipBytes(30, '.webm'));
@@ -30,10 +30,10 @@ test('check 12: a 30-second video is rejected before upload', async ({ club, ope
 });
 
 test('a clip with nobody in it plays, fails, is retried and is deleted', async ({
-  club,
+  server,
   openPhone,
 }) => {
-  const { ann, page } = await openVideos({ club, openPhone });
+  const { ann, page } = await openVideos({ server, openPhone });
   await tap(page, 'Serve', 'radio');
   await chooseClip(page, await clipBytes(4, '.webm'));
   await tap(page, 'Upload for review');
@@ -52,13 +52,16 @@ test('a clip with nobody in it plays, fails, is retried and is deleted', async (
   await tap(page, 'Delete review');
   await tapInSheet(page, 'Delete');
   await see(page, 'No reviews yet');
-  expect(await mediaFiles(club.dataDir)).not.toContain(id);
+  expect(await mediaFiles(server.dataDir)).not.toContain(id);
   await page.goto(`/videos/${id}`);
   await see(page, 'Review not found');
 });
 
-test('a clip stays chosen with no connection, and after a cancel', async ({ club, openPhone }) => {
-  const { ann, page } = await openVideos({ club, openPhone });
+test('a clip stays chosen with no connection, and after a cancel', async ({
+  server,
+  openPhone,
+}) => {
+  const { ann, page } = await openVideos({ server, openPhone });
   await chooseClip(page, await clipBytes(4, '.webm'));
   await page.context().setOffline(true);
   await see(page, 'Video review needs a connection.');

@@ -1,11 +1,11 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ActiveGroupProvider } from './src/components/groups/ActiveGroupProvider';
-import { CrashGuard } from './src/components/layout/CrashGuard';
+import { ErrorBoundary } from './src/components/layout/ErrorBoundary';
 import { GestureRoot } from './src/components/ui/motion';
 import { useLaunch } from './src/hooks/useLaunch';
 import { Navigator } from './src/navigation/Navigator';
-import { serverCache } from './src/store/serverCache';
+import { queryClient } from './src/cache/queryClient';
 import { SchemeProvider } from './src/styles/scheme';
 
 export default function App() {
@@ -14,12 +14,12 @@ export default function App() {
     <GestureRoot>
       <SafeAreaProvider>
         <SchemeProvider>
-          <QueryClientProvider client={serverCache}>
-            <CrashGuard>
+          <QueryClientProvider client={queryClient}>
+            <ErrorBoundary>
               <ActiveGroupProvider>
                 <Navigator />
               </ActiveGroupProvider>
-            </CrashGuard>
+            </ErrorBoundary>
           </QueryClientProvider>
         </SchemeProvider>
       </SafeAreaProvider>

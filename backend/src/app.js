@@ -2,9 +2,9 @@ import { isLocalLink } from '@doubles/rules';
 import compression from 'compression';
 import cors from 'cors';
 import express from 'express';
-import { answerFailure, refuseUnknownRoute } from './middleware/failures.js';
+import { handleError, handleUnknownRoute } from './middleware/errors.js';
 import { readCaller } from './middleware/guards.js';
-import { requestCeiling } from './middleware/requestLimits.js';
+import { requestRateLimit } from './middleware/rateLimit.js';
 import { requestLog } from './middleware/requestLog.js';
 import { securityHeaders } from './middleware/securityHeaders.js';
 import { apiRouter } from './routes/index.js';
@@ -21,7 +21,7 @@ function neverCache(_req, res, next) {
 const devServerAccess = () =>
   cors({
     origin: (origin, allow) => allow(null, Boolean(origin) && isLocalLink(origin)),
-    exposedHeaders: ['Retry-After'],
+    exposedHeaders: ['Retry-After', 'Group-Revision', 'Content-Disposition'],
     maxAge: 600,
   });
 
@@ -32,9 +32,9 @@ function apiStack(settings) {
     neverCache,
     compression({ threshold: '4kb' }),
     readCaller,
-    settings.rateLimits && requestCeiling(),
+    settings.rateLimits && requestRateLimit(),
     apiRouter(),
-    refuseUnknownRoute,
+    handleUnknownRoute,
   ].filter(Boolean);
 }
 
@@ -51,6 +51,6 @@ export function buildApp(settings) {
   app.use(securityHeaders(settings));
   app.use('/api', apiStack(settings));
   app.use(webAppRouter(settings));
-  app.use(answerFailure);
+  app.use(handleError);
   return app;
 }

@@ -1,6 +1,6 @@
 import { serve } from './cli/serve.js';
 import { stopWithNpm } from './cli/stopWithNpm.js';
-import { exitWithFault } from './config/operatorError.js';
+import { exitWithError } from './config/operatorError.js';
 
 stopWithNpm();
-await serve(process.env).catch(exitWithFault);
+await serve(process.env).catch(exitWithError);

@@ -30,9 +30,9 @@ export async function setUpProfile(page, name) {
 }
 
 /** From Welcome, through the emailed code and Profile Setup. */
-export async function signUp(page, club, name, email) {
+export async function signUp(page, server, name, email) {
   await requestCode(page, email);
-  await field(page, 'Sign-in code').fill(club.mailbox.codeFor(email));
+  await field(page, 'Sign-in code').fill(server.mailbox.codeFor(email));
   await setUpProfile(page, name);
 }
 

@@ -1,5 +1,5 @@
 import { test as base, expect } from '@playwright/test';
-import { startClub } from '../../backend/tests/support/club.js';
+import { startTestServer } from '../../backend/tests/support/testServer.js';
 import { PHONE } from './chromium.js';
 import { signedInState } from './signedIn.js';
 
@@ -9,12 +9,12 @@ const EXPECTED_NOISE = /^Failed to load resource|blocked by Playwright$/;
 export { expect };
 
 export const test = base.extend({
-  club: [
+  server: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
     async ({}, use) => {
-      const club = await startClub({ RATE_LIMITS: 'off', WEB_DIR: process.env.WEB_DIR });
-      await use(club);
-      await club.stop();
+      const server = await startTestServer({ RATE_LIMITS: 'off', WEB_DIR: process.env.WEB_DIR });
+      await use(server);
+      await server.stop();
     },
     { scope: 'worker', timeout: 180_000 },
   ],
@@ -23,11 +23,11 @@ export const test = base.extend({
    * Opens the app on a new phone, signed in if given `as`, with `textSize` in place of 16. Other options are the browser context's.
    * The test fails if any of its phones logs an error or a warning.
    */
-  async openPhone({ browser, club }, use) {
+  async openPhone({ browser, server }, use) {
     const contexts = [];
     const complaints = [];
 
-    await use(async ({ as, path = '/', origin = club.url, textSize, ...options } = {}) => {
+    await use(async ({ as, path = '/', origin = server.url, textSize, ...options } = {}) => {
       const storageState = as && (await signedInState(origin, as));
       const context = await browser.newContext({
         ...PHONE,

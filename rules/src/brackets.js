@@ -1,5 +1,5 @@
 import { pairAverage } from './elo.js';
-import { sideOf } from './ledger.js';
+import { sideOf } from './replay.js';
 import { winnerOfTally } from './sets.js';
 
 const drawSize = (teamCount) => 2 ** Math.ceil(Math.log2(teamCount));

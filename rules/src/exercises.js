@@ -20,8 +20,8 @@ const GENTLE_WARM_UP = step(
 );
 const COOL_DOWN = step(90, 'Cool down: walk slowly and shake out your arms and legs.');
 
-// Logs of finished workouts store these ids, so an id never changes.
-export const EXERCISE_SESSIONS = [
+// Logs of finished exercises store these ids, so an id never changes.
+export const EXERCISES = [
   {
     id: 'split-step-and-go',
     title: 'Split step and go',

@@ -1,6 +1,9 @@
 export const LIMITS = {
   groupsPerUser: 20,
   playersPerGroup: 500,
+  playersEverInGroup: 5000,
+  seasonsPerGroup: 500,
+  tournamentsPerGroup: 500,
   attendees: 1000,
   matchesPerPage: 200,
   photoBytes: 10 * 1024 * 1024,

@@ -1,4 +1,4 @@
-import { foldRatings } from './ledger.js';
+import { foldRatings } from './replay.js';
 import { addToRecord, isPlayed, recordIn } from './records.js';
 import { seasonCounts } from './seasons.js';
 

@@ -1,4 +1,4 @@
-import { playersOf, sideOf } from './ledger.js';
+import { playersOf, sideOf } from './replay.js';
 import {
   addToRecord,
   emptyRecord,

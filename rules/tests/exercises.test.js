@@ -1,15 +1,15 @@
-import { EXERCISE_FOCUSES, EXERCISE_SESSIONS } from '../src/exercises.js';
+import { EXERCISE_FOCUSES, EXERCISES } from '../src/exercises.js';
 
-test('every focus has at least two workouts', () => {
+test('every focus has at least two exercises', () => {
   expect(EXERCISE_FOCUSES).toEqual(['footwork', 'strength', 'mobility', 'endurance']);
   for (const focus of EXERCISE_FOCUSES) {
-    const workouts = EXERCISE_SESSIONS.filter((workout) => workout.focus === focus);
-    expect(workouts.length).toBeGreaterThanOrEqual(2);
+    const exercises = EXERCISES.filter((exercise) => exercise.focus === focus);
+    expect(exercises.length).toBeGreaterThanOrEqual(2);
   }
 });
 
 test('ids are unique, and those that logs may hold are still there', () => {
-  const ids = EXERCISE_SESSIONS.map(({ id }) => id);
+  const ids = EXERCISES.map(({ id }) => id);
   expect(new Set(ids).size).toBe(ids.length);
   expect(ids).toEqual(
     expect.arrayContaining([
@@ -25,7 +25,7 @@ test('ids are unique, and those that logs may hold are still there', () => {
   );
 });
 
-describe.each(EXERCISE_SESSIONS)('$title', ({ focus, steps }) => {
+describe.each(EXERCISES)('$title', ({ focus, steps }) => {
   test('has a known focus and takes 8 to 20 minutes', () => {
     const minutes = steps.reduce((total, { seconds }) => total + seconds, 0) / 60;
     expect(EXERCISE_FOCUSES).toContain(focus);

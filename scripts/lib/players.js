@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { apiCaller } from '../../backend/tests/support/apiCaller.js';
+import { apiCaller } from './apiCaller.js';
 
 /** Signs in as a player does, with the code that a server without mail prints. */
 export async function signIn(server, email) {

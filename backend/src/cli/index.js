@@ -1,7 +1,7 @@
 #!/usr/bin/env node
 import { program } from 'commander';
 import { defaultDataDir, release } from '../config/folders.js';
-import { exitWithFault } from '../config/operatorError.js';
+import { exitWithError } from '../config/operatorError.js';
 
 const SETTINGS_HELP = `
 Settings are environment variables. The usual ones:
@@ -38,4 +38,4 @@ program
   .option('--force', 'replace data that is already there, after saving a copy of it')
   .action(async (file, options) => (await import('./backups.js')).restore(file, options));
 
-await program.parseAsync().catch(exitWithFault);
+await program.parseAsync().catch(exitWithError);

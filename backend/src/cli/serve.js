@@ -1,5 +1,5 @@
 import { localUrl } from '../config/addresses.js';
-import { exitWithFault } from '../config/operatorError.js';
+import { exitWithError } from '../config/operatorError.js';
 import { startServer } from '../server.js';
 
 function greet(settings) {
@@ -20,7 +20,7 @@ export async function serve(env) {
   const { settings, stop } = await startServer(env);
   // One Ctrl-C can arrive twice, from the terminal and through npm.
   let stopping;
-  const shutDown = () => (stopping ??= stop().then(() => process.exit(0), exitWithFault));
+  const shutDown = () => (stopping ??= stop().then(() => process.exit(0), exitWithError));
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, shutDown);
   greet(settings);
 }

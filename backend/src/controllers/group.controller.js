@@ -1,8 +1,8 @@
-import { networkOf } from '../middleware/requestLimits.js';
+import { networkOf } from '../middleware/rateLimit.js';
 import { connectSource, disconnectSource } from '../services/attendance.service.js';
 import {
   deleteGroup,
-  foundGroup,
+  createGroup,
   listGroups,
   rotateInviteCode,
   updateGroup,
@@ -10,63 +10,63 @@ import {
 import { findInvitedGroup, joinGroup } from '../services/group/invites.service.js';
 import { leaveGroup } from '../services/group/members.service.js';
 import { groupView, groupViewFor } from '../services/group/views.js';
-import { reply } from '../utils/reply.js';
+import { sendData } from '../utils/sendData.js';
 
 const publicUrlOf = (req) => req.app.locals.config.publicUrl;
-const asSeenBy = (req, book) => groupViewFor(book, req.caller.userId, publicUrlOf(req));
+const asSeenBy = (req, scorebook) => groupViewFor(scorebook, req.caller.userId, publicUrlOf(req));
 
 const invitedGroup = (req, text) =>
   findInvitedGroup(text, { network: networkOf(req), userId: req.caller?.userId }, req.app.locals);
 
 export async function list(req, res) {
   const memberships = await listGroups(req.caller.userId);
-  reply(
+  sendData(
     res,
     memberships.map(({ group, role }) => groupView(group, role, publicUrlOf(req))),
   );
 }
 
 export async function create(req, res) {
-  reply(res, asSeenBy(req, await foundGroup(req.caller.userId, req.input)), 201);
+  sendData(res, asSeenBy(req, await createGroup(req.caller.userId, req.input)), 201);
 }
 
 export async function preview(req, res) {
   const { name, memberCount } = await invitedGroup(req, req.params.code);
-  reply(res, { name, memberCount });
+  sendData(res, { name, memberCount });
 }
 
 export async function join(req, res) {
   const group = await invitedGroup(req, req.input.code);
-  const { book, alreadyMember } = await joinGroup(req.caller.userId, group);
-  reply(res, { group: asSeenBy(req, book), alreadyMember });
+  const { scorebook, alreadyMember } = await joinGroup(req.caller.userId, group);
+  sendData(res, { group: asSeenBy(req, scorebook), alreadyMember });
 }
 
 export function show(req, res) {
-  reply(res, asSeenBy(req, req.access.book));
+  sendData(res, asSeenBy(req, req.access.scorebook));
 }
 
 export async function rename(req, res) {
-  reply(res, asSeenBy(req, await updateGroup(req.access, req.input)));
+  sendData(res, asSeenBy(req, await updateGroup(req.access, req.input)));
 }
 
 export async function rotateCode(req, res) {
-  reply(res, asSeenBy(req, await rotateInviteCode(req.access)));
+  sendData(res, asSeenBy(req, await rotateInviteCode(req.access)));
 }
 
 export async function connectAttendance(req, res) {
-  reply(res, asSeenBy(req, await connectSource(req.access, req.input)));
+  sendData(res, asSeenBy(req, await connectSource(req.access, req.input)));
 }
 
 export async function disconnectAttendance(req, res) {
-  reply(res, asSeenBy(req, await disconnectSource(req.access)));
+  sendData(res, asSeenBy(req, await disconnectSource(req.access)));
 }
 
 export async function leave(req, res) {
   await leaveGroup(req.access);
-  reply(res);
+  sendData(res);
 }
 
 export async function remove(req, res) {
   await deleteGroup(req.access);
-  reply(res);
+  sendData(res);
 }

@@ -1,6 +1,6 @@
 import { checkHealth } from '../services/health.service.js';
-import { reply } from '../utils/reply.js';
+import { sendData } from '../utils/sendData.js';
 
 export async function show(_req, res) {
-  reply(res, await checkHealth());
+  sendData(res, await checkHealth());
 }

@@ -1,16 +1,16 @@
 import { isPhotoFile, photoFolder } from '../services/account/photoFiles.js';
 import { clearPhoto, setPhoto } from '../services/account/profile.service.js';
-import { notFound } from '../utils/Refusal.js';
-import { reply } from '../utils/reply.js';
+import { notFound } from '../utils/HttpError.js';
+import { sendData } from '../utils/sendData.js';
 
 const mediaDirOf = (req) => req.app.locals.config.mediaDir;
 
 export async function upload(req, res) {
-  reply(res, await setPhoto(req.caller.userId, req.file.buffer, mediaDirOf(req)));
+  sendData(res, await setPhoto(req.caller.userId, req.file.buffer, mediaDirOf(req)));
 }
 
 export async function remove(req, res) {
-  reply(res, await clearPhoto(req.caller.userId, mediaDirOf(req)));
+  sendData(res, await clearPhoto(req.caller.userId, mediaDirOf(req)));
 }
 
 export function serve(req, res) {

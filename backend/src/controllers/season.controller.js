@@ -1,14 +1,14 @@
 import { addSeason, editSeason, listSeasons } from '../services/season.service.js';
-import { reply } from '../utils/reply.js';
+import { sendData } from '../utils/sendData.js';
 
 export function list(req, res) {
-  reply(res, listSeasons(req.access.book));
+  sendData(res, listSeasons(req.access.scorebook));
 }
 
 export async function create(req, res) {
-  reply(res, await addSeason(req.access, req.input), 201);
+  sendData(res, await addSeason(req.access, req.input), 201);
 }
 
 export async function edit(req, res) {
-  reply(res, await editSeason(req.access, req.params.seasonId, req.input));
+  sendData(res, await editSeason(req.access, req.params.seasonId, req.input));
 }

@@ -1,14 +1,14 @@
 import { readHeadToHead, readPlayerProfile, readStandings } from '../services/stats.service.js';
-import { reply } from '../utils/reply.js';
+import { sendData } from '../utils/sendData.js';
 
 export async function standings(req, res) {
-  reply(res, await readStandings(req.access.book, req.input.seasonId));
+  sendData(res, await readStandings(req.access.scorebook, req.input.seasonId));
 }
 
 export async function profile(req, res) {
-  reply(res, await readPlayerProfile(req.access.book, req.params.playerId));
+  sendData(res, await readPlayerProfile(req.access.scorebook, req.params.playerId));
 }
 
 export async function headToHead(req, res) {
-  reply(res, await readHeadToHead(req.access.book, req.input));
+  sendData(res, await readHeadToHead(req.access.scorebook, req.input));
 }

@@ -5,25 +5,25 @@ import {
   readTournament,
   startTournament,
 } from '../services/tournament/tournaments.service.js';
-import { reply } from '../utils/reply.js';
+import { sendData } from '../utils/sendData.js';
 
 export function list(req, res) {
-  reply(res, listTournaments(req.access.book));
+  sendData(res, listTournaments(req.access.scorebook));
 }
 
 export function show(req, res) {
-  reply(res, readTournament(req.access.book, req.params.tournamentId));
+  sendData(res, readTournament(req.access.scorebook, req.params.tournamentId));
 }
 
 export async function create(req, res) {
-  reply(res, await addTournament(req.access, req.input), 201);
+  sendData(res, await addTournament(req.access, req.input), 201);
 }
 
 export async function start(req, res) {
-  reply(res, await startTournament(req.access, req.params.tournamentId));
+  sendData(res, await startTournament(req.access, req.params.tournamentId));
 }
 
 export async function remove(req, res) {
   await deleteTournament(req.access, req.params.tournamentId);
-  reply(res);
+  sendData(res);
 }

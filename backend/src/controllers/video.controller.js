@@ -6,29 +6,29 @@ import {
   retryReview,
   submitClip,
 } from '../services/video/reviews.service.js';
-import { reply } from '../utils/reply.js';
+import { sendData } from '../utils/sendData.js';
 
 const named = (req) => ({ _id: req.params.videoId, userId: req.caller.userId });
 
 export async function list(req, res) {
-  reply(res, await listReviews(req.caller.userId, req.app.locals));
+  sendData(res, await listReviews(req.caller.userId, req.app.locals));
 }
 
 export async function upload(req, res) {
-  reply(res, await submitClip(req.caller.userId, req.receiveClip, req.app.locals), 201);
+  sendData(res, await submitClip(req.caller.userId, req.receiveClip, req.app.locals), 201);
 }
 
 export async function show(req, res) {
-  reply(res, await readReview(named(req), req.app.locals));
+  sendData(res, await readReview(named(req), req.app.locals));
 }
 
 export async function retry(req, res) {
-  reply(res, await retryReview(named(req), req.app.locals));
+  sendData(res, await retryReview(named(req), req.app.locals));
 }
 
 export async function remove(req, res) {
   await deleteReview(named(req), req.app.locals);
-  reply(res);
+  sendData(res);
 }
 
 export async function play(req, res, next) {

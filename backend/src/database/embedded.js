@@ -1,7 +1,7 @@
 import { fork } from 'node:child_process';
 import { chmodSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
-import { exitWithFault, OperatorError } from '../config/operatorError.js';
+import { exitWithError, OperatorError } from '../config/operatorError.js';
 import { secretFile, storedSecret } from '../config/secrets.js';
 import { findMongod } from './findMongod.js';
 import { isHeldBy } from './folderLock.js';
@@ -46,7 +46,7 @@ export async function startEmbeddedDatabase({ dataDir, mongodBin }) {
   let stopping = false;
   watchdog.ended.then(() => {
     // Nothing guards the folder now. The next start clears up whatever was left.
-    if (!stopping) exitWithFault(new OperatorError('The database was stopped from outside.'));
+    if (!stopping) exitWithError(new OperatorError('The database was stopped from outside.'));
   });
   const stop = () => {
     stopping = true;

@@ -2,12 +2,12 @@ import { promisify } from 'node:util';
 import { CLIP_LIMITS, CLIP_TOO_LARGE } from '@doubles/rules';
 import multer from 'multer';
 import { STALLED_MS } from '../services/video/clipFiles.js';
-import { invalid, tooLarge } from '../utils/Refusal.js';
+import { invalid, tooLarge } from '../utils/HttpError.js';
 
 const FORM_BYTES = 64 * 1024;
 const limits = { fileSize: CLIP_LIMITS.bytes, files: 1, fields: 4, fieldSize: 100 };
 
-function refusalOf(error) {
+function toHttpError(error) {
   if (error.code === 'LIMIT_FILE_SIZE') return tooLarge(CLIP_TOO_LARGE);
   // A full disk is the server's fault, not the sender's.
   if (error.syscall) return error;
@@ -19,7 +19,7 @@ async function receive(req, res, destination) {
   // A phone that loses its signal never says goodbye. multer removes the file of a cut request.
   req.setTimeout(STALLED_MS, () => req.destroy());
   await promisify(multer({ storage, limits }).single('video'))(req, res).catch((error) => {
-    throw refusalOf(error);
+    throw toHttpError(error);
   });
   if (!req.file) throw invalid('video', 'Choose a clip to upload.');
   return { upload: req.file.path, fields: req.body };

@@ -1,9 +1,9 @@
 import { isId } from '@doubles/rules';
 import { confirmConsent } from '../services/account/analytics.service.js';
 import { confirmLogin } from '../services/account/signIn.service.js';
-import { roleIn } from '../services/ledger/access.js';
-import { bookOf, readGroup } from '../services/ledger/scorebook.js';
-import { signedOut } from '../utils/Refusal.js';
+import { roleIn } from '../services/scorebook/access.js';
+import { scorebookOf, readGroup } from '../services/scorebook/cache.js';
+import { signedOut } from '../utils/HttpError.js';
 
 // A guard is an async function of the request that refuses it or lets it through.
 
@@ -26,13 +26,24 @@ export async function consenting(req) {
   await confirmConsent(req.caller.userId);
 }
 
-/** The caller's access to a group, with its current book. Refuses all but its active members. */
+// Saves the app a round trip to learn what its write has moved.
+const reportRevisions =
+  (res) =>
+  ({ _id, revision, setupRevision }) =>
+    res.set('Group-Revision', JSON.stringify({ id: _id, revision, setupRevision }));
+
+/** The caller's access to a group, with its current scorebook. Refuses all but its active members. */
 export async function accessTo(req, groupId, adminOnly = false) {
   if (!req.caller) throw signedOut();
   const [group] = await Promise.all([isId(groupId) && readGroup(groupId), signedIn(req)]);
-  const book = await bookOf(group);
-  const access = { groupId, userId: req.caller.userId, adminOnly };
-  return { ...access, book, role: roleIn(book, access) };
+  const scorebook = await scorebookOf(group);
+  const access = {
+    groupId,
+    userId: req.caller.userId,
+    adminOnly,
+    onWrite: reportRevisions(req.res),
+  };
+  return { ...access, scorebook, role: roleIn(scorebook, access) };
 }
 
 export async function groupMember(req) {

@@ -1,6 +1,6 @@
 import { checkInput, isId } from '@doubles/rules';
 import express from 'express';
-import { invalid, notFound, tooLarge } from '../utils/Refusal.js';
+import { invalid, notFound, tooLarge } from '../utils/HttpError.js';
 
 const parseJson = express.json({ limit: '100kb' });
 

@@ -1,6 +1,6 @@
 import { LIMITS } from '@doubles/rules';
 import multer from 'multer';
-import { invalid, tooLarge } from '../utils/Refusal.js';
+import { invalid, tooLarge } from '../utils/HttpError.js';
 
 const parseUpload = multer({
   limits: { fileSize: LIMITS.photoBytes, files: 1, fields: 0 },

@@ -1,14 +1,14 @@
 import mongoose from 'mongoose';
 import { migrate } from '../migrations/index.js';
 import { isDatabaseOutage } from '../utils/outage.js';
-import { unavailable } from '../utils/Refusal.js';
+import { unavailable } from '../utils/HttpError.js';
 
 const TRANSACTION_MS = 6000;
 
 // Majority both ways: what has been acknowledged or cached is never rolled back by a failover.
-const DURABLE = { readConcernLevel: 'majority', w: 'majority', readPreference: 'primary' };
+const MAJORITY = { readConcernLevel: 'majority', w: 'majority', readPreference: 'primary' };
 
-const IMPATIENT = {
+const SHORT_TIMEOUTS = {
   serverSelectionTimeoutMS: 2000,
   connectTimeoutMS: 3000,
   socketTimeoutMS: 5000,
@@ -19,7 +19,7 @@ const IMPATIENT = {
 export async function openDatabase(uri) {
   // Building an index can take a while, so migrations get a connection with no short time-outs.
   const patient = new mongoose.mongo.MongoClient(uri, {
-    ...DURABLE,
+    ...MAJORITY,
     serverSelectionTimeoutMS: 10_000,
   });
   try {
@@ -27,7 +27,7 @@ export async function openDatabase(uri) {
   } finally {
     await patient.close();
   }
-  await mongoose.connect(uri, { ...DURABLE, ...IMPATIENT });
+  await mongoose.connect(uri, { ...MAJORITY, ...SHORT_TIMEOUTS });
 }
 
 export const closeDatabase = () => mongoose.disconnect();

@@ -2,7 +2,6 @@ import {
   accountChangeInput,
   analyticsEventInput,
   codeRequestInput,
-  sessionLogInput,
   signInInput,
 } from '@doubles/rules';
 import * as account from '../controllers/account.controller.js';
@@ -25,7 +24,5 @@ export default [
   route('DELETE /me/photo', signedIn, photo.remove),
   route('GET /media/photos/:file', anyone, photo.serve),
 
-  route('GET /me/session-logs', signedIn, account.sessionLogs),
-  route('POST /me/session-logs', signedIn, account.addSessionLog, { body: sessionLogInput }),
   route('POST /events', consenting, account.addEvent, { body: analyticsEventInput }),
 ];

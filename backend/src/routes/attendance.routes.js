@@ -2,7 +2,7 @@ import {
   attendanceDayInput,
   attendanceInput,
   attendanceSourceInput,
-  matchupsQuery,
+  matchupsInput,
 } from '@doubles/rules';
 import * as attendance from '../controllers/attendance.controller.js';
 import * as group from '../controllers/group.controller.js';
@@ -19,6 +19,6 @@ export default [
   route(`GET ${DAY}`, groupMember, attendance.show, { params }),
   route(`PUT ${DAY}`, groupAdmin, attendance.save, { params, body: attendanceInput }),
   route('GET /groups/:groupId/matchups', groupMember, attendance.matchups, {
-    query: matchupsQuery,
+    query: matchupsInput,
   }),
 ];

@@ -5,11 +5,13 @@ import { checkRouteInput, readJson } from '../middleware/input.js';
 import account from './account.routes.js';
 import attendance from './attendance.routes.js';
 import coach from './coach.routes.js';
+import exercise from './exercise.routes.js';
 import group from './group.routes.js';
 import match from './match.routes.js';
 import player from './player.routes.js';
 import { route } from './route.js';
 import season from './season.routes.js';
+import stats from './stats.routes.js';
 import tournament from './tournament.routes.js';
 import video from './video.routes.js';
 
@@ -20,11 +22,13 @@ export const API_ROUTES = [
   ...group,
   ...player,
   ...match,
+  ...stats,
   ...season,
   ...tournament,
   ...attendance,
   ...coach,
   ...video,
+  ...exercise,
 ];
 
 export function apiRouter() {

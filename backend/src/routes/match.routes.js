@@ -1,12 +1,5 @@
-import {
-  headToHeadQuery,
-  matchEditInput,
-  matchListQuery,
-  newMatchInput,
-  standingsQuery,
-} from '@doubles/rules';
+import { matchEditInput, matchListInput, newMatchInput } from '@doubles/rules';
 import * as match from '../controllers/match.controller.js';
-import * as stats from '../controllers/stats.controller.js';
 import { groupMember } from '../middleware/guards.js';
 import { route } from './route.js';
 
@@ -14,7 +7,7 @@ const GROUP = '/groups/:groupId';
 
 export default [
   route(`POST ${GROUP}/matches`, groupMember, match.record, { body: newMatchInput }),
-  route(`GET ${GROUP}/matches`, groupMember, match.list, { query: matchListQuery }),
+  route(`GET ${GROUP}/matches`, groupMember, match.list, { query: matchListInput }),
   route(`GET ${GROUP}/matches/:matchId`, groupMember, match.show),
   route(`GET ${GROUP}/deleted-matches`, groupMember, match.listDeleted),
 
@@ -22,8 +15,4 @@ export default [
   route(`PUT ${GROUP}/matches/:matchId`, groupMember, match.edit, { body: matchEditInput }),
   route(`DELETE ${GROUP}/matches/:matchId`, groupMember, match.remove),
   route(`POST ${GROUP}/matches/:matchId/restore`, groupMember, match.restore),
-
-  route(`GET ${GROUP}/standings`, groupMember, stats.standings, { query: standingsQuery }),
-  route(`GET ${GROUP}/players/:playerId`, groupMember, stats.profile),
-  route(`GET ${GROUP}/head-to-head`, groupMember, stats.headToHead, { query: headToHeadQuery }),
 ];

@@ -1,11 +1,11 @@
 import { Quota } from '../models/quota.model.js';
-import { tooMany } from '../utils/Refusal.js';
+import { tooMany } from '../utils/HttpError.js';
 
 // A quota is { name, subject, limit, windowMs, reason, code? }, and holds across processes.
 // Its window opens at the first use.
 
 const idOf = ({ name, subject }) => `${name}:${subject}`;
-const refusalOf = (quota, { expiresAt }) => tooMany(quota.reason, expiresAt, quota.code);
+const toHttpError = (quota, { expiresAt }) => tooMany(quota.reason, expiresAt, quota.code);
 
 function countUse(quota) {
   const now = new Date();
@@ -30,7 +30,7 @@ export async function spendQuotas(quotas) {
   const spent = quotas.findLastIndex((quota, index) => windows[index].used > quota.limit);
   if (spent === -1) return;
   await refundQuotas(quotas);
-  throw refusalOf(quotas[spent], windows[spent]);
+  throw toHttpError(quotas[spent], windows[spent]);
 }
 
 /** Refuses if any of the quotas has no use left. Takes nothing. */
@@ -38,6 +38,6 @@ export async function checkQuotas(quotas) {
   const live = { _id: { $in: quotas.map(idOf) }, expiresAt: { $gt: new Date() } };
   for (const window of await Quota.find(live).lean()) {
     const quota = quotas.find((candidate) => idOf(candidate) === window._id);
-    if (window.used >= quota.limit) throw refusalOf(quota, window);
+    if (window.used >= quota.limit) throw toHttpError(quota, window);
   }
 }

@@ -1,10 +1,10 @@
 import { isLateFor, seasonDatesProblem } from '@doubles/rules';
 import { newId } from '../models/define.js';
 import { Season } from '../models/season.model.js';
-import { oncePer } from '../utils/oncePer.js';
-import { invalid } from '../utils/Refusal.js';
-import { seasonIn } from './ledger/access.js';
-import { UNCHANGED, changeSetup } from './ledger/writes.js';
+import { memoize } from '../utils/memoize.js';
+import { invalid } from '../utils/HttpError.js';
+import { seasonIn } from './scorebook/access.js';
+import { UNCHANGED, changeGroup } from './scorebook/writes.js';
 
 function seasonView({ results }, season) {
   const { id, groupId, name, startDate, endDate, status, closedAt } = season;
@@ -12,8 +12,8 @@ function seasonView({ results }, season) {
   return { id, groupId, name, startDate, endDate, status, closedAt, lateMatches };
 }
 
-export const listSeasons = oncePer((book) =>
-  book.seasons.map((season) => seasonView(book, season)),
+export const listSeasons = memoize((scorebook) =>
+  scorebook.seasons.map((season) => seasonView(scorebook, season)),
 );
 
 /** A repeat of an open season gives that one, since a retry must not leave two that can't be deleted. */
@@ -22,8 +22,8 @@ export async function addSeason(access, fields) {
     season.status === 'open' &&
     Object.entries(fields).every(([name, value]) => season[name] === value);
   let id;
-  const after = await changeSetup(access, ({ book, revision, session }) => {
-    const repeated = book.seasons.find(isRepeat);
+  const after = await changeGroup(access, ({ scorebook, revision, session }) => {
+    const repeated = scorebook.seasons.find(isRepeat);
     id = repeated?.id ?? newId();
     if (repeated) return UNCHANGED;
     return Season.insertOne(
@@ -42,8 +42,8 @@ function closingFields(season, status, revision) {
 }
 
 export async function editSeason(access, seasonId, changes) {
-  const after = await changeSetup(access, ({ book, revision, session }) => {
-    const season = seasonIn(book, seasonId);
+  const after = await changeGroup(access, ({ scorebook, revision, session }) => {
+    const season = seasonIn(scorebook, seasonId);
     const problem = seasonDatesProblem({ ...season, ...changes });
     if (problem) throw invalid(changes.endDate ? 'endDate' : 'startDate', problem);
     const $set = { ...changes, ...closingFields(season, changes.status, revision) };

@@ -1,28 +1,35 @@
 import { headToHeadOf, profileOf, standingsOf } from '@doubles/rules';
-import { invalid } from '../utils/Refusal.js';
+import { invalid } from '../utils/HttpError.js';
 import { playerView } from './group/views.js';
-import { playerIn, seasonIn } from './ledger/access.js';
-import { answerOnce } from './ledger/answers.js';
-import { foldOf } from './ledger/results.js';
+import { playerIn, seasonIn } from './scorebook/access.js';
+import { cachedQuery } from './scorebook/queryCache.js';
+import { foldOf } from './scorebook/results.js';
 import { withMatches } from './match/reading.service.js';
 
 /** A season's table, or the all-time one when there is no `seasonId`. */
-export const readStandings = (book, seasonId) =>
-  answerOnce(book, ['standings', seasonId], () =>
-    standingsOf(book.results, seasonId ? seasonIn(book, seasonId) : null, foldOf(book.results)),
+export const readStandings = (scorebook, seasonId) =>
+  cachedQuery(scorebook, ['standings', seasonId], () =>
+    standingsOf(
+      scorebook.results,
+      seasonId ? seasonIn(scorebook, seasonId) : null,
+      foldOf(scorebook.results),
+    ),
   );
 
-export const readPlayerProfile = (book, playerId) =>
-  answerOnce(book, ['profile', playerId], () => {
-    const { id } = playerIn(book, playerId);
-    return { ...playerView(book, id), ...profileOf(book.results, foldOf(book.results), id) };
+export const readPlayerProfile = (scorebook, playerId) =>
+  cachedQuery(scorebook, ['profile', playerId], () => {
+    const { id } = playerIn(scorebook, playerId);
+    return {
+      ...playerView(scorebook, id),
+      ...profileOf(scorebook.results, foldOf(scorebook.results), id),
+    };
   });
 
-export const readHeadToHead = (firstBook, { playerA, playerB }) =>
-  withMatches(firstBook, ['head-to-head', playerA, playerB], (book) => {
-    const [first, second] = [playerA, playerB].map((id) => playerIn(book, id).id);
+export const readHeadToHead = (firstScorebook, { playerA, playerB }) =>
+  withMatches(firstScorebook, ['head-to-head', playerA, playerB], (scorebook) => {
+    const [first, second] = [playerA, playerB].map((id) => playerIn(scorebook, id).id);
     if (first === second) throw invalid('playerB', 'Choose two different players.');
-    const { opponents, partners } = headToHeadOf(book.results, first, second);
+    const { opponents, partners } = headToHeadOf(scorebook.results, first, second);
     return {
       results: [...opponents.results, ...partners.results],
       answer(viewOf) {

@@ -1,10 +1,10 @@
 import { API_ROUTES } from '../../src/routes/index.js';
-import { clubForTests, databaseText, verdict, verdictOf } from '../setup/harness.js';
-import { callRoute, furnishedGroup, lineOf, validInputs } from '../support/everyRoute.js';
+import { serverForTests, databaseText, verdict, verdictOf } from '../setup/harness.js';
+import { callRoute, populatedGroup, lineOf, validInputs } from '../support/everyRoute.js';
 import { signIn } from '../support/people.js';
-import { joinAll, newGroup } from '../support/scorebook.js';
+import { joinAll, newGroup } from '../support/groups.js';
 
-const club = clubForTests({ RATE_LIMITS: 'off' });
+const server = serverForTests({ RATE_LIMITS: 'off' });
 
 const GROUP = '/groups/:groupId';
 const NO = '403 NOT_ALLOWED';
@@ -65,8 +65,8 @@ const keyOf = (route) => lineOf(route).replace(GROUP, '');
 let shared;
 let outsider;
 beforeAll(async () => {
-  shared = await furnishedGroup(club);
-  outsider = await signIn(club, 'Eve');
+  shared = await populatedGroup(server);
+  outsider = await signIn(server, 'Eve');
 });
 
 test('the table knows every group route', () => {
@@ -76,7 +76,7 @@ test('the table knows every group route', () => {
 test('visitors reach only the routes that are meant for them', async () => {
   const reached = [];
   for (const route of API_ROUTES) {
-    const answer = await callRoute(club.visitor, route, shared.params);
+    const answer = await callRoute(server.visitor, route, shared.params);
     if (verdict(answer) !== '401 SIGNED_OUT') reached.push(lineOf(route));
   }
   expect(reached.sort()).toEqual([...OPEN_TO_VISITORS].sort());
@@ -84,7 +84,7 @@ test('visitors reach only the routes that are meant for them', async () => {
 
 test.each(groupRoutes)('$method $path', async (route) => {
   const [forMember, forAdmin, changes] = EXPECTED[keyOf(route)];
-  const scene = route.method === 'GET' ? shared : await furnishedGroup(club);
+  const scene = route.method === 'GET' ? shared : await populatedGroup(server);
   const { ann, cy, former, four, group, path } = scene;
   const call = (person, params = scene.params) =>
     callRoute(person, route, params, validInputs(scene)[lineOf(route)]);
@@ -93,7 +93,7 @@ test.each(groupRoutes)('$method $path', async (route) => {
   const untouched = await revision();
   const unknown = await call(ann, { ...scene.params, groupId: 'f'.repeat(24) });
   expect(verdict(unknown)).toBe('404 NOT_FOUND');
-  expect(await verdictOf(call(club.visitor))).toBe('401 SIGNED_OUT');
+  expect(await verdictOf(call(server.visitor))).toBe('401 SIGNED_OUT');
   for (const answer of [
     await call(outsider),
     await call(former),
@@ -118,7 +118,7 @@ test('ids from another group are never honoured, even for an admin of both', asy
   const { ann, params } = shared;
   const own = await newGroup(ann);
   await joinAll(own, [outsider]);
-  const before = await databaseText(club.db);
+  const before = await databaseText(server.db);
 
   const inputs = validInputs(shared);
   const namesAnId = (route) =>
@@ -138,5 +138,5 @@ test('ids from another group are never honoured, even for an admin of both', asy
     );
     expect(`${lineOf(route)} ${verdict(answer)}`).toMatch(/404 NOT_FOUND$|400 INVALID_INPUT$/);
   }
-  expect(await databaseText(club.db)).toBe(before);
+  expect(await databaseText(server.db)).toBe(before);
 });

@@ -1,19 +1,19 @@
-import { EXERCISE_SESSIONS } from '@doubles/rules';
+import { EXERCISES } from '@doubles/rules';
 import sharp from 'sharp';
-import { clubForTests, databaseText, verdictOf } from '../setup/harness.js';
+import { serverForTests, databaseText, verdictOf } from '../setup/harness.js';
 import { signIn } from '../support/people.js';
 import { cameraPhoto, photoForm } from '../support/photos.js';
-import { groupOfFour, joinAll, newGroup } from '../support/scorebook.js';
+import { groupOfFour, joinAll, newGroup } from '../support/groups.js';
 
-const club = clubForTests({ RATE_LIMITS: 'off' });
+const server = serverForTests({ RATE_LIMITS: 'off' });
 
 const CONSENT = { analyticsConsent: true, trackingStatus: 'granted' };
-const download = (photoUrl) => fetch(club.url + photoUrl);
+const download = (photoUrl) => fetch(server.url + photoUrl);
 const addPhoto = async (person) => person.post('/me/photo', photoForm(await cameraPhoto()));
 
 describe('photos', () => {
   test('a photo is re-encoded without its location, and its address ends with it', async () => {
-    const { bo, playerOf } = await groupOfFour(club);
+    const { bo, playerOf } = await groupOfFour(server);
     expect((await sharp(await cameraPhoto()).metadata()).exif).toBeDefined();
     const first = await addPhoto(bo);
     expect((await playerOf(bo)).photoUrl).toBe(first.photoUrl);
@@ -31,7 +31,7 @@ describe('photos', () => {
   });
 
   test('what is no photo, or is too large, is refused and the old one stays', async () => {
-    const ann = await signIn(club, 'Ann');
+    const ann = await signIn(server, 'Ann');
     const { photoUrl } = await addPhoto(ann);
     const upload = (body) => verdictOf(ann.attempt.post('/me/photo', body));
     const svg = '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>';
@@ -51,9 +51,9 @@ describe('photos', () => {
 });
 
 test('exercise sessions are logged for their owner, newest first', async () => {
-  const [ann, bo] = [await signIn(club), await signIn(club)];
+  const [ann, bo] = [await signIn(server), await signIn(server)];
   const log = (sessionId) => ann.attempt.post('/me/session-logs', { sessionId });
-  const [first, second] = [await log(EXERCISE_SESSIONS[0].id), await log(EXERCISE_SESSIONS[1].id)];
+  const [first, second] = [await log(EXERCISES[0].id), await log(EXERCISES[1].id)];
   expect(first.status).toBe(201);
   expect(await verdictOf(log('juggling'))).toBe('400 INVALID_INPUT');
   expect(await ann.get('/me/session-logs')).toEqual([second.data, first.data]);
@@ -61,7 +61,7 @@ test('exercise sessions are logged for their owner, newest first', async () => {
 });
 
 test('events need both consent and tracking, and only listed ones are kept', async () => {
-  const ann = await signIn(club);
+  const ann = await signIn(server);
   const send = (event) => verdictOf(ann.attempt.post('/events', event));
   for (const half of [
     { ...CONSENT, trackingStatus: 'denied' },
@@ -75,16 +75,16 @@ test('events need both consent and tracking, and only listed ones are kept', asy
   expect(await send({ name: 'unlisted' })).toBe('400 INVALID_INPUT');
   expect(await send({ name: 'screen_viewed', detail: ann.email })).toBe('400 INVALID_INPUT');
   expect(await send({ name: 'group_joined', detail: 'link' })).toBe('200');
-  const stored = await club.db.collection('analyticsEvents').find({ userId: ann.id }).toArray();
+  const stored = await server.db.collection('analyticsEvents').find({ userId: ann.id }).toArray();
   expect(stored).toMatchObject([{ name: 'group_joined', detail: 'link' }]);
 });
 
 describe('deleting an account', () => {
   test('leaves no name, email or file anywhere, and moves no rating', async () => {
-    const { ann, bo, cy, group, path, record, playerOf } = await groupOfFour(club);
-    const zed = await signIn(club, 'Zedekiah Quill');
-    const otherDevice = await signIn(club, null, zed.email);
-    await club.visitor.post('/auth/request-code', { email: zed.email });
+    const { ann, bo, cy, group, path, record, playerOf } = await groupOfFour(server);
+    const zed = await signIn(server, 'Zedekiah Quill');
+    const otherDevice = await signIn(server, null, zed.email);
+    await server.visitor.post('/auth/request-code', { email: zed.email });
     await joinAll(group, [zed]);
     const solo = await newGroup(zed, 'Zedekiah’s ladder');
     const guest = await ann.post(`${path}/guests`, { displayName: 'Zedekiah (guest)' });
@@ -95,12 +95,12 @@ describe('deleting an account', () => {
     const { photoUrl } = await addPhoto(zed);
     await zed.patch('/me', CONSENT);
     await zed.post('/events', { name: 'group_created' });
-    await zed.post('/me/session-logs', { sessionId: EXERCISE_SESSIONS[0].id });
+    await zed.post('/me/session-logs', { sessionId: EXERCISES[0].id });
     const standings = await ann.get(`${path}/standings`);
 
     await zed.delete('/me');
 
-    const everything = await databaseText(club.db);
+    const everything = await databaseText(server.db);
     for (const trace of ['Zedekiah', zed.email, solo.id, `"userId":"${zed.id}"`]) {
       expect(everything).not.toContain(trace);
     }
@@ -113,11 +113,11 @@ describe('deleting an account', () => {
       active: false,
       linkedGuests: [{ displayName: 'Former player' }],
     });
-    expect((await signIn(club, null, zed.email)).id).not.toBe(zed.id);
+    expect((await signIn(server, null, zed.email)).id).not.toBe(zed.id);
   });
 
   test('hands a last admin’s group to its longest-standing member', async () => {
-    const { ann, bo, cy, group, path } = await groupOfFour(club);
+    const { ann, bo, cy, group, path } = await groupOfFour(server);
     await bo.post(`${path}/leave`);
     await joinAll(group, [bo]);
     await ann.delete('/me');
@@ -126,7 +126,7 @@ describe('deleting an account', () => {
   });
 
   test('reaches groups that were left earlier', async () => {
-    const { bo, path, playerOf } = await groupOfFour(club);
+    const { bo, path, playerOf } = await groupOfFour(server);
     await bo.post(`${path}/leave`);
     expect((await playerOf(bo)).displayName).toBe('Bo');
     await bo.delete('/me');

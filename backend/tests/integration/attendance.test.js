@@ -1,14 +1,14 @@
-import { clubForTests, databaseText, verdictOf } from '../setup/harness.js';
+import { serverForTests, databaseText, verdictOf } from '../setup/harness.js';
 import { signIn } from '../support/people.js';
-import { addGuests, groupOfFour } from '../support/scorebook.js';
+import { addGuests, groupOfFour } from '../support/groups.js';
 
-const club = clubForTests({ RATE_LIMITS: 'off' });
+const server = serverForTests({ RATE_LIMITS: 'off' });
 
 const DAY = '2025-03-10';
 const NOTHING = { courts: [], sittingOut: [], updatedAt: null };
 
 test('six attendees make one court, 1st and 4th against 2nd and 3rd, and two sit out', async () => {
-  const { ann, bo, cy, di, four, group, path, record } = await groupOfFour(club);
+  const { ann, bo, cy, di, four, group, path, record } = await groupOfFour(server);
   const [gil, hal] = await addGuests(ann, group, 2);
   await record();
   const matchups = () => bo.get(`${path}/matchups?date=${DAY}`);
@@ -32,8 +32,8 @@ test('six attendees make one court, 1st and 4th against 2nd and 3rd, and two sit
 });
 
 test('a calendar’s emails become member ids, and everything else is dropped', async () => {
-  const { ann, bo, cy, path } = await groupOfFour(club);
-  const outsider = await signIn(club, 'Eve');
+  const { ann, bo, cy, path } = await groupOfFour(server);
+  const outsider = await signIn(server, 'Eve');
   const source = `${path}/attendance-source`;
   expect(await verdictOf(ann.attempt.put(source, { type: 'calendar' }))).toBe('400 INVALID_INPUT');
   await ann.put(source, { type: 'calendar', calendarEventSeriesId: 'weekly' });
@@ -44,7 +44,7 @@ test('a calendar’s emails become member ids, and everything else is dropped', 
   });
   expect(saved).toEqual({ date: DAY, attendees: [bo.id, cy.id], updatedAt: expect.any(String) });
   expect(await bo.get(`${path}/attendance/${DAY}`)).toEqual(saved);
-  expect(await databaseText(club.db)).not.toContain('court-3');
+  expect(await databaseText(server.db)).not.toContain('court-3');
   expect(await verdictOf(bo.attempt.get(`${path}/attendance/2025-02-31`))).toBe(
     '400 INVALID_INPUT',
   );

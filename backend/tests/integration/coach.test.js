@@ -1,9 +1,9 @@
-import { EXERCISE_SESSIONS, PRACTICE_NOTE, signedText } from '@doubles/rules';
-import { clubForTests, countVerdicts, times, verdict, verdictOf } from '../setup/harness.js';
+import { EXERCISES, PRACTICE_NOTE, signedText } from '@doubles/rules';
+import { serverForTests, countVerdicts, times, verdict, verdictOf } from '../setup/harness.js';
 import { signIn, via } from '../support/people.js';
-import { groupOfFour, joinAll, newGroup } from '../support/scorebook.js';
+import { groupOfFour, joinAll, newGroup } from '../support/groups.js';
 
-const club = clubForTests({ RATE_LIMITS: 'off' });
+const server = serverForTests({ RATE_LIMITS: 'off' });
 
 const attempt = (person, group, text, context) =>
   person.attempt.post('/coach/messages', { groupId: group.id, text, context });
@@ -16,13 +16,13 @@ async function ask(...args) {
 }
 
 const threadOf = (person, group) => person.get(`${group.path}/coach-messages`);
-const stored = (filter) => club.db.collection('coachMessages').countDocuments(filter);
+const stored = (filter) => server.db.collection('coachMessages').countDocuments(filter);
 
 describe('with a history', () => {
   let scene, last;
   const reply = async (text, context) => (await ask(scene.ann, scene.group, text, context)).text;
   beforeAll(async () => {
-    scene = await groupOfFour(club);
+    scene = await groupOfFour(server);
     const { ann, bo, cy, di, record } = scene;
     for (const score of ['6-0', '6-1', '2-6']) await record(score);
     for (const score of ['6-2', '6-4 3-6 4-6', '6-3 3-6 [8-10]', '6-4 4-6', '3-6 6-1 1-6']) {
@@ -91,7 +91,7 @@ describe('with a history', () => {
   ])('“%s” points at %s', async (question, id) => {
     const { text, sessionId } = await ask(scene.ann, scene.group, question);
     expect(sessionId).toBe(id);
-    expect(text).toContain(EXERCISE_SESSIONS.find((session) => session.id === id).title);
+    expect(text).toContain(EXERCISES.find((session) => session.id === id).title);
   });
 
   test.each([
@@ -107,7 +107,7 @@ describe('with a history', () => {
 });
 
 test('it says when there are too few matches', async () => {
-  const { ann, group, record } = await groupOfFour(club);
+  const { ann, group, record } = await groupOfFour(server);
   expect((await ask(ann, group, 'why did my rating change')).text).toContain(
     'No match has changed',
   );
@@ -123,8 +123,8 @@ test('it says when there are too few matches', async () => {
 });
 
 test('it asks which of two Sams, and takes either kind of answer', async () => {
-  const { ann, group, path } = await groupOfFour(club);
-  const sams = [await signIn(club, 'Sam')];
+  const { ann, group, path } = await groupOfFour(server);
+  const sams = [await signIn(server, 'Sam')];
   await joinAll(group, sams);
   sams.push(await ann.post(`${path}/guests`, { displayName: 'Sam' }));
 
@@ -137,7 +137,7 @@ test('it asks which of two Sams, and takes either kind of answer', async () => {
 });
 
 test('a thread is kept for each user and group, with text as it was typed', async () => {
-  const { ann, bo, group } = await groupOfFour(club);
+  const { ann, bo, group } = await groupOfFour(server);
   const other = await newGroup(ann);
   const typed = `<b>$& <@${bo.id}>`;
   const { question, ...answer } = await ask(ann, group, ` ${typed} `);
@@ -151,8 +151,8 @@ test('a thread is kept for each user and group, with text as it was typed', asyn
 });
 
 test('bad messages are refused, and 50 good ones a day hold across servers', async () => {
-  const { ann, bo, group } = await groupOfFour(club);
-  const stranger = await signIn(club, 'Eve');
+  const { ann, bo, group } = await groupOfFour(server);
+  const stranger = await signIn(server, 'Eve');
   for (const [text, context, field] of [
     ['x'.repeat(1001), undefined, 'text'],
     ['  \n', undefined, 'text'],
@@ -164,7 +164,7 @@ test('bad messages are refused, and 50 good ones a day hold across servers', asy
     expect([status, error.details.field]).toEqual([400, field]);
   }
 
-  const callers = [ann, via(await club.addServer(), ann)];
+  const callers = [ann, via(await server.addServer(), ann)];
   const burst = times(60, (index) => attempt(callers[index % 2], group, '🎾'.repeat(1000)));
   expect(await countVerdicts(burst)).toEqual({ 201: 50, '429 COACH_LIMIT': 10 });
   expect(await stored({ userId: ann.id })).toBe(100);
@@ -178,7 +178,7 @@ test('bad messages are refused, and 50 good ones a day hold across servers', asy
 });
 
 test('a deleted account loses its chats, and its name in other people’s replies', async () => {
-  const { ann, bo, group } = await groupOfFour(club);
+  const { ann, bo, group } = await groupOfFour(server);
   await ask(bo, group, 'my form');
   await ask(ann, group, 'Compare us', { playerId: bo.id });
   await bo.delete('/me');
@@ -187,7 +187,7 @@ test('a deleted account loses its chats, and its name in other people’s replie
 });
 
 test('a deleted group loses its chats, even those sent as it goes', async () => {
-  const ann = await signIn(club, 'Ann');
+  const ann = await signIn(server, 'Ann');
   const group = await newGroup(ann);
   await ask(ann, group, 'my form');
   const late = times(10, () => attempt(ann, group, 'my form'));

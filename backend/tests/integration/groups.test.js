@@ -1,5 +1,5 @@
 import { invitationMessage } from '@doubles/rules';
-import { clubForTests, databaseText, verdictOf } from '../setup/harness.js';
+import { serverForTests, databaseText, verdictOf } from '../setup/harness.js';
 import { signIn, signInAll } from '../support/people.js';
 import {
   addGuests,
@@ -8,15 +8,15 @@ import {
   matchBody,
   newGroup,
   setsFrom,
-} from '../support/scorebook.js';
+} from '../support/groups.js';
 
-const club = clubForTests({ RATE_LIMITS: 'off', PUBLIC_URL: 'https://tennis.example.org' });
+const server = serverForTests({ RATE_LIMITS: 'off', PUBLIC_URL: 'https://tennis.example.org' });
 
 const join = (person, code) => person.attempt.post('/groups/join', { code });
 
 describe('creating and joining', () => {
   test('the creator is admin, with a code and a first season of a year less a day', async () => {
-    const ann = await signIn(club, 'Ann');
+    const ann = await signIn(server, 'Ann');
     const body = { name: '  Monday   Group ', seasonName: 'Spring', today: '2025-03-01' };
     const { status, data: group } = await ann.attempt.post('/groups', body);
     expect(status).toBe(201);
@@ -36,19 +36,19 @@ describe('creating and joining', () => {
   });
 
   test('a profile comes first', async () => {
-    const group = await newGroup(await signIn(club, 'Ann'));
-    const nameless = await signIn(club);
+    const group = await newGroup(await signIn(server, 'Ann'));
+    const nameless = await signIn(server);
     expect(await verdictOf(join(nameless, group.inviteCode))).toBe('409 PROFILE_NEEDED');
     await expect(newGroup(nameless)).rejects.toThrow('409 PROFILE_NEEDED');
   });
 
   test('a code works as typed, as a link and inside a whole message', async () => {
-    const [ann, bo] = await signInAll(club, ['Ann', 'Bo']);
+    const [ann, bo] = await signInAll(server, ['Ann', 'Bo']);
     const group = await newGroup(ann);
     const typed = ` ${group.inviteCode.toLowerCase().replace(/..../, '$&-')} `;
     const answers = [];
     for (const text of [typed, group.inviteUrl, invitationMessage(group)]) {
-      const preview = await club.visitor.get(`/invites/${encodeURIComponent(text)}`);
+      const preview = await server.visitor.get(`/invites/${encodeURIComponent(text)}`);
       expect(preview).toEqual({ name: 'Monday Group', memberCount: answers.length > 0 ? 2 : 1 });
       answers.push((await join(bo, text)).data);
     }
@@ -57,30 +57,30 @@ describe('creating and joining', () => {
   });
 
   test('a wrong or rotated code is not recognised', async () => {
-    const [ann, bo] = await signInAll(club, ['Ann', 'Bo']);
+    const [ann, bo] = await signInAll(server, ['Ann', 'Bo']);
     const group = await newGroup(ann);
     const rotated = await ann.post(`${group.path}/invite-code`);
     const refusal = { code: 'CODE_NOT_RECOGNISED', message: 'Code not recognised' };
     for (const text of [group.inviteCode, 'ABCD', '00000000']) {
       expect(await join(bo, text)).toMatchObject({ status: 404, error: refusal });
-      expect((await club.visitor.attempt.get(`/invites/${text}`)).error).toEqual(refusal);
+      expect((await server.visitor.attempt.get(`/invites/${text}`)).error).toEqual(refusal);
     }
     expect(await verdictOf(join(bo, rotated.inviteCode))).toBe('200');
   });
 
   test('an admin who enters their own code changes nothing', async () => {
-    const { ann, group, record } = await groupOfFour(club);
+    const { ann, group, record } = await groupOfFour(server);
     await record();
-    const before = await databaseText(club.db);
+    const before = await databaseText(server.db);
     const { data } = await join(ann, group.inviteCode);
     expect(data).toMatchObject({ alreadyMember: true, group: { role: 'admin' } });
-    expect(await databaseText(club.db)).toBe(before);
+    expect(await databaseText(server.db)).toBe(before);
   });
 
   test('groups are listed in join order, and keep their results apart', async () => {
-    const eve = await signIn(club, 'Eve');
+    const eve = await signIn(server, 'Eve');
     const older = await newGroup(eve, 'Older');
-    const { bo, group, record } = await groupOfFour(club);
+    const { bo, group, record } = await groupOfFour(server);
     await record();
     await joinAll(older, [bo]);
     expect((await bo.get('/groups')).map(({ id }) => id)).toEqual([group.id, older.id]);
@@ -91,7 +91,7 @@ describe('creating and joining', () => {
   });
 
   test('a group holds 500 active players', async () => {
-    const [ann, bo] = await signInAll(club, ['Ann', 'Bo']);
+    const [ann, bo] = await signInAll(server, ['Ann', 'Bo']);
     const group = await newGroup(ann);
     const [guest] = await addGuests(ann, group, 499);
     const oneMore = ann.attempt.post(`${group.path}/guests`, { displayName: 'Gil' });
@@ -107,7 +107,7 @@ describe('creating and joining', () => {
 
 describe('belonging', () => {
   test('someone who leaves at 1516 rejoins at 1516, in their old place, as a member', async () => {
-    const { ann, bo, four, group, path, record, playerOf } = await groupOfFour(club);
+    const { ann, bo, four, group, path, record, playerOf } = await groupOfFour(server);
     await record();
     await ann.patch(`${path}/players/${bo.id}`, { role: 'admin' });
     const { joinedAt } = await playerOf(bo);
@@ -132,7 +132,7 @@ describe('belonging', () => {
   });
 
   test('a removed member needs a rotated code', async () => {
-    const { ann, cy, group, path } = await groupOfFour(club);
+    const { ann, cy, group, path } = await groupOfFour(server);
     await ann.delete(`${path}/players/${cy.id}`);
     expect(await verdictOf(join(cy, group.inviteCode))).toBe('403 REMOVED_FROM_GROUP');
     const { inviteCode } = await ann.post(`${path}/invite-code`);
@@ -140,11 +140,11 @@ describe('belonging', () => {
   });
 
   test('a removed member’s matches stay editable, and new ones fit until the next day', async () => {
-    const { ann, bo, path, record, edit } = await groupOfFour(club);
+    const { ann, bo, path, record, edit } = await groupOfFour(server);
     const match = await record();
     // A day of leaving in the past, which the API has no way to make.
     await ann.delete(`${path}/players/${bo.id}`);
-    await club.db
+    await server.db
       .collection('memberships')
       .updateOne({ playerId: bo.id }, { $set: { leftOn: '2025-04-30' } });
     await ann.patch(path, { name: 'Reloaded' });
@@ -155,7 +155,7 @@ describe('belonging', () => {
   });
 
   test('the last admin can’t leave, step down or be removed until there is another', async () => {
-    const { ann, bo, path } = await groupOfFour(club);
+    const { ann, bo, path } = await groupOfFour(server);
     const self = `${path}/players/${ann.id}`;
     expect(await verdictOf(ann.attempt.post(`${path}/leave`))).toBe('409 LAST_ADMIN');
     expect(await verdictOf(ann.attempt.patch(self, { role: 'member' }))).toBe('409 LAST_ADMIN');
@@ -165,18 +165,18 @@ describe('belonging', () => {
   });
 
   test('only a sole member deletes a group, and nothing of it is left', async () => {
-    const { ann, bo, cy, di, group, path, record } = await groupOfFour(club);
+    const { ann, bo, cy, di, group, path, record } = await groupOfFour(server);
     await record();
     await ann.put(`${path}/attendance/2025-03-10`, { attendees: [ann.id] });
     expect(await verdictOf(ann.attempt.delete(path))).toBe('409 GROUP_NOT_EMPTY');
     for (const member of [bo, cy, di]) await member.post(`${path}/leave`);
     await ann.delete(path);
     expect(await verdictOf(ann.attempt.get(path))).toBe('404 NOT_FOUND');
-    expect(await databaseText(club.db)).not.toContain(group.id);
+    expect(await databaseText(server.db)).not.toContain(group.id);
   });
 
   test('two members called Sam have separate ratings', async () => {
-    const { ann, cy, path, record } = await groupOfFour(club);
+    const { ann, cy, path, record } = await groupOfFour(server);
     for (const person of [ann, cy]) await person.patch('/me', { displayName: 'Sam' });
     await record();
     const sams = (await ann.get(`${path}/players`)).filter(
@@ -186,7 +186,7 @@ describe('belonging', () => {
   });
 
   test('a member’s new name raises the revision, and a private change does not', async () => {
-    const { ann, bo, four, path } = await groupOfFour(club);
+    const { ann, bo, four, path } = await groupOfFour(server);
     const revision = async () => (await ann.get('/groups'))[0].revision;
     const start = await revision();
     await bo.patch('/me', { hand: 'left', displayName: 'Bo' });

@@ -1,11 +1,11 @@
-import { clubForTests, verdictOf } from '../setup/harness.js';
-import { addGuests, groupOfFour, setsFrom } from '../support/scorebook.js';
+import { serverForTests, verdictOf } from '../setup/harness.js';
+import { addGuests, groupOfFour, setsFrom } from '../support/groups.js';
 
-const club = clubForTests({ RATE_LIMITS: 'off' });
+const server = serverForTests({ RATE_LIMITS: 'off' });
 
 /** The guest Gil has won a match beside Ann, and turns out to be Di. */
 async function groupWithGuest() {
-  const scene = await groupOfFour(club);
+  const scene = await groupOfFour(server);
   const { ann, bo, cy, path } = scene;
   const gil = await bo.post(`${path}/guests`, { displayName: 'Gil' });
   const lineUp = [ann, gil, bo, cy];

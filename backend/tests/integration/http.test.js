@@ -1,16 +1,16 @@
-import { clubForTests, verdictOf } from '../setup/harness.js';
-import { apiCaller } from '../support/apiCaller.js';
+import { serverForTests, verdictOf } from '../setup/harness.js';
+import { apiCaller } from '../../../scripts/lib/apiCaller.js';
 import { cameraPhoto, photoForm } from '../support/photos.js';
-import { addGuests, groupOfFour } from '../support/scorebook.js';
+import { addGuests, groupOfFour } from '../support/groups.js';
 
 describe('on a club’s own network', () => {
-  const club = clubForTests({ LOG_LEVEL: 'trace' });
+  const server = serverForTests({ LOG_LEVEL: 'trace' });
   const headersFor = async (headers) =>
-    (await apiCaller(club.url, null, headers).attempt.get('/health')).headers;
+    (await apiCaller(server.url, null, headers).attempt.get('/health')).headers;
 
   test('answers are never cached, and nothing forces HTTPS', async () => {
-    expect(await club.visitor.get('/health')).toEqual({ status: 'ok' });
-    expect(await verdictOf(club.visitor.attempt.get('/nothing'))).toBe('404 NOT_FOUND');
+    expect(await server.visitor.get('/health')).toEqual({ status: 'ok' });
+    expect(await verdictOf(server.visitor.attempt.get('/nothing'))).toBe('404 NOT_FOUND');
     const headers = await headersFor();
     expect(headers.get('Cache-Control')).toBe('no-store');
     expect(headers.get('Strict-Transport-Security')).toBeNull();
@@ -26,7 +26,7 @@ describe('on a club’s own network', () => {
   });
 
   test('large answers are compressed', async () => {
-    const { ann, group, path } = await groupOfFour(club);
+    const { ann, group, path } = await groupOfFour(server);
     await addGuests(ann, group, 20);
     expect((await ann.attempt.get(`${path}/players`)).headers.get('Content-Encoding')).toMatch(
       /br|gzip/,
@@ -34,33 +34,38 @@ describe('on a club’s own network', () => {
   });
 
   test('logs hold route patterns, and no code, address or token', async () => {
-    const { ann, bo, group } = await groupOfFour(club);
-    await club.visitor.get(`/invites/${group.inviteCode}`);
-    await club.visitor.attempt.get(`/invites/${group.inviteCode}%zz`);
-    await club.visitor.attempt.get(`/unknown/${group.inviteCode}?email=${bo.email}`);
-    await fetch(`${club.url}/join/${group.inviteCode}`);
+    const { ann, bo, group } = await groupOfFour(server);
+    await server.visitor.get(`/invites/${group.inviteCode}`);
+    await server.visitor.attempt.get(`/invites/${group.inviteCode}%zz`);
+    await server.visitor.attempt.get(`/unknown/${group.inviteCode}?email=${bo.email}`);
+    await fetch(`${server.url}/join/${group.inviteCode}`);
     const { photoUrl } = await ann.post('/me/photo', photoForm(await cameraPhoto()));
-    await fetch(club.url + photoUrl);
-    await club.mailbox.stop();
-    await club.visitor.attempt.post('/auth/request-code', { email: bo.email });
-    await club.mailbox.restart();
+    await fetch(server.url + photoUrl);
+    await server.mailbox.stop();
+    await server.visitor.attempt.post('/auth/request-code', { email: bo.email });
+    await server.mailbox.restart();
 
-    const [log] = await club.server.waitFor(/[^]*"route":"\/auth\/request-code","status":503.*\n/);
+    const [log] = await server.process.waitFor(
+      /[^]*"route":"\/auth\/request-code","status":503.*\n/,
+    );
     expect(log).toContain('"route":"/invites/:code"');
     for (const secret of [group.inviteCode, 'example.com', ann.token, photoUrl.slice(-36)]) {
       expect(log).not.toContain(secret);
     }
     expect(log.replace(/"pid":\d+/g, '')).not.toMatch(
-      new RegExp(`\\b${club.mailbox.codeFor(ann.email)}\\b`),
+      new RegExp(`\\b${server.mailbox.codeFor(ann.email)}\\b`),
     );
   });
 });
 
 describe('in production', () => {
-  const club = clubForTests({ NODE_ENV: 'production', PUBLIC_URL: 'https://tennis.example.org' });
+  const server = serverForTests({
+    NODE_ENV: 'production',
+    PUBLIC_URL: 'https://tennis.example.org',
+  });
 
   test('HTTPS is insisted on, and no other origin may call the API', async () => {
-    const { headers } = await apiCaller(club.url, null, {
+    const { headers } = await apiCaller(server.url, null, {
       Origin: 'http://localhost:8081',
     }).attempt.get('/health');
     expect(headers.get('Strict-Transport-Security')).toMatch(/^max-age/);

@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 import { API_ROUTES } from '../../src/routes/index.js';
-import { clubForTests, verdictOf } from '../setup/harness.js';
-import { apiCaller } from '../support/apiCaller.js';
-import { callRoute, furnishedGroup, lineOf, validInputs } from '../support/everyRoute.js';
+import { serverForTests, verdictOf } from '../setup/harness.js';
+import { apiCaller } from '../../../scripts/lib/apiCaller.js';
+import { callRoute, populatedGroup, lineOf, validInputs } from '../support/everyRoute.js';
 import { signIn } from '../support/people.js';
 
-const club = clubForTests({ RATE_LIMITS: 'off' });
+const server = serverForTests({ RATE_LIMITS: 'off' });
 
 const NASTY = [
   ...[
@@ -66,7 +66,7 @@ const asQuery = (input) =>
 
 let scene;
 beforeAll(async () => {
-  scene = await furnishedGroup(club);
+  scene = await populatedGroup(server);
   await scene.ann.patch('/me', validInputs(scene)['PATCH /me']);
 });
 
@@ -80,7 +80,7 @@ const routes = [...API_ROUTES].sort((a, b) => (a.method === 'DELETE') - (b.metho
 
 test.each(routes)('$method $path answers junk with no server fault', async (route) => {
   const endsLogin = ['POST /auth/sign-out', 'DELETE /me'].includes(lineOf(route));
-  const person = endsLogin ? await signIn(club) : scene.ann;
+  const person = endsLogin ? await signIn(server) : scene.ann;
   const valid = validInputs(scene)[lineOf(route)];
   const inputs = fc.sample(spoilt(valid), { seed: 2027, numRuns: valid ? 80 : 5 });
   const paths = [...route.path.matchAll(/:(\w+)/g)].flatMap(([, name]) =>
@@ -99,9 +99,9 @@ test.each(routes)('$method $path answers junk with no server fault', async (rout
 });
 
 test('a body that is malformed, huge or oddly encoded is refused', async () => {
-  const { token } = await signIn(club);
+  const { token } = await signIn(server);
   const patch = (body, headers) =>
-    verdictOf(apiCaller(club.url, token, headers).attempt.patch('/me', body));
+    verdictOf(apiCaller(server.url, token, headers).attempt.patch('/me', body));
   expect(await patch('{"hand":')).toBe('400 INVALID_INPUT');
   expect(await patch('['.repeat(40_000) + ']'.repeat(40_000))).toBe('400 INVALID_INPUT');
   expect(await patch(`{"hand":${'['.repeat(40_000) + ']'.repeat(40_000)}}`)).toBe(

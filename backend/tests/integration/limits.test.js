@@ -1,19 +1,19 @@
-import { clubForTests, countVerdicts, times, verdictOf } from '../setup/harness.js';
-import { apiCaller } from '../support/apiCaller.js';
+import { serverForTests, countVerdicts, times, verdictOf } from '../setup/harness.js';
+import { apiCaller } from '../../../scripts/lib/apiCaller.js';
 import { signIn, signInAll } from '../support/people.js';
-import { newGroup } from '../support/scorebook.js';
+import { newGroup } from '../support/groups.js';
 
-const club = clubForTests();
-beforeEach(() => club.db.collection('quotas').deleteMany({}));
+const server = serverForTests();
+beforeEach(() => server.db.collection('quotas').deleteMany({}));
 
 const join = (person, code) => person.attempt.post('/groups/join', { code });
 
 test('sixty people behind one IP address sign in and join together', async () => {
-  const ann = await signIn(club, 'Ann');
+  const ann = await signIn(server, 'Ann');
   const { inviteCode, path } = await newGroup(ann);
   const arrive = async (index) => {
-    await club.visitor.get(`/invites/${inviteCode}`);
-    const person = await signIn(club, `Player ${index}`);
+    await server.visitor.get(`/invites/${inviteCode}`);
+    const person = await signIn(server, `Player ${index}`);
     await join(person, 'TYPQ2345');
     return join(person, inviteCode);
   };
@@ -22,7 +22,7 @@ test('sixty people behind one IP address sign in and join together', async () =>
 });
 
 test('an account gets 30 wrong codes, even at once, and right ones never count', async () => {
-  const [ann, bo, guesser] = await signInAll(club, ['Ann', 'Bo', 'Eve']);
+  const [ann, bo, guesser] = await signInAll(server, ['Ann', 'Bo', 'Eve']);
   const { inviteCode } = await newGroup(ann);
   expect(await countVerdicts(times(40, () => join(ann, inviteCode)))).toEqual({ 200: 40 });
   expect(await countVerdicts(times(40, () => join(guesser, 'ABCD2345')))).toEqual({
@@ -38,7 +38,7 @@ test('an account gets 30 wrong codes, even at once, and right ones never count',
 test('an IP address gets 300 wrong codes, whatever it claims to be forwarding', async () => {
   const answers = [];
   while (answers.length < 302) {
-    const visitor = apiCaller(club.url, null, {
+    const visitor = apiCaller(server.url, null, {
       'X-Forwarded-For': `127.1.${answers.length % 200}.1`,
     });
     answers.push(await visitor.attempt.get('/invites/ABCD2345'));
@@ -50,7 +50,7 @@ test('an IP address gets 300 wrong codes, whatever it claims to be forwarding', 
 });
 
 test('an account that makes over 1,200 requests in a minute is slowed, and nobody else', async () => {
-  const [ann, bo] = [await signIn(club), await signIn(club)];
+  const [ann, bo] = [await signIn(server), await signIn(server)];
   // An unknown route needs no database, so the count is reached well within the minute.
   for (let sent = 0; sent < 1200; sent += 50) {
     expect(await countVerdicts(times(50, () => ann.attempt.get('/nothing')))).toEqual({

@@ -1,12 +1,12 @@
-import { clubForTests, countVerdicts, times, verdictOf } from '../setup/harness.js';
+import { serverForTests, countVerdicts, times, verdictOf } from '../setup/harness.js';
 import { signIn } from '../support/people.js';
-import { groupOfFour, matchBody, newGroup, setsFrom } from '../support/scorebook.js';
+import { groupOfFour, matchBody, newGroup, setsFrom } from '../support/groups.js';
 
-const club = clubForTests({ RATE_LIMITS: 'off' });
+const server = serverForTests({ RATE_LIMITS: 'off' });
 
 describe('recording', () => {
   test('6–3, 6–4 among four new members gives 1516 and 1484', async () => {
-    const { ann, bo, cy, di, four, path } = await groupOfFour(club);
+    const { ann, bo, cy, di, four, path } = await groupOfFour(server);
     expect(await di.get(`${path}/standings`)).toEqual({ rows: [], matchCount: 0 });
 
     const { status, data } = await cy.attempt.post(`${path}/matches`, matchBody(four));
@@ -40,7 +40,7 @@ describe('recording', () => {
     ['6-3 2-5u', 'A', { played: 1, gamesWon: 6, gamesLost: 3, winPercent: 100 }],
     ['4-4u', 'none', { played: 0, setsWon: 0, gamesWon: 0 }],
   ])('%s has the winner %s', async (score, winner, stats) => {
-    const { ann, record, playerOf } = await groupOfFour(club);
+    const { ann, record, playerOf } = await groupOfFour(server);
     const match = await record(score);
     expect(match.winner).toBe(winner);
     expect(match.ratingChanges).toHaveLength(winner === 'none' ? 0 : 4);
@@ -48,15 +48,15 @@ describe('recording', () => {
   });
 
   test('a back-dated match is replayed in its place', async () => {
-    const { ann, record, ratingOf } = await groupOfFour(club);
+    const { ann, record, ratingOf } = await groupOfFour(server);
     await record('6-3', { playedOn: '2025-03-10' });
     await record('3-6', { playedOn: '2025-03-03' });
     expect(await ratingOf(ann)).toBe(1501.5);
   });
 
   test('a bad match is refused by field, and nothing changes', async () => {
-    const { ann, bo, cy, four, path } = await groupOfFour(club);
-    const stranger = await signIn(club, 'Eve');
+    const { ann, bo, cy, four, path } = await groupOfFour(server);
+    const stranger = await signIn(server, 'Eve');
     const [foreignSeason] = await stranger.get(`${(await newGroup(stranger)).path}/seasons`);
     const [season] = await ann.get(`${path}/seasons`);
     const before = await ann.get(path);
@@ -89,7 +89,7 @@ describe('recording', () => {
 
 describe('sending twice', () => {
   test.each([false, true])('makes one match (allowDuplicate: %s)', async (allowDuplicate) => {
-    const { ann, four, path } = await groupOfFour(club);
+    const { ann, four, path } = await groupOfFour(server);
     const body = matchBody(four, '6-3', { allowDuplicate });
     const saves = times(5, () => ann.attempt.post(`${path}/matches`, body));
     expect(await countVerdicts(saves)).toEqual({ 201: 1, 200: 4 });
@@ -97,7 +97,7 @@ describe('sending twice', () => {
   });
 
   test('a resend writes nothing, whatever has happened since', async () => {
-    const { ann, four, path, edit } = await groupOfFour(club);
+    const { ann, four, path, edit } = await groupOfFour(server);
     const body = matchBody(four);
     const edited = await edit(await ann.post(`${path}/matches`, body), { sets: setsFrom('0-6') });
     const [season] = await ann.get(`${path}/seasons`);
@@ -115,7 +115,7 @@ describe('sending twice', () => {
   });
 
   test('the same match from the other team’s side is offered as a duplicate', async () => {
-    const { ann, bo, cy, di, path, record } = await groupOfFour(club);
+    const { ann, bo, cy, di, path, record } = await groupOfFour(server);
     const first = await record('6-3 4-6 [10-8]');
     const save = (score, fields) =>
       di.attempt.post(`${path}/matches`, matchBody([di, cy, bo, ann], score, fields));
@@ -132,7 +132,7 @@ describe('sending twice', () => {
 
 describe('reading', () => {
   test('pages run newest first, and a cursor outlives the match that it came from', async () => {
-    const { ann, path, record } = await groupOfFour(club);
+    const { ann, path, record } = await groupOfFour(server);
     const ids = [];
     for (const day of ['05', '01', '05', '09', '03']) {
       ids.push((await record('6-0', { playedOn: `2025-03-${day}`, allowDuplicate: true })).id);
@@ -160,7 +160,7 @@ describe('reading', () => {
   });
 
   test('filters, profiles and head-to-heads agree with the matches', async () => {
-    const { ann, bo, cy, di, path, record, playerOf } = await groupOfFour(club);
+    const { ann, bo, cy, di, path, record, playerOf } = await groupOfFour(server);
     const gil = await bo.post(`${path}/guests`, { displayName: 'Gil' });
     const won = await record('6-3', { playedOn: '2024-12-31' });
     const split = await record('6-3 3-6', { playedOn: '2025-01-01' });

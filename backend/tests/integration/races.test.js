@@ -1,4 +1,4 @@
-import { clubForTests, countVerdicts, times, verdictOf } from '../setup/harness.js';
+import { serverForTests, countVerdicts, times, verdictOf } from '../setup/harness.js';
 import { signIn, signInAll, via } from '../support/people.js';
 import {
   editBody,
@@ -7,11 +7,11 @@ import {
   matchBody,
   newGroup,
   setsFrom,
-} from '../support/scorebook.js';
+} from '../support/groups.js';
 
-const club = clubForTests({ RATE_LIMITS: 'off' });
+const server = serverForTests({ RATE_LIMITS: 'off' });
 const servers = [];
-beforeAll(async () => servers.push(club.server, await club.addServer()));
+beforeAll(async () => servers.push(server.process, await server.addServer()));
 
 /** The person, calling the two servers by turns. */
 const on = (turn, person) => via(servers[turn % 2], person);
@@ -19,7 +19,7 @@ const join = (person, { inviteCode }) => person.attempt.post('/groups/join', { c
 const ROUNDS = 5;
 
 test('ten joins at once make one membership', async () => {
-  const [ann, bo] = await signInAll(club, ['Ann', 'Bo']);
+  const [ann, bo] = await signInAll(server, ['Ann', 'Bo']);
   const group = await newGroup(ann);
   const answers = await Promise.all(times(10, (turn) => join(on(turn, bo), group)));
   expect(answers.filter(({ data }) => !data.alreadyMember)).toHaveLength(1);
@@ -28,7 +28,7 @@ test('ten joins at once make one membership', async () => {
 });
 
 test('nobody gets a 21st group, by joining or by creating', async () => {
-  const [ann, bo] = await signInAll(club, ['Ann', 'Bo']);
+  const [ann, bo] = await signInAll(server, ['Ann', 'Bo']);
   const open = await Promise.all(times(6, () => newGroup(ann)));
   await Promise.all(times(18, (turn) => newGroup(on(turn, bo))));
   const body = { name: 'One more', seasonName: '2025', today: '2025-01-01' };
@@ -48,7 +48,7 @@ test.each([
   ],
   ['remove each other', (admin, path, { id }) => admin.attempt.delete(`${path}/players/${id}`)],
 ])('two admins who %s at once leave one admin', async (_what, act) => {
-  const [ann, bo, cy] = await signInAll(club, ['Ann', 'Bo', 'Cy']);
+  const [ann, bo, cy] = await signInAll(server, ['Ann', 'Bo', 'Cy']);
   for (let round = 0; round < ROUNDS; round += 1) {
     const group = await newGroup(ann);
     await joinAll(group, [bo, cy]);
@@ -64,8 +64,8 @@ test.each([
 });
 
 test('a rotation or a removal holds at once on the other server', async () => {
-  const { ann, bo, group, path } = await groupOfFour(club);
-  const eve = on(1, await signIn(club, 'Eve'));
+  const { ann, bo, group, path } = await groupOfFour(server);
+  const eve = on(1, await signIn(server, 'Eve'));
   await on(1, bo).get(path);
   await ann.post(`${path}/invite-code`);
   expect(await verdictOf(join(eve, group))).toBe('404 CODE_NOT_RECOGNISED');
@@ -74,10 +74,10 @@ test('a rotation or a removal holds at once on the other server', async () => {
 });
 
 test('an account deleted while it joins is left in no group', async () => {
-  const ann = await signIn(club, 'Ann');
+  const ann = await signIn(server, 'Ann');
   const group = await newGroup(ann);
   for (let round = 0; round < ROUNDS; round += 1) {
-    const bo = await signIn(club, 'Bo');
+    const bo = await signIn(server, 'Bo');
     const [joined] = await Promise.all([join(on(1, bo), group), bo.delete('/me')]);
     expect([200, 401]).toContain(joined.status);
   }
@@ -86,7 +86,7 @@ test('an account deleted while it joins is left in no group', async () => {
 });
 
 test('50 matches saved at once, each to both servers, are neither lost nor doubled', async () => {
-  const { ann, four, path } = await groupOfFour(club);
+  const { ann, four, path } = await groupOfFour(server);
   const bodies = times(50, (index) =>
     matchBody(four, index % 3 ? '6-3' : '3-6', { allowDuplicate: true }),
   );
@@ -110,7 +110,7 @@ test('50 matches saved at once, each to both servers, are neither lost nor doubl
 });
 
 test('of four players entering one match at once, one is saved', async () => {
-  const { four, path } = await groupOfFour(club);
+  const { four, path } = await groupOfFour(server);
   const saves = four.map((person, turn) =>
     on(turn, person).attempt.post(`${path}/matches`, matchBody(four)),
   );
@@ -118,7 +118,7 @@ test('of four players entering one match at once, one is saved', async () => {
 });
 
 test('of several edits to one version, one is saved', async () => {
-  const { ann, path, record } = await groupOfFour(club);
+  const { ann, path, record } = await groupOfFour(server);
   const match = await record();
   const edits = times(4, (turn) =>
     on(turn, ann).attempt.put(
@@ -130,7 +130,7 @@ test('of several edits to one version, one is saved', async () => {
 });
 
 test('a reader never sees a score with another score’s rating changes', async () => {
-  const { ann, path, record, edit } = await groupOfFour(club);
+  const { ann, path, record, edit } = await groupOfFour(server);
   let match = await record();
   let editing = true;
   async function read(turn) {

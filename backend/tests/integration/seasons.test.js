@@ -1,10 +1,10 @@
-import { clubForTests, verdictOf } from '../setup/harness.js';
-import { editBody, groupOfFour, matchBody, setsFrom } from '../support/scorebook.js';
+import { serverForTests, verdictOf } from '../setup/harness.js';
+import { editBody, groupOfFour, matchBody, setsFrom } from '../support/groups.js';
 
-const club = clubForTests({ RATE_LIMITS: 'off' });
+const server = serverForTests({ RATE_LIMITS: 'off' });
 
 async function groupWithSeason() {
-  const scene = await groupOfFour(club);
+  const scene = await groupOfFour(server);
   const { ann, path } = scene;
   const [season] = await ann.get(`${path}/seasons`);
   return {

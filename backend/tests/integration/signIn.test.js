@@ -1,19 +1,19 @@
 import jwt from 'jsonwebtoken';
-import { clubForTests, countVerdicts, databaseText, times, verdictOf } from '../setup/harness.js';
-import { apiCaller } from '../support/apiCaller.js';
+import { serverForTests, countVerdicts, databaseText, times, verdictOf } from '../setup/harness.js';
+import { apiCaller } from '../../../scripts/lib/apiCaller.js';
 import { newEmail, signIn } from '../support/people.js';
 
-const club = clubForTests();
+const server = serverForTests();
 
-const request = (email) => club.visitor.attempt.post('/auth/request-code', { email });
-const verify = (email, code) => club.visitor.attempt.post('/auth/verify', { email, code });
+const request = (email) => server.visitor.attempt.post('/auth/request-code', { email });
+const verify = (email, code) => server.visitor.attempt.post('/auth/verify', { email, code });
 const otherThan = (code) => String((Number(code) + 1) % 1e6).padStart(6, '0');
 const expireAll = (collection, filter = {}) =>
-  club.db.collection(collection).updateMany(filter, { $set: { expiresAt: new Date(0) } });
+  server.db.collection(collection).updateMany(filter, { $set: { expiresAt: new Date(0) } });
 
 async function emailedCode(email) {
   expect(await verdictOf(request(email))).toBe('200');
-  return club.mailbox.codeFor(email);
+  return server.mailbox.codeFor(email);
 }
 
 test('an emailed code signs a new person in, once, to an empty account', async () => {
@@ -21,8 +21,8 @@ test('an emailed code signs a new person in, once, to an empty account', async (
   const { data } = await request(email);
   expect(Object.keys(data)).toEqual(['expiresAt']);
   expect(Math.round((Date.parse(data.expiresAt) - Date.now()) / 60_000)).toBe(10);
-  const code = club.mailbox.codeFor(email);
-  expect(await databaseText(club.db)).not.toContain(`"${code}"`);
+  const code = server.mailbox.codeFor(email);
+  expect(await databaseText(server.db)).not.toContain(`"${code}"`);
 
   const { token, user } = (await verify(email, code)).data;
   expect(user).toEqual({
@@ -35,14 +35,14 @@ test('an emailed code signs a new person in, once, to an empty account', async (
     analyticsConsent: false,
     trackingStatus: 'notAsked',
   });
-  expect(await apiCaller(club.url, token).get('/groups')).toEqual([]);
+  expect(await apiCaller(server.url, token).get('/groups')).toEqual([]);
   expect(await verdictOf(verify(email, code))).toBe('400 CODE_EXPIRED');
 });
 
 test('case and spaces in the address or the code make no difference', async () => {
-  const ann = await signIn(club, 'Ann', 'ann@example.com');
+  const ann = await signIn(server, 'Ann', 'ann@example.com');
   await request('Ann@Example.com ');
-  const { data } = await verify(' ANN@example.com', `${club.mailbox.codeFor(ann.email)} `);
+  const { data } = await verify(' ANN@example.com', `${server.mailbox.codeFor(ann.email)} `);
   expect(data.user.id).toBe(ann.id);
 });
 
@@ -88,16 +88,16 @@ test('an address gets 5 codes in 15 minutes and 20 in a day', async () => {
   const { headers, error } = await request(email);
   expect(error.message).toMatch(/Try again in 24 hours/);
   expect(Number(headers.get('Retry-After'))).toBeGreaterThan(86_000);
-  expect(club.mailbox.messagesTo(email)).toHaveLength(20);
+  expect(server.mailbox.messagesTo(email)).toHaveLength(20);
 });
 
 test('with the mail server down, the answer is a 503 and nothing is spent', async () => {
   const email = newEmail();
   const code = await emailedCode(email);
-  await club.mailbox.stop();
+  await server.mailbox.stop();
   const answers = [];
   while (answers.length < 7) answers.push(await request(email));
-  await club.mailbox.restart();
+  await server.mailbox.restart();
 
   expect(await countVerdicts(answers)).toEqual({ '503 UNAVAILABLE': 7 });
   expect(answers[0].error.message).toMatch(/email can’t be sent/);
@@ -116,22 +116,22 @@ test.each(['nobody@example.com', 'a@b', 'a@example.com,b@example.com', 'a@exampl
 );
 
 test('signing out revokes that login and no other', async () => {
-  const phone = await signIn(club, 'Ann');
-  const laptop = await signIn(club, null, phone.email);
+  const phone = await signIn(server, 'Ann');
+  const laptop = await signIn(server, null, phone.email);
   await phone.post('/auth/sign-out');
   expect(await verdictOf(phone.attempt.get('/me'))).toBe('401 SIGNED_OUT');
   expect((await laptop.get('/me')).displayName).toBe('Ann');
 });
 
 test('a token lasts 180 days, and an expired, forged or unsigned one is refused', async () => {
-  const claims = jwt.decode((await signIn(club)).token);
+  const claims = jwt.decode((await signIn(server)).token);
   expect(Math.round((claims.exp - claims.iat) / 86_400)).toBe(180);
   for (const token of [
-    jwt.sign({ ...claims, exp: claims.iat - 1 }, club.jwtSecret),
+    jwt.sign({ ...claims, exp: claims.iat - 1 }, server.jwtSecret),
     jwt.sign(claims, 'another secret'),
     jwt.sign(claims, null, { algorithm: 'none' }),
     'junk',
   ]) {
-    expect(await verdictOf(apiCaller(club.url, token).attempt.get('/me'))).toBe('401 SIGNED_OUT');
+    expect(await verdictOf(apiCaller(server.url, token).attempt.get('/me'))).toBe('401 SIGNED_OUT');
   }
 });

@@ -1,10 +1,10 @@
-import { clubForTests, times, verdictOf } from '../setup/harness.js';
-import { addGuests, groupOfFour, setsFrom } from '../support/scorebook.js';
+import { serverForTests, times, verdictOf } from '../setup/harness.js';
+import { addGuests, groupOfFour, setsFrom } from '../support/groups.js';
 
-const club = clubForTests({ RATE_LIMITS: 'off' });
+const server = serverForTests({ RATE_LIMITS: 'off' });
 
 async function groupWithGuests(count) {
-  const scene = await groupOfFour(club);
+  const scene = await groupOfFour(server);
   const { ann, group, path, record } = scene;
   const ids = (await addGuests(ann, group, count)).map(({ id }) => id);
   const pairs = (size) => times(size, (index) => ids.slice(index * 2, index * 2 + 2));

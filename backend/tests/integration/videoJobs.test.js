@@ -1,7 +1,7 @@
 import { spawnSync } from 'node:child_process';
 import { FAILURES } from '../../src/services/video/analysis/failures.js';
 import { until } from '../operations/processes.js';
-import { clubForTests } from '../setup/harness.js';
+import { serverForTests } from '../setup/harness.js';
 import { signIn, via } from '../support/people.js';
 import {
   clipBytes,
@@ -12,21 +12,21 @@ import {
   reviewWhen,
 } from '../support/videoUploads.js';
 
-const club = clubForTests({ RATE_LIMITS: 'off' });
-const reviews = () => club.db.collection('videoReviews');
+const server = serverForTests({ RATE_LIMITS: 'off' });
+const reviews = () => server.db.collection('videoReviews');
 
 // A worker's command line holds its clip's path.
 const workerIds = () =>
   spawnSync('ps', ['-A', '-ww', '-o', 'pid,args'], { encoding: 'utf8' })
     .stdout.split('\n')
-    .filter((line) => line.includes('worker.js') && line.includes(club.dataDir))
+    .filter((line) => line.includes('worker.js') && line.includes(server.dataDir))
     .map((line) => Number.parseInt(line, 10));
 const workerCount = () => workerIds().length;
 
 let short, long, ann;
 const upload = (bytes) => ann.post('/videos', clipForm(bytes));
 beforeAll(async () => ([short, long] = [await clipBytes(3), await clipBytes(20)]));
-beforeEach(async () => (ann = await signIn(club, 'Ann')));
+beforeEach(async () => (ann = await signIn(server, 'Ann')));
 
 async function analysing(bytes) {
   const review = await reviewWhen(ann, await upload(bytes), isUnderWay);
@@ -35,9 +35,9 @@ async function analysing(bytes) {
 }
 
 async function restartServer() {
-  club.server = await club.addServer();
-  club.url = club.server.url;
-  ann = via(club, ann);
+  server.process = await server.addServer();
+  server.url = server.process.url;
+  ann = via(server, ann);
 }
 
 test('clips are analysed one at a time, and one with nobody in it fails and can be retried', async () => {
@@ -66,7 +66,7 @@ test.each([
   process.kill(workerIds()[0], 'SIGSTOP');
   await ann.delete(pathOf(review));
   await until(() => workerCount() === 0);
-  expect(await mediaFiles(club.dataDir)).not.toContain(review.id);
+  expect(await mediaFiles(server.dataDir)).not.toContain(review.id);
   expect(await reviews().countDocuments({ userId: ann.id })).toBe(0);
 });
 
@@ -75,7 +75,7 @@ test.each([
   ['SIGKILL', 1],
 ])('a job outlives a server that gets %s', async (signal, attempts) => {
   const review = await analysing(await clipBytes(8));
-  await club.server.stop(signal);
+  await server.process.stop(signal);
   expect(workerCount()).toBe(0);
   expect(await reviews().findOne({ _id: review.id })).toMatchObject({
     status: 'analysing',
@@ -87,14 +87,14 @@ test.each([
 
 test('a clip that has outlived three servers is given up', async () => {
   const review = await upload(long);
-  await club.server.stop();
+  await server.process.stop();
   await reviews().updateOne({ _id: review.id }, { $set: { attempts: 3 } });
   await restartServer();
   expect(await reviewWhen(ann, review, isOver)).toMatchObject(FAILURES.crashed);
 });
 
 test('two servers never take the same job', async () => {
-  await club.addServer();
+  await server.addServer();
   const review = await reviewWhen(ann, await upload(await clipBytes(8)), isOver);
   expect(await reviews().findOne({ _id: review.id })).toMatchObject({ attempts: 1 });
 });

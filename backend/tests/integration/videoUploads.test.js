@@ -2,17 +2,17 @@ import { once } from 'node:events';
 import { CLIP_LIMITS, CLIP_TOO_LARGE, NOT_A_CLIP, clipLengthProblem } from '@doubles/rules';
 import { buildKeyring } from '../../src/services/account/keyring.js';
 import { until } from '../operations/processes.js';
-import { clubForTests, countVerdicts, times, verdict, verdictOf } from '../setup/harness.js';
+import { serverForTests, countVerdicts, times, verdict, verdictOf } from '../setup/harness.js';
 import { signIn } from '../support/people.js';
 import { beginUpload, clipBytes, clipForm, mediaFiles } from '../support/videoUploads.js';
 
-const club = clubForTests({ RATE_LIMITS: 'off' });
-const files = () => mediaFiles(club.dataDir);
+const server = serverForTests({ RATE_LIMITS: 'off' });
+const files = () => mediaFiles(server.dataDir);
 
 let clip, ann;
 const upload = (...args) => ann.attempt.post('/videos', clipForm(...args));
 beforeAll(async () => (clip = await clipBytes(3)));
-beforeEach(async () => (ann = await signIn(club, 'Ann')));
+beforeEach(async () => (ann = await signIn(server, 'Ann')));
 afterEach(async () => {
   await ann.delete('/me');
   expect(await files()).toEqual([]);
@@ -54,7 +54,7 @@ test.each([1, 1_000_000])('a file %i bytes over 100 MB is refused', async (exces
 });
 
 test('an upload goes to disk as it arrives, and leaves no file when abandoned', async () => {
-  const open = beginUpload(club, ann);
+  const open = beginUpload(server, ann);
   await until(async () => (await files()).length === 1);
   open.destroy();
   await until(async () => (await files()).length === 0);
@@ -68,7 +68,7 @@ test('an account uploads 20 a day, and a refused clip is not one of them', async
   expect(await files()).toHaveLength(20);
 
   // The refusal comes while the clip is still being sent.
-  const open = beginUpload(club, ann);
+  const open = beginUpload(server, ann);
   const [response] = await once(open, 'response');
   open.destroy();
   expect([response.statusCode, response.headers['retry-after'] > 0]).toEqual([429, true]);
@@ -78,7 +78,7 @@ test('only its owner sees, retries or deletes a review', async () => {
   const { data: first } = await upload(clip);
   const { data: review } = await upload(clip, { stroke: 'serve' });
   expect(review).toMatchObject({ userId: ann.id, stroke: 'serve', status: 'analysing' });
-  const eve = await signIn(club, 'Eve');
+  const eve = await signIn(server, 'Eve');
   const path = `/videos/${review.id}`;
   const { get, post, delete: remove } = eve.attempt;
   const attempts = [get(path), post(`${path}/retry`), remove(path)];
@@ -88,7 +88,7 @@ test('only its owner sees, retries or deletes a review', async () => {
 
   await ann.delete(path);
   expect(verdict(await ann.attempt.get(path))).toBe('404 NOT_FOUND');
-  expect((await fetch(club.url + review.mediaUrl)).status).toBe(404);
+  expect((await fetch(server.url + review.mediaUrl)).status).toBe(404);
   expect(await files()).toEqual([first.id]);
 });
 
@@ -98,16 +98,16 @@ test.each([
 ])('a %s plays in ranges as %s, whatever it claimed to be', async (ending, mediaType) => {
   const bytes = await clipBytes(3, ending);
   const { data } = await upload(bytes, { name: '../page.html', type: 'text/html' });
-  const whole = await fetch(club.url + data.mediaUrl);
+  const whole = await fetch(server.url + data.mediaUrl);
   expect(whole.headers.get('content-type')).toBe(mediaType);
   expect(whole.headers.get('x-content-type-options')).toBe('nosniff');
   expect(whole.headers.get('cache-control')).toBe('no-store');
   expect(bytes.equals(Buffer.from(await whole.arrayBuffer()))).toBe(true);
 
-  const part = await fetch(club.url + data.mediaUrl, { headers: { Range: 'bytes=10-19' } });
+  const part = await fetch(server.url + data.mediaUrl, { headers: { Range: 'bytes=10-19' } });
   expect(part.status).toBe(206);
   expect(Buffer.from(await part.arrayBuffer())).toEqual(bytes.subarray(10, 20));
-  const beyond = await fetch(club.url + data.mediaUrl, { headers: { Range: 'bytes=99999999-' } });
+  const beyond = await fetch(server.url + data.mediaUrl, { headers: { Range: 'bytes=99999999-' } });
   expect(beyond.status).toBe(416);
 });
 
@@ -117,9 +117,9 @@ test('a playback address is for one clip, and expires within two hours', async (
   expect(expiresAt - Date.now()).toBeLessThanOrEqual(2 * 3_600_000);
 
   const statusOf = async ({ id }, pass) =>
-    (await fetch(`${club.url}/api/media/videos/${id}/${pass}`, { method: 'HEAD' })).status;
+    (await fetch(`${server.url}/api/media/videos/${id}/${pass}`, { method: 'HEAD' })).status;
   const signedUntil = (time) =>
-    `${time}.${buildKeyring(club.jwtSecret).digest('playback', review.id, time)}`;
+    `${time}.${buildKeyring(server.jwtSecret).digest('playback', review.id, time)}`;
   expect(await statusOf(review, signedUntil(Date.now() + 60_000))).toBe(200);
   expect(await statusOf(review, signedUntil(Date.now() - 1))).toBe(404);
   expect(await statusOf(review, `${Number(expiresAt) + 1}.${signature}`)).toBe(404);

@@ -3,7 +3,7 @@ import { jest } from '@jest/globals';
 import { groupOfFour, ratingsByName } from '../../../scripts/lib/players.js';
 import { readRunRecord } from '../../src/database/runRecord.js';
 import { verdictOf } from '../setup/harness.js';
-import { apiCaller } from '../support/apiCaller.js';
+import { apiCaller } from '../../../scripts/lib/apiCaller.js';
 import { temporaryFolders } from './folders.js';
 import { keepSaving, storedClientIds } from './play.js';
 import { serverProcesses, until } from './processes.js';
@@ -14,12 +14,12 @@ const { start } = serverProcesses();
 
 const parentOf = (pid) => Number(execFileSync('ps', ['-o', 'ppid=', '-p', String(pid)]));
 
-let env, server, club, saves;
+let env, server, scene, saves;
 beforeEach(async () => {
   env = { DATA_DIR: newFolder() };
   server = await start(env);
-  club = await groupOfFour(server);
-  saves = keepSaving(club);
+  scene = await groupOfFour(server);
+  saves = keepSaving(scene);
   await saves.afterMore(20);
 });
 afterEach(() => saves.stop());
@@ -28,12 +28,12 @@ const mongodPid = () => readRunRecord(env.DATA_DIR).mongodPid;
 
 /** Resends the unanswered saves, as a phone does. Each match must then be there exactly once. */
 async function expectNothingLost({ url }) {
-  const player = apiCaller(url, club.admin.token);
+  const player = apiCaller(url, scene.admin.token);
   const resent = saves.failures.map(({ match }) => match);
-  for (const match of resent) await player.post(`${club.group}/matches`, match);
+  for (const match of resent) await player.post(`${scene.group}/matches`, match);
 
   const expected = [...saves.acknowledged, ...resent.map(({ clientId }) => clientId)];
-  expect(await storedClientIds(player, club.group)).toEqual(expected.sort());
+  expect(await storedClientIds(player, scene.group)).toEqual(expected.sort());
 }
 
 test('kill -9 of the server during saves loses nothing, and it restarts at once', async () => {
@@ -68,10 +68,10 @@ test('kill -9 of the database during saves loses nothing, and saves go on', asyn
   expect(saves.failures.filter(({ status }) => status !== 503)).toEqual([]);
   await expectNothingLost(server);
 
-  const cached = await ratingsByName(club.admin, club.group);
+  const cached = await ratingsByName(scene.admin, scene.group);
   await server.stop();
   const { url } = await start(env);
-  expect(await ratingsByName(apiCaller(url, club.admin.token), club.group)).toEqual(cached);
+  expect(await ratingsByName(apiCaller(url, scene.admin.token), scene.group)).toEqual(cached);
 });
 
 test('while the database is away requests get 503, and they recover with no restart', async () => {
@@ -81,8 +81,8 @@ test('while the database is away requests get 503, and they recover with no rest
   try {
     process.kill(mongodPid(), 'SIGKILL');
     await until(() => saves.failures.length > 0);
-    for (const route of ['/health', `${club.group}/standings`]) {
-      expect(await verdictOf(club.admin.attempt.get(route))).toBe('503 UNAVAILABLE');
+    for (const route of ['/health', `${scene.group}/standings`]) {
+      expect(await verdictOf(scene.admin.attempt.get(route))).toBe('503 UNAVAILABLE');
     }
   } finally {
     process.kill(watchdog, 'SIGCONT');
@@ -90,7 +90,7 @@ test('while the database is away requests get 503, and they recover with no rest
   await saves.afterMore(20);
   await saves.stop();
 
-  expect(await club.admin.get('/health')).toEqual({ status: 'ok' });
+  expect(await scene.admin.get('/health')).toEqual({ status: 'ok' });
   expect(saves.failures.filter(({ status }) => status !== 503)).toEqual([]);
   await expectNothingLost(server);
 });

@@ -24,7 +24,7 @@ export async function until(isDone) {
   }
 }
 
-export function expectRefusal({ code, output }, sentence) {
+export function expectStartupError({ code, output }, sentence) {
   expect(output).toMatch(sentence);
   expect(output).not.toMatch(/^\s+at /m);
   expect(code).toBe(1);

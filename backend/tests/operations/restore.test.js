@@ -9,7 +9,7 @@ import { markRestoreBegun } from '../../src/database/occupancy.js';
 import { emptyDatabaseUri } from '../setup/harness.js';
 import { FIXTURES } from './fixtures.js';
 import { temporaryFolders } from './folders.js';
-import { expectRefusal, serverProcesses } from './processes.js';
+import { expectStartupError, serverProcesses } from './processes.js';
 
 jest.setTimeout(180_000);
 const newFolder = temporaryFolders();
@@ -57,18 +57,18 @@ const sharedDatabase = () => ({ DATA_DIR: newFolder(), MONGODB_URI: emptyDatabas
 test('every refused or failed restore leaves the data as it was', async () => {
   const { env, server } = await folderWithZed();
   const forced = (file) => run(env, 'restore', file, '--force');
-  expectRefusal(await forced(BACKUP), /A server is running/);
+  expectStartupError(await forced(BACKUP), /A server is running/);
   await server.stop();
 
   const whole = readFileSync(BACKUP);
-  expectRefusal(await run(env, 'restore', BACKUP), /Add --force/);
-  expectRefusal(await forced(`${BACKUP}.missing`), /no backup file/);
-  expectRefusal(await forced(fileOf('')), /damaged or is not a backup/);
-  expectRefusal(await forced(fileOf(whole.subarray(0, whole.length / 2))), /damaged/);
-  expectRefusal(await forced(altered({ repeatMatches: true })), /damaged/);
-  expectRefusal(await forced(altered({ manifest: { format: 99 } })), /newer release/);
-  expectRefusal(await forced(altered({ manifest: { release: '99.0.0' } })), /newer release/);
-  expectRefusal(await forced(altered({ repeatMatches: true, fixChecksum: true })), /failed/);
+  expectStartupError(await run(env, 'restore', BACKUP), /Add --force/);
+  expectStartupError(await forced(`${BACKUP}.missing`), /no backup file/);
+  expectStartupError(await forced(fileOf('')), /damaged or is not a backup/);
+  expectStartupError(await forced(fileOf(whole.subarray(0, whole.length / 2))), /damaged/);
+  expectStartupError(await forced(altered({ repeatMatches: true })), /damaged/);
+  expectStartupError(await forced(altered({ manifest: { format: 99 } })), /newer release/);
+  expectStartupError(await forced(altered({ manifest: { release: '99.0.0' } })), /newer release/);
+  expectStartupError(await forced(altered({ repeatMatches: true, fixChecksum: true })), /failed/);
 
   expect(await hasZed(env)).toBe(true);
 });
@@ -87,7 +87,7 @@ test('--force replaces the data, and the copy that it saves brings it back', asy
 test('with MONGODB_URI a running server is noticed, and an unused database needs no --force', async () => {
   const env = sharedDatabase();
   const server = await start(env);
-  expectRefusal(await run(env, 'restore', BACKUP), /A server is using this database/);
+  expectStartupError(await run(env, 'restore', BACKUP), /A server is using this database/);
 
   await server.stop();
   expect(await run(env, 'restore', BACKUP)).toMatchObject({ code: 0 });
@@ -97,7 +97,7 @@ test('no server starts on a restore that was cut off, until it is run again', as
   const env = sharedDatabase();
   const client = await plainClient(env.MONGODB_URI);
   await markRestoreBegun(client.db()).finally(() => client.close());
-  expectRefusal(await run(env), /A restore has not finished/);
+  expectStartupError(await run(env), /A restore has not finished/);
 
   await run(env, 'restore', BACKUP, '--force');
   expect(await (await start(env)).stop()).toMatchObject({ code: 0 });

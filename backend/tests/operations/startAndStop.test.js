@@ -5,10 +5,10 @@ import { jest } from '@jest/globals';
 import { groupOfFour, newMatch, ratingsByName } from '../../../scripts/lib/players.js';
 import { plainClient } from '../../src/database/client.js';
 import { readRunRecord } from '../../src/database/runRecord.js';
-import { apiCaller } from '../support/apiCaller.js';
+import { apiCaller } from '../../../scripts/lib/apiCaller.js';
 import { temporaryFolders } from './folders.js';
 import { keepSaving } from './play.js';
-import { expectRefusal, serverProcesses } from './processes.js';
+import { expectStartupError, serverProcesses } from './processes.js';
 
 jest.setTimeout(120_000);
 const newFolder = temporaryFolders();
@@ -65,7 +65,7 @@ test('a second server is refused on the same data folder, and runs on another', 
   const DATA_DIR = newFolder();
   const first = await start({ DATA_DIR });
 
-  expectRefusal(await run({ DATA_DIR }), /Another server is already using the data folder/);
+  expectStartupError(await run({ DATA_DIR }), /Another server is already using the data folder/);
   for (const { url } of [first, await start({ DATA_DIR: newFolder() })]) {
     expect(await apiCaller(url).get('/health')).toEqual({ status: 'ok' });
   }
@@ -88,7 +88,7 @@ test('a busy port gets a sentence', async () => {
 
   const outcome = await run({ DATA_DIR: newFolder(), PORT });
   stranger.close();
-  expectRefusal(outcome, `Port ${PORT} is already in use.`);
+  expectStartupError(outcome, `Port ${PORT} is already in use.`);
 });
 
 test.each([
@@ -97,5 +97,5 @@ test.each([
   ['a malformed database address', { MONGODB_URI: 'mongodb://127.0.0.1:x' }, /Check MONGODB_URI/],
   ['production without its settings', { NODE_ENV: 'production' }, /SMTP.*\nPUBLIC.*\nRATE_LIMITS/],
 ])('%s gets a sentence', async (_case, env, sentence) => {
-  expectRefusal(await run({ DATA_DIR: newFolder(), ...env }), sentence);
+  expectStartupError(await run({ DATA_DIR: newFolder(), ...env }), sentence);
 });

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import mongoose from 'mongoose';
-import { startClub } from '../support/club.js';
+import { startTestServer } from '../support/testServer.js';
 
 /** The address of an empty database on the replica set that all test files share. */
 export function emptyDatabaseUri() {
@@ -9,20 +9,20 @@ export function emptyDatabaseUri() {
   return uri.href;
 }
 
-/** A club for this test file, on a database of its own, which `club.db` reads directly. */
-export function clubForTests(env) {
-  const club = {};
+/** A server for this test file, on a database of its own, which `server.db` reads directly. */
+export function serverForTests(env) {
+  const server = {};
   beforeAll(async () => {
     const uri = emptyDatabaseUri();
-    club.db = (await mongoose.mongo.MongoClient.connect(uri)).db();
-    Object.assign(club, await startClub({ MONGODB_URI: uri, ...env }));
+    server.db = (await mongoose.mongo.MongoClient.connect(uri)).db();
+    Object.assign(server, await startTestServer({ MONGODB_URI: uri, ...env }));
   }, 60_000);
   afterAll(async () => {
-    await club.stop?.();
-    await club.db.dropDatabase();
-    await club.db.client.close();
+    await server.stop?.();
+    await server.db.dropDatabase();
+    await server.db.client.close();
   });
-  return club;
+  return server;
 }
 
 /** "201" for a success, or "409 LAST_ADMIN" for a refusal. */

@@ -1,14 +1,14 @@
-import { EXERCISE_SESSIONS } from '@doubles/rules';
+import { EXERCISES } from '@doubles/rules';
 import { signIn } from './people.js';
-import { addGuests, editBody, groupOfFour, joinAll, matchBody } from './scorebook.js';
+import { addGuests, editBody, groupOfFour, joinAll, matchBody } from './groups.js';
 
 const G = '/groups/:groupId';
 
 /** A group with one of everything, and a value for each name that a route's path can hold. */
-export async function furnishedGroup(club) {
-  const scene = await groupOfFour(club);
+export async function populatedGroup(server) {
+  const scene = await groupOfFour(server);
   const { ann, di, group, path, record } = scene;
-  const former = await signIn(club, 'Flo');
+  const former = await signIn(server, 'Flo');
   await joinAll(group, [former]);
   await former.post(`${path}/leave`);
   const guestIds = (await addGuests(ann, group, 9)).map(({ id }) => id);
@@ -42,7 +42,7 @@ export const validInputs = ({ ann, bo, four, group, match, teams, params }) => (
     analyticsConsent: true,
     trackingStatus: 'granted',
   },
-  'POST /me/session-logs': { sessionId: EXERCISE_SESSIONS[0].id },
+  'POST /me/session-logs': { sessionId: EXERCISES[0].id },
   'POST /events': { name: 'screen_viewed', detail: 'Clubhouse' },
   'POST /coach/messages': { groupId: group.id, text: 'Compare us', context: { playerId: bo.id } },
   'POST /groups': { name: 'Another', seasonName: '2025', today: '2025-01-01' },

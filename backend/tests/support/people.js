@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { apiCaller } from './apiCaller.js';
+import { apiCaller } from '../../../scripts/lib/apiCaller.js';
 
 export const newEmail = () => `player-${randomUUID()}@example.com`;
 
@@ -16,7 +16,7 @@ export async function signIn({ url, mailbox }, displayName, email = newEmail()) 
   return person;
 }
 
-export const signInAll = (club, names) => Promise.all(names.map((name) => signIn(club, name)));
+export const signInAll = (server, names) => Promise.all(names.map((name) => signIn(server, name)));
 
 /** The same person, calling another server. */
 export const via = ({ url }, person) => ({ ...person, ...apiCaller(url, person.token) });

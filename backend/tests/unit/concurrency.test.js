@@ -1,10 +1,10 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { keyedQueue } from '../../src/utils/keyedQueue.js';
-import { sharedLookup } from '../../src/utils/sharedLookup.js';
+import { keyedMutex } from '../../src/utils/keyedMutex.js';
+import { batchLoader } from '../../src/utils/batchLoader.js';
 
 test('a look-up never joins a query that began before it, and late callers share one', async () => {
   const queries = [];
-  const lookUp = sharedLookup(
+  const lookUp = batchLoader(
     (ids) => new Promise((resolve, reject) => queries.push({ ids, resolve, reject })),
   );
   const early = lookUp('a');
@@ -20,16 +20,16 @@ test('a look-up never joins a query that began before it, and late callers share
 });
 
 test('work with one key takes turns, carries on after a failure, and blocks no other key', async () => {
-  const inTurn = keyedQueue();
+  const withLock = keyedMutex();
   const steps = [];
   await Promise.allSettled([
-    inTurn('a', async () => {
+    withLock('a', async () => {
       await nextTurn();
       steps.push('first a');
       throw new Error('refused');
     }),
-    inTurn('a', () => steps.push('second a')),
-    inTurn('b', () => steps.push('b')),
+    withLock('a', () => steps.push('second a')),
+    withLock('b', () => steps.push('b')),
   ]);
   expect(steps).toEqual(['b', 'first a', 'second a']);
 });

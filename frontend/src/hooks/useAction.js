@@ -1,14 +1,14 @@
 import { useMutation } from '@tanstack/react-query';
-import { sentenceFor } from '../services/api/client';
-import { refreshAfterWrite } from '../store/groupList';
-import { inform } from '../store/overlay';
+import { errorMessageOf } from '../services/api/client';
+import { refreshAfterWrite } from '../cache/groups';
+import { showAlert } from '../store/overlay';
 import { useGroup } from './useGroup';
 
 /** A button's work: `{ run, isBusy }`. A failure is explained in a dialog under `failureTitle`. */
 export function useAction(failureTitle, work) {
   const { mutate, isPending } = useMutation({
     mutationFn: work,
-    onError: (error) => inform(failureTitle, sentenceFor(error)),
+    onError: (error) => showAlert(failureTitle, errorMessageOf(error)),
   });
   return { run: mutate, isBusy: isPending };
 }

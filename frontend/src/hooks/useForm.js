@@ -1,6 +1,6 @@
 import { checkInput, fieldProblems } from '@doubles/rules';
 import { useFormik } from 'formik';
-import { sentenceFor } from '../services/api/client';
+import { errorMessageOf } from '../services/api/client';
 
 /**
  * A form checked by one of the shared schemas. `onSubmit` gets the tidied values; if it fails, what
@@ -20,7 +20,7 @@ export function useForm({ schema, initialValues, onSubmit }) {
       } catch (error) {
         const field = error.details?.field;
         if (field && field in values) setFieldError(field, error.message);
-        else setStatus(sentenceFor(error));
+        else setStatus(errorMessageOf(error));
       }
     },
   });

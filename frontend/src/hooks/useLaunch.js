@@ -4,7 +4,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 import titleFont from '../../assets/fonts/Fraunces-SemiBold.ttf';
-import { keepAppOffline } from '../services/device/offlineShell';
+import { registerServiceWorker } from '../services/device/serviceWorker';
 import { launchStores } from '../store/launch';
 import { TITLE_FONT } from '../styles/tokens';
 
@@ -25,7 +25,7 @@ export function useLaunch() {
   useEffect(() => {
     if (!isReady) return;
     SplashScreen.hide();
-    keepAppOffline();
+    registerServiceWorker();
   }, [isReady]);
 
   return isReady;

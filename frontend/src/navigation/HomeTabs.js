@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useEffect } from 'react';
-import { inGroup } from '../components/groups/inGroup';
+import { withGroup } from '../components/groups/withGroup';
 import { BottomBar } from '../components/layout/BottomBar';
 import { ClubhouseTab } from '../screens/tabs/ClubhouseTab';
 import { CoachTab } from '../screens/tabs/CoachTab';
@@ -8,14 +8,14 @@ import { MatchesTab } from '../screens/tabs/MatchesTab';
 import { SettingsTab } from '../screens/tabs/SettingsTab';
 import { StandingsTab } from '../screens/tabs/StandingsTab';
 import { useChosenGroupId } from '../store/activeGroup';
-import { useArrival } from '../store/arrival';
+import { useOnboarding } from '../store/onboarding';
 
 const Tab = createBottomTabNavigator();
 
 export const TABS = [
-  { name: 'Clubhouse', path: '', icon: 'clubhouse', component: inGroup(ClubhouseTab) },
-  { name: 'Matches', path: 'matches', icon: 'matches', component: inGroup(MatchesTab) },
-  { name: 'Standings', path: 'standings', icon: 'standings', component: inGroup(StandingsTab) },
+  { name: 'Clubhouse', path: '', icon: 'clubhouse', component: withGroup(ClubhouseTab) },
+  { name: 'Matches', path: 'matches', icon: 'matches', component: withGroup(MatchesTab) },
+  { name: 'Standings', path: 'standings', icon: 'standings', component: withGroup(StandingsTab) },
   { name: 'Coach', path: 'coach', icon: 'coach', component: CoachTab },
   { name: 'Settings', path: 'settings', icon: 'settings', component: SettingsTab },
 ];
@@ -26,7 +26,7 @@ export function HomeTabs({ navigation }) {
   const chosenGroupId = useChosenGroupId();
 
   useEffect(() => {
-    const { invitation } = useArrival.getState();
+    const { invitation } = useOnboarding.getState();
     if (invitation && navigation.isFocused()) navigation.navigate('Join', { code: invitation });
   }, [navigation]);
 

@@ -10,7 +10,7 @@ import { StatusBar } from 'expo-status-bar';
 import { Suspense, useMemo, useRef } from 'react';
 import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
-import { CrashGuard } from '../components/layout/CrashGuard';
+import { ErrorBoundary } from '../components/layout/ErrorBoundary';
 import { Page } from '../components/layout/Page';
 import { SheetHost } from '../components/layout/SheetHost';
 import { ToastHost } from '../components/layout/ToastHost';
@@ -20,14 +20,14 @@ import { track } from '../store/analytics';
 import { closeSheet } from '../store/overlay';
 import { usePalette } from '../styles/scheme';
 import { PALETTES } from '../styles/tokens';
-import { ADDRESSES, ROUTES } from './routes';
+import { LINKING_CONFIG, ROUTES } from './routes';
 import { SignedInTasks } from './SignedInTasks';
 
 // Off by default on the web, where hidden tabs would stay in reach of the keyboard.
 if (Platform.OS === 'web') enableScreens();
 
 const Stack = createNativeStackNavigator();
-const linking = { prefixes: [createURL('/')], config: ADDRESSES };
+const linking = { prefixes: [createURL('/')], config: LINKING_CONFIG };
 const documentTitle = {
   formatter: (options) => [options?.title, 'Doubles Tennis Tracker'].filter(Boolean).join(' · '),
 };
@@ -39,9 +39,9 @@ function screenLayout({ children, navigation, options }) {
     </Page>
   );
   return (
-    <CrashGuard onBack={navigation.canGoBack() ? navigation.goBack : undefined}>
+    <ErrorBoundary onBack={navigation.canGoBack() ? navigation.goBack : undefined}>
       <Suspense fallback={waiting}>{children}</Suspense>
-    </CrashGuard>
+    </ErrorBoundary>
   );
 }
 

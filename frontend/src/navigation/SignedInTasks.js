@@ -1,13 +1,13 @@
 import { useEffect } from 'react';
-import { useGroups } from '../hooks/queries/useGroups';
-import { usePrefetchedGroup } from '../hooks/queries/usePrefetchedGroup';
-import { useAttendanceUpload } from '../hooks/useAttendanceUpload';
+import { useGroups } from '../hooks/groups/queries';
+import { usePrefetchedGroup } from '../hooks/groups/usePrefetchedGroup';
+import { useAttendanceUpload } from '../hooks/attendance/useAttendanceUpload';
 import { useGroup } from '../hooks/useGroup';
 import { useMe } from '../store/account';
 import { watchConsent } from '../store/analytics';
-import { dropOtherGroups } from '../store/groupList';
-import { runOutbox } from '../store/outbox/sender';
-import { loadLaterScreens } from './later';
+import { dropOtherGroups } from '../cache/groups';
+import { startSendingPending } from '../store/pending/sender';
+import { loadLazyScreens } from './lazyScreen';
 
 const POLL_MS = 15_000;
 const AFTER_FIRST_SCREEN_MS = 3000;
@@ -21,11 +21,11 @@ export function SignedInTasks() {
 
   // In an effect, because a screen still showing a lost group would fetch it again.
   useEffect(() => groups && dropOtherGroups(groups), [groups]);
-  useEffect(() => runOutbox(userId), [userId]);
+  useEffect(() => startSendingPending(userId), [userId]);
   useEffect(() => watchConsent(), [userId]);
   useEffect(() => {
     // Fetched ahead, so that they open at a court with no signal. Opening one tries again.
-    const timer = setTimeout(() => loadLaterScreens().catch(() => {}), AFTER_FIRST_SCREEN_MS);
+    const timer = setTimeout(() => loadLazyScreens().catch(() => {}), AFTER_FIRST_SCREEN_MS);
     return () => clearTimeout(timer);
   }, []);
 

@@ -1,15 +1,15 @@
-import { inGroup } from '../components/groups/inGroup';
-import { CodeEntryScreen } from '../screens/arrival/CodeEntryScreen';
-import { HoldInvitationScreen } from '../screens/arrival/HoldInvitationScreen';
-import { ProfileSetupScreen } from '../screens/arrival/ProfileSetupScreen';
-import { WelcomeScreen } from '../screens/arrival/WelcomeScreen';
+import { withGroup } from '../components/groups/withGroup';
+import { CodeEntryScreen } from '../screens/onboarding/CodeEntryScreen';
+import { HoldInvitationScreen } from '../screens/onboarding/HoldInvitationScreen';
+import { ProfileSetupScreen } from '../screens/onboarding/ProfileSetupScreen';
+import { WelcomeScreen } from '../screens/onboarding/WelcomeScreen';
 import { CreateGroupScreen } from '../screens/groups/CreateGroupScreen';
 import { JoinGroupScreen } from '../screens/groups/JoinGroupScreen';
 import { EditMatchScreen } from '../screens/matches/EditMatchScreen';
 import { MatchScreen } from '../screens/matches/MatchScreen';
 import { RecordMatchScreen } from '../screens/matches/RecordMatchScreen';
 import { HomeTabs, TABS } from './HomeTabs';
-import { later } from './later';
+import { lazyScreen } from './lazyScreen';
 
 const route = (name, path, title, component) => ({ name, path, title, component });
 const invitation = (component) => route('Join', 'join/:code?', 'Join a group', component);
@@ -33,55 +33,70 @@ export const ROUTES = {
       'Invite',
       'invite',
       'Invite players',
-      inGroup(later('InviteScreen'), { forAdmins: true }),
+      withGroup(lazyScreen('InviteScreen'), { forAdmins: true }),
     ),
-    route('GroupSettings', 'group', 'Group', inGroup(later('GroupSettingsScreen'))),
-    route('RecordMatch', 'record', 'Record match', inGroup(RecordMatchScreen)),
-    route('Match', 'matches/:matchId', 'Match', inGroup(MatchScreen)),
-    route('EditMatch', 'matches/:matchId/edit', 'Edit match', inGroup(EditMatchScreen)),
+    route('GroupSettings', 'group', 'Group', withGroup(lazyScreen('GroupSettingsScreen'))),
+    route('RecordMatch', 'record', 'Record match', withGroup(RecordMatchScreen)),
+    route('Match', 'matches/:matchId', 'Match', withGroup(MatchScreen)),
+    route('EditMatch', 'matches/:matchId/edit', 'Edit match', withGroup(EditMatchScreen)),
     route(
       'DeletedMatches',
       'deleted-matches',
       'Deleted matches',
-      inGroup(later('DeletedMatchesScreen')),
+      withGroup(lazyScreen('DeletedMatchesScreen')),
     ),
-    route('UnsentMatches', 'unsent-matches', 'Unsent matches', later('UnsentMatchesScreen')),
-    route('Player', 'players/:playerId', 'Player', inGroup(later('PlayerScreen'))),
-    route('HeadToHead', 'head-to-head', 'Head-to-head', inGroup(later('HeadToHeadScreen'))),
-    route('Seasons', 'seasons', 'Seasons', inGroup(later('SeasonsScreen'), { forAdmins: true })),
+    route(
+      'PendingMatches',
+      'unsent-matches',
+      'Pending matches',
+      lazyScreen('PendingMatchesScreen'),
+    ),
+    route('Player', 'players/:playerId', 'Player', withGroup(lazyScreen('PlayerScreen'))),
+    route('HeadToHead', 'head-to-head', 'Head-to-head', withGroup(lazyScreen('HeadToHeadScreen'))),
+    route(
+      'Seasons',
+      'seasons',
+      'Seasons',
+      withGroup(lazyScreen('SeasonsScreen'), { forAdmins: true }),
+    ),
     route(
       'SeasonForm',
       'seasons/:seasonId',
       'Season',
-      inGroup(later('SeasonFormScreen'), { forAdmins: true }),
+      withGroup(lazyScreen('SeasonFormScreen'), { forAdmins: true }),
     ),
     route(
       'NewTournament',
       'new-tournament',
       'New tournament',
-      inGroup(later('NewTournamentScreen'), { forAdmins: true }),
+      withGroup(lazyScreen('NewTournamentScreen'), { forAdmins: true }),
     ),
-    route('Tournament', 'tournaments/:tournamentId', 'Tournament', inGroup(later('BracketScreen'))),
-    route('Matchups', 'matchups', 'Suggested matchups', inGroup(later('MatchupsScreen'))),
+    route(
+      'Tournament',
+      'tournaments/:tournamentId',
+      'Tournament',
+      withGroup(lazyScreen('BracketScreen')),
+    ),
+    route('Matchups', 'matchups', 'Suggested matchups', withGroup(lazyScreen('MatchupsScreen'))),
     route(
       'Attendance',
       'attendance',
       'Attendance',
-      inGroup(later('AttendanceScreen'), { forAdmins: true }),
+      withGroup(lazyScreen('AttendanceScreen'), { forAdmins: true }),
     ),
-    route('CoachChat', 'coach/chat', 'Ask the coach', inGroup(later('CoachChatScreen'))),
-    route('Videos', 'videos', 'Video review', later('VideosScreen')),
-    route('Video', 'videos/:videoId', 'Video review', later('VideoReviewScreen')),
-    route('Exercises', 'exercises', 'Exercises', later('ExercisesScreen')),
-    route('Exercise', 'exercises/:sessionId', 'Exercise', later('WorkoutScreen')),
-    route('EditProfile', 'profile', 'Your profile', later('EditProfileScreen')),
+    route('CoachChat', 'coach/chat', 'Ask the coach', withGroup(lazyScreen('CoachChatScreen'))),
+    route('Videos', 'videos', 'Video review', lazyScreen('VideosScreen')),
+    route('Video', 'videos/:videoId', 'Video review', lazyScreen('VideoReviewScreen')),
+    route('Exercises', 'exercises', 'Exercises', lazyScreen('ExercisesScreen')),
+    route('Exercise', 'exercises/:sessionId', 'Exercise', lazyScreen('ExerciseScreen')),
+    route('EditProfile', 'profile', 'Your profile', lazyScreen('EditProfileScreen')),
   ],
 };
 
 const pathsOf = (routes) => Object.fromEntries(routes.map(({ name, path }) => [name, path]));
 
 /** Every screen's web address, which also opens it in the phone app under the app's scheme. */
-export const ADDRESSES = {
+export const LINKING_CONFIG = {
   initialRouteName: 'Home',
   screens: { ...pathsOf(Object.values(ROUTES).flat()), Home: { screens: pathsOf(TABS) } },
 };

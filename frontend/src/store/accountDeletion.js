@@ -4,7 +4,7 @@ import { chooseGroup } from './activeGroup';
 import { dropWithdrawal } from './analytics';
 import { dropCalendarLinks } from './calendarLinks';
 import { dropDraftsOf } from './drafts';
-import { dropOutbox } from './outbox/items';
+import { dropPending } from './pending/items';
 import { signOut } from './session';
 
 /** Deletes the account on the server, and then all that this device holds for it. */
@@ -19,5 +19,5 @@ export async function eraseAccount() {
   dropDraftsOf(userId);
   dropCalendarLinks(userId);
   dropWithdrawal(userId);
-  await dropOutbox(userId);
+  await dropPending(userId);
 }

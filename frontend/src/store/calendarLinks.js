@@ -4,7 +4,7 @@ import { connectAttendance, putAttendance } from '../services/api/attendance';
 import { listGroups } from '../services/api/groups';
 import { mayReadCalendar, readSeries } from '../services/device/calendar';
 import { currentUserId, useMe } from './account';
-import { keepGroup, refreshAfterWrite } from './groupList';
+import { cacheGroup, refreshAfterWrite } from '../cache/groups';
 import { persistedStore } from './persisted';
 
 export const CALENDAR_DAYS = 14;
@@ -86,7 +86,7 @@ export const connectCalendar = (groupId, { id, calendarId, title }) =>
     const userId = currentUserId();
     // Kept first, so that a lost reply doesn't leave a source that no phone reads.
     setLink(userId, groupId, link);
-    await keepGroup(
+    await cacheGroup(
       await connectAttendance(groupId, { type: 'calendar', calendarEventSeriesId: id }),
     );
     await upload(userId, groupId, link);

@@ -4,15 +4,16 @@ import { onNetwork, onVisibility } from '../services/device/lifecycle';
 import { onOtherTabWrite } from '../services/device/otherTabs';
 import { currentUserId, useAccount } from './account';
 import { noteNetwork, noteReach, onReconnect } from './connection';
-import { loadOutbox, OUTBOX_PREFIX } from './outbox/items';
-import { KEPT_PREFIX, reloadStores } from './persisted';
-import { cacheKeys, serverCache } from './serverCache';
+import { loadPending, PENDING_PREFIX } from './pending/items';
+import { PERSISTED_PREFIX, reloadStores } from './persisted';
+import { noteGroupWrite } from '../cache/groups';
+import { cacheKeys, queryClient } from '../cache/queryClient';
 import { ACCOUNT_KEY, handleRefusedToken, resumeSession } from './session';
 
 function followOtherTab(key) {
   if (key === ACCOUNT_KEY) resumeSession();
-  else if (key === `${KEPT_PREFIX}drafts`) reloadStores('drafts');
-  else if (key.startsWith(OUTBOX_PREFIX) && currentUserId()) loadOutbox(currentUserId());
+  else if (key === `${PERSISTED_PREFIX}drafts`) reloadStores('drafts');
+  else if (key.startsWith(PENDING_PREFIX) && currentUserId()) loadPending(currentUserId());
 }
 
 /** Connects the stores to the device and reads back what it holds. It needs no network. */
@@ -21,11 +22,12 @@ export async function launchStores() {
     currentToken: () => useAccount.getState().token,
     onReach: noteReach,
     onTokenRefused: handleRefusedToken,
+    onGroupWrite: noteGroupWrite,
   });
   onNetwork(noteNetwork);
   onVisibility((isVisible) => focusManager.setFocused(isVisible));
   onReconnect(() =>
-    serverCache.invalidateQueries({ queryKey: cacheKeys.groups }, { cancelRefetch: false }),
+    queryClient.invalidateQueries({ queryKey: cacheKeys.groups }, { cancelRefetch: false }),
   );
   onOtherTabWrite(followOtherTab);
 

@@ -31,8 +31,12 @@ export const confirm = (question) =>
     });
   });
 
-export const inform = (title, message) =>
+export const showAlert = (title, message) =>
   confirm({ title, message, confirmLabel: 'OK', cancelLabel: null });
+
+/** Opens a sheet of `options`, each ListItem's props with an `onPress` and perhaps `isChosen`. */
+export const showActionSheet = (title, options) =>
+  openSheet({ title, options: options.filter(Boolean) });
 
 /** A passing line at the foot of the screen, with an optional `{ label, onPress }`. */
 export const showToast = (text, action) =>

@@ -2,13 +2,13 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { storage } from '../services/device/storage';
 
-export const KEPT_PREFIX = 'kept/';
+export const PERSISTED_PREFIX = 'kept/';
 
 // Modules load on first use, so launch reads every store's text for those that are made later.
 const texts = new Map();
 const stores = new Map();
 
-const keptStorage = createJSONStorage(() => ({
+const persistedStorage = createJSONStorage(() => ({
   getItem: (key) => texts.get(key) ?? null,
   setItem(key, text) {
     texts.set(key, text);
@@ -18,14 +18,17 @@ const keptStorage = createJSONStorage(() => ({
 
 /** A store that is kept on the device under `name`. */
 export function persistedStore(name, initial) {
-  const key = KEPT_PREFIX + name;
-  stores.set(key, create(persist(() => initial, { name: key, version: 1, storage: keptStorage })));
+  const key = PERSISTED_PREFIX + name;
+  stores.set(
+    key,
+    create(persist(() => initial, { name: key, version: 1, storage: persistedStorage })),
+  );
   return stores.get(key);
 }
 
 /** Reads back the store kept under `name`, or all of them. */
 export async function reloadStores(name = '') {
-  for (const [key, text] of await storage.entriesUnder(KEPT_PREFIX + name)) {
+  for (const [key, text] of await storage.entriesUnder(PERSISTED_PREFIX + name)) {
     texts.set(key, text);
     stores.get(key)?.persist.rehydrate();
   }

@@ -1,11 +1,11 @@
 import { getAccount, revokeToken } from '../services/api/account';
 import { storage } from '../services/device/storage';
-import { tokenVault } from '../services/device/tokenVault';
+import { tokenStorage } from '../services/device/tokenStorage';
 import { currentUserId, useAccount } from './account';
-import { holdInvitation, stopAwaitingCode } from './arrival';
-import { eraseCache, openCache } from './cacheOnDisk';
+import { holdInvitation, stopAwaitingCode } from './onboarding';
+import { eraseCache, openCache } from '../cache/persistence';
 import { dropDraftsOf } from './drafts';
-import { dropReceipts, loadOutbox } from './outbox/items';
+import { dropReceipts, loadPending } from './pending/items';
 import { closeSheet, showToast } from './overlay';
 
 export const ACCOUNT_KEY = 'account';
@@ -13,7 +13,7 @@ export const ACCOUNT_KEY = 'account';
 const saveUser = (user) => storage.setItem(ACCOUNT_KEY, JSON.stringify({ version: 1, user }));
 
 async function enter(token, user) {
-  await Promise.all([openCache(user.id), loadOutbox(user.id)]);
+  await Promise.all([openCache(user.id), loadPending(user.id)]);
   useAccount.setState({ token, user });
 }
 
@@ -25,7 +25,7 @@ async function leave() {
 
 /** Takes up the sign-in that is stored on the device, at launch or after another tab changed it. */
 export async function resumeSession() {
-  const [token, stored] = await Promise.all([tokenVault.read(), storage.getItem(ACCOUNT_KEY)]);
+  const [token, stored] = await Promise.all([tokenStorage.read(), storage.getItem(ACCOUNT_KEY)]);
   // iOS keeps the keychain after an uninstall, so a token alone is not a sign-in.
   const user = token && stored ? JSON.parse(stored).user : null;
   if (user && user.id === currentUserId()) return useAccount.setState({ token, user });
@@ -34,7 +34,7 @@ export async function resumeSession() {
 }
 
 export async function startSession({ token, user }) {
-  await tokenVault.write(token);
+  await tokenStorage.write(token);
   await saveUser(user);
   await enter(token, user);
   stopAwaitingCode();
@@ -50,10 +50,10 @@ export async function updateUser(user) {
 /** Offline, the stored profile stands. */
 export const refreshUser = () => getAccount().then(updateUser, () => {});
 
-/** Unsent matches stay on the device, for the next time that their owner signs in. */
+/** Pending matches stay on the device, for the next time that their owner signs in. */
 async function endSession() {
   await leave();
-  await tokenVault.clear();
+  await tokenStorage.clear();
   await storage.removeItem(ACCOUNT_KEY);
 }
 

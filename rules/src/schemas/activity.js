@@ -1,10 +1,10 @@
 import { ANALYTICS_EVENTS } from '../analytics.js';
-import { EXERCISE_SESSIONS } from '../exercises.js';
+import { EXERCISES } from '../exercises.js';
 import { choiceField, recordOf, textField } from './fields.js';
 
-export const sessionLogInput = recordOf({
+export const exerciseLogInput = recordOf({
   sessionId: textField('Choose a session from the catalogue.', (id) =>
-    EXERCISE_SESSIONS.some((session) => session.id === id),
+    EXERCISES.some((session) => session.id === id),
   ),
 });
 

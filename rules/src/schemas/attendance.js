@@ -26,3 +26,5 @@ export const attendanceInput = recordOf({
 });
 
 export const attendanceDayInput = recordOf({ date: dayField('The date') });
+
+export const matchupsInput = recordOf({ date: dayField('The date').optional() });

@@ -62,3 +62,9 @@ export const idField = (message) => textField(message, isId);
 
 export const dayField = (subject) =>
   textField(`${subject} must be a real date, such as 2027-03-10.`, isDay);
+
+/** Chosen by the app for each new record, so that sending it twice makes only one. */
+export const clientIdField = textField(
+  'A clientId is 8 to 64 letters, digits, dashes or underscores.',
+  (text) => /^[\w-]{8,64}$/.test(text),
+);

@@ -4,12 +4,12 @@ import { LIMITS } from '../limits.js';
 import { setProblem } from '../sets.js';
 import {
   choiceField,
+  clientIdField,
   dayField,
   flagField,
   idField,
   listField,
   recordOf,
-  textField,
   wholeNumberField,
 } from './fields.js';
 
@@ -75,9 +75,7 @@ const matchRecord = (fields) =>
   });
 
 export const newMatchInput = matchRecord({
-  clientId: textField('A clientId is 8 to 64 letters, digits, dashes or underscores.', (text) =>
-    /^[\w-]{8,64}$/.test(text),
-  ),
+  clientId: clientIdField,
   tournamentMatchId: idField('Choose one of this group’s tournament rounds.').notRequired(),
   allowDuplicate: flagField('The allowDuplicate flag is true or false.').optional(),
 });

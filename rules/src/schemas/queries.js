@@ -1,6 +1,6 @@
 import { isDay } from '../dates.js';
 import { LIMITS } from '../limits.js';
-import { dayField, idField, recordOf, textField } from './fields.js';
+import { idField, recordOf, textField } from './fields.js';
 
 // A query string holds only text, so numbers are checked as digits.
 
@@ -12,12 +12,12 @@ export function readCursor(text) {
   return isDay(playedOn) ? { playedOn, order: Number(order) } : null;
 }
 
-const playerId = idField('Choose one of this group’s players.');
-const seasonId = idField('Choose one of this group’s seasons.').optional();
+export const playerFilter = idField('Choose one of this group’s players.');
+export const seasonFilter = idField('Choose one of this group’s seasons.').optional();
 
-export const matchListQuery = recordOf({
-  playerId: playerId.optional(),
-  seasonId,
+export const matchListInput = recordOf({
+  playerId: playerFilter.optional(),
+  seasonId: seasonFilter,
   cursor: textField(
     'That place in the list is not known. Reload the list.',
     (text) => readCursor(text) !== null,
@@ -27,9 +27,3 @@ export const matchListQuery = recordOf({
     (text) => /^[1-9]\d*$/.test(text) && Number(text) <= LIMITS.matchesPerPage,
   ).optional(),
 });
-
-export const standingsQuery = recordOf({ seasonId });
-
-export const headToHeadQuery = recordOf({ playerA: playerId, playerB: playerId });
-
-export const matchupsQuery = recordOf({ date: dayField('The date').optional() });

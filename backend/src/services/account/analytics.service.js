@@ -1,6 +1,6 @@
 import { mayMeasure } from '@doubles/rules';
 import { AnalyticsEvent } from '../../models/analyticsEvent.model.js';
-import { notAllowed } from '../../utils/Refusal.js';
+import { notAllowed } from '../../utils/HttpError.js';
 import { changeAccount } from './lock.js';
 import { readProfile } from './profile.service.js';
 

@@ -1,8 +1,8 @@
 import { FORMER_PLAYER } from '@doubles/rules';
 import { Membership } from '../../models/membership.model.js';
-import { ERASURE_MS, eraseAccountFiles, eraseAccountRecords } from '../erasure.js';
+import { CASCADE_DELETE_MS, deleteAccountFiles, deleteAccountRecords } from '../cascadeDelete.js';
 import { withdrawFromGroup } from '../group/members.service.js';
-import { markSetupChanged } from '../ledger/writes.js';
+import { markSetupChanged } from '../scorebook/writes.js';
 import { changeAccount } from './lock.js';
 
 /** Erases an account that is active in no group and gives it, or gives null. */
@@ -19,10 +19,10 @@ const eraseIfWithdrawn = (userId) =>
         { guestName: FORMER_PLAYER },
         { session },
       );
-      await eraseAccountRecords(userId, session);
+      await deleteAccountRecords(userId, session);
       return user;
     },
-    ERASURE_MS,
+    CASCADE_DELETE_MS,
   );
 
 export async function deleteAccount(userId, mediaDir) {
@@ -33,5 +33,5 @@ export async function deleteAccount(userId, mediaDir) {
     for (const groupId of groupIds) await withdrawFromGroup(groupId, userId);
     erased = await eraseIfWithdrawn(userId);
   }
-  await eraseAccountFiles(erased, mediaDir);
+  await deleteAccountFiles(erased, mediaDir);
 }

@@ -1,9 +1,9 @@
 import { inTransaction } from '../../models/connection.js';
 import { User } from '../../models/user.model.js';
-import { keyedQueue } from '../../utils/keyedQueue.js';
-import { signedOut } from '../../utils/Refusal.js';
+import { keyedMutex } from '../../utils/keyedMutex.js';
+import { signedOut } from '../../utils/HttpError.js';
 
-const writeInTurn = keyedQueue();
+const withWriteLock = keyedMutex();
 
 /** Reads an account and holds it against other transactions, its own deletion among them. */
 export async function lockAccount(userId, session) {
@@ -14,7 +14,7 @@ export async function lockAccount(userId, session) {
 
 /** Runs `change(user, session)` in a transaction that holds the account. */
 export const changeAccount = (userId, change, timeoutMS) =>
-  writeInTurn(userId, () =>
+  withWriteLock(userId, () =>
     inTransaction(
       async (session) => change(await lockAccount(userId, session), session),
       timeoutMS,

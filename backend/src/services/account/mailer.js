@@ -1,5 +1,5 @@
 import nodemailer from 'nodemailer';
-import { invalid, unavailable } from '../../utils/Refusal.js';
+import { invalid, unavailable } from '../../utils/HttpError.js';
 
 const TIMEOUTS = { connectionTimeout: 5000, greetingTimeout: 5000, socketTimeout: 10_000 };
 
@@ -9,7 +9,7 @@ const isUnknownRecipient = ({ command, responseCode, response }) =>
   [501, 550, 551, 553].includes(responseCode) &&
   !/\b5\.7\./.test(response);
 
-function refusalFor(error) {
+function toHttpError(error) {
   if (isUnknownRecipient(error)) {
     return invalid('email', 'No email can be delivered to that address. Check its spelling.');
   }
@@ -33,5 +33,5 @@ export function buildCodeSender({ smtpUrl, mailFrom }) {
           `It works once, for ${minutes} minutes. If you didn’t ask for it, you can ignore this email.`,
         ].join('\n\n'),
       })
-      .catch((error) => Promise.reject(refusalFor(error)));
+      .catch((error) => Promise.reject(toHttpError(error)));
 }

@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
-import { invalid } from '../../utils/Refusal.js';
+import { invalid } from '../../utils/HttpError.js';
 
 const SIDE = 512;
 const MOST_PIXELS = 120_000_000;

@@ -1,7 +1,7 @@
 import { Membership } from '../../models/membership.model.js';
 import { User } from '../../models/user.model.js';
-import { signedOut } from '../../utils/Refusal.js';
-import { markSetupChanged } from '../ledger/writes.js';
+import { signedOut } from '../../utils/HttpError.js';
+import { markSetupChanged } from '../scorebook/writes.js';
 import { changeAccount } from './lock.js';
 import { photoUrlOf, removePhotoFile, storePhotoFile } from './photoFiles.js';
 

@@ -3,8 +3,8 @@ import { LIMITS, SIGN_IN_CODE_LENGTH } from '@doubles/rules';
 import { Login } from '../../models/login.model.js';
 import { SignInCode } from '../../models/signInCode.model.js';
 import { User } from '../../models/user.model.js';
-import { Refusal, signedOut } from '../../utils/Refusal.js';
-import { sharedLookup } from '../../utils/sharedLookup.js';
+import { HttpError, signedOut } from '../../utils/HttpError.js';
+import { batchLoader } from '../../utils/batchLoader.js';
 import { refundQuotas, spendQuotas } from '../quota.service.js';
 import { userView } from './profile.service.js';
 
@@ -46,11 +46,11 @@ export async function requestCode({ email, network }, { keyring, sendCode, confi
 }
 
 const codeExpired = () =>
-  new Refusal(400, 'CODE_EXPIRED', 'That code has expired or been used. Request a new one.');
+  new HttpError(400, 'CODE_EXPIRED', 'That code has expired or been used. Request a new one.');
 
 function codeWrong(attemptsLeft) {
   const advice = attemptsLeft > 0 ? 'Check the latest email and try again.' : 'Request a new one.';
-  return new Refusal(400, 'CODE_WRONG', `That code isn’t right. ${advice}`, { attemptsLeft });
+  return new HttpError(400, 'CODE_WRONG', `That code isn’t right. ${advice}`, { attemptsLeft });
 }
 
 async function redeemCode(address, codeHash) {
@@ -62,7 +62,7 @@ async function redeemCode(address, codeHash) {
   );
   if (!live) throw codeExpired();
   if (live.attempts > LIMITS.signInAttempts) {
-    throw new Refusal(429, 'CODE_LOCKED', 'Too many wrong tries. Request a new code.');
+    throw new HttpError(429, 'CODE_LOCKED', 'Too many wrong tries. Request a new code.');
   }
   if (live.codeHash !== codeHash) throw codeWrong(LIMITS.signInAttempts - live.attempts);
   const { deletedCount } = await SignInCode.deleteOne({ _id: address, codeHash });
@@ -81,7 +81,7 @@ export async function verifyCode({ email, code }, { keyring }) {
   return { token: keyring.tokenFor(login), user: userView(user) };
 }
 
-const findLogin = sharedLookup((ids) => Login.find({ _id: { $in: ids } }, '_id').lean());
+const findLogin = batchLoader((ids) => Login.find({ _id: { $in: ids } }, '_id').lean());
 
 /** Refuses a token whose login has been revoked. */
 export async function confirmLogin({ loginId }) {

@@ -31,12 +31,12 @@ function askWhich(playerIds) {
 }
 
 async function chooseAnswer(question, pickedId) {
-  const { book, me, words } = question;
+  const { scorebook, me, words } = question;
   const topic = topicOf(words);
   if (topic === 'health') return { lines: [HEALTH] };
   if (topic === 'practice') return practice(question);
 
-  const named = playersNamed(words, book.roster, me.id);
+  const named = playersNamed(words, scorebook.roster, me.id);
   if (topic === 'ratingChange') {
     return { lines: ratingChange(question, named.length === 1 && named[0]) };
   }
@@ -45,13 +45,17 @@ async function chooseAnswer(question, pickedId) {
   const others = pickedId ? [pickedId] : named;
   if (others.length > 1) return askWhich(others);
   if (others.length === 1)
-    return { lines: comparison(question, await readPlayerProfile(book, others[0])) };
+    return { lines: comparison(question, await readPlayerProfile(scorebook, others[0])) };
   return { lines: [topic === 'comparison' ? NOBODY : CANNOT_ANSWER, CAN_ANSWER] };
 }
 
 /** The coach's `{ text, choices?, sessionId? }`, from the group's own results alone. */
-export async function answerQuestion({ book, userId }, text, pickedId) {
-  const question = { book, me: await readPlayerProfile(book, userId), words: wordsOf(text) };
+export async function answerQuestion({ scorebook, userId }, text, pickedId) {
+  const question = {
+    scorebook,
+    me: await readPlayerProfile(scorebook, userId),
+    words: wordsOf(text),
+  };
   const { lines, ...links } = await chooseAnswer(question, pickedId);
   return { text: [...lines.filter(Boolean), PRACTICE_NOTE].join('\n'), ...links };
 }

@@ -8,10 +8,10 @@ import {
   winPercentOf,
   winnerOfTally,
 } from '@doubles/rules';
-import { foldOf } from '../ledger/results.js';
+import { foldOf } from '../scorebook/results.js';
 import { mention } from './players.js';
 
-// Each answer takes `{ book, me }`, where `me` is the asker's profile, and gives lines.
+// Each answer takes `{ scorebook, me }`, where `me` is the asker's profile, and gives lines.
 
 export const ENOUGH_MATCHES = 3;
 const FORM_MATCHES = 5;
@@ -32,8 +32,8 @@ function standingLine({ rating, stats }, name) {
 export const tooFewLine = ({ stats }, what) =>
   `You have played ${matchCount(stats.played)} here, which is too few to tell ${what}. Ask again after ${ENOUGH_MATCHES}.`;
 
-export function comparison({ book, me }, other) {
-  const { opponents, partners } = headToHeadOf(book.results, me.id, other.id);
+export function comparison({ scorebook, me }, other) {
+  const { opponents, partners } = headToHeadOf(scorebook.results, me.id, other.id);
   return [
     standingLine(me),
     standingLine(other, mention(other.id)),
@@ -96,7 +96,7 @@ function ratingWorking(result, changes, userId) {
 }
 
 /** Explains the latest match that moved the rating, or the latest that `otherId` played in too. */
-export function ratingChange({ book: { results }, me }, otherId) {
+export function ratingChange({ scorebook: { results }, me }, otherId) {
   const now = `Your rating is ${ratingText(me.rating)}.`;
   const position = results.findLastIndex(
     (result) =>

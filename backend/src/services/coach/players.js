@@ -1,5 +1,5 @@
 import { FORMER_PLAYER, playerLabels } from '@doubles/rules';
-import { oncePer } from '../../utils/oncePer.js';
+import { memoize } from '../../utils/memoize.js';
 import { wordsOf } from './words.js';
 
 // Names that are also words of a question count only where a name would stand.
@@ -10,10 +10,10 @@ const EVERYDAY = new Set(
 );
 const BEFORE_A_NAME = new Set('with to against v vs versus than and or beat about'.split(' '));
 
-const labelsOf = oncePer((roster) => playerLabels(roster.players));
+const labelsOf = memoize((roster) => playerLabels(roster.players));
 
 /** Each way of naming a player, as words: their first name, full name and numbered label. */
-const namesOf = oncePer((roster) =>
+const namesOf = memoize((roster) =>
   roster.players
     .filter(({ displayName }) => displayName !== FORMER_PLAYER)
     .flatMap(({ id, displayName }) =>

@@ -1,4 +1,4 @@
-import { EXERCISE_SESSIONS, outcomeFor, sideOf } from '@doubles/rules';
+import { EXERCISES, outcomeFor, sideOf } from '@doubles/rules';
 import { ENOUGH_MATCHES, tooFewLine } from './figures.js';
 
 const ASKED_FOR = Object.entries({
@@ -20,12 +20,12 @@ function longMatches(results, userId) {
   return record;
 }
 
-function fromScores({ book, me }) {
+function fromScores({ scorebook, me }) {
   if (me.stats.played < ENOUGH_MATCHES) {
     const reason = `${tooFewLine(me, 'what needs work')} Footwork helps everyone meanwhile.`;
     return { reason, sessionId: 'split-step-and-go' };
   }
-  const { won, lost } = longMatches(book.results, me.id);
+  const { won, lost } = longMatches(scorebook.results, me.id);
   if (won + lost >= ENOUGH_MATCHES && lost > won) {
     const reason = `In matches of three sets or more you have won ${won} and lost ${lost}, so stamina may help.`;
     return { reason, sessionId: 'third-set-stamina' };
@@ -42,7 +42,7 @@ export function practice(question) {
   const text = question.words.join(' ');
   const asked = ASKED_FOR.find(([, pattern]) => pattern.test(text));
   const { reason, sessionId } = asked ? { sessionId: asked[0] } : fromScores(question);
-  const { title, summary } = EXERCISE_SESSIONS.find(({ id }) => id === sessionId);
+  const { title, summary } = EXERCISES.find(({ id }) => id === sessionId);
   return {
     lines: [
       reason,

@@ -1,7 +1,7 @@
 import { COACH_LIMITS } from '@doubles/rules';
 import { CoachMessage } from '../../models/coachMessage.model.js';
 import { Membership } from '../../models/membership.model.js';
-import { invalid, notFound } from '../../utils/Refusal.js';
+import { invalid, notFound } from '../../utils/HttpError.js';
 import { changeAccount } from '../account/lock.js';
 import { withinDailyQuota } from '../dailyQuota.js';
 import { answerQuestion } from './answer.js';
@@ -28,17 +28,17 @@ const messageView = (message, { roster }) => ({
 });
 
 /** The latest messages of the caller's thread in a group, oldest first. */
-export async function readThread({ book, groupId, userId }) {
+export async function readThread({ scorebook, groupId, userId }) {
   const latest = await CoachMessage.find({ userId, groupId })
     .sort({ createdAt: -1, _id: -1 })
     .limit(SHOWN_MESSAGES)
     .lean();
-  return latest.reverse().map((message) => messageView(message, book));
+  return latest.reverse().map((message) => messageView(message, scorebook));
 }
 
-function pickedPlayerId({ book, userId }, playerId) {
+function pickedPlayerId({ scorebook, userId }, playerId) {
   if (!playerId) return undefined;
-  const player = book.roster.find(playerId);
+  const player = scorebook.roster.find(playerId);
   if (player && player.id !== userId) return player.id;
   throw invalid('context', 'Choose another of this group’s players to compare with.');
 }
@@ -66,6 +66,6 @@ export async function askCoach(access, { text, context }) {
       { role: 'coach', ...(await answerQuestion(access, text, pickedId)) },
     ]),
   );
-  const [question, answer] = saved.map((message) => messageView(message, access.book));
+  const [question, answer] = saved.map((message) => messageView(message, access.scorebook));
   return { ...answer, question };
 }

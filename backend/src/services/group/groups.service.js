@@ -3,21 +3,20 @@ import { drawInviteCode, yearEndFrom } from '@doubles/rules';
 import { Group } from '../../models/group.model.js';
 import { Membership } from '../../models/membership.model.js';
 import { Season } from '../../models/season.model.js';
-import { conflict } from '../../utils/Refusal.js';
-import { sharedLookup } from '../../utils/sharedLookup.js';
+import { conflict } from '../../utils/HttpError.js';
+import { batchLoader } from '../../utils/batchLoader.js';
 import { changeAccount } from '../account/lock.js';
-import { ERASURE_MS, eraseGroupRecords } from '../erasure.js';
-import { roleIn } from '../ledger/access.js';
-import { forgetBook, latestBook } from '../ledger/scorebook.js';
-import { changeGroup, changeSetup } from '../ledger/writes.js';
-import { activeMembers, checkAccountCanJoin, enrol } from './enrolment.js';
+import { CASCADE_DELETE_MS, deleteGroupRecords } from '../cascadeDelete.js';
+import { latestScorebook } from '../scorebook/cache.js';
+import { DELETED, changeGroup } from '../scorebook/writes.js';
+import { activeMembers, checkAccountCanJoin, activateMember } from './memberships.js';
 
 async function unusedInviteCode() {
   const inviteCode = drawInviteCode(randomInt);
   return (await Group.exists({ inviteCode })) ? unusedInviteCode() : inviteCode;
 }
 
-const findMemberships = sharedLookup((userIds) =>
+const findMemberships = batchLoader((userIds) =>
   Membership.aggregate()
     .match({ playerId: { $in: userIds }, active: true })
     .sort({ activeSince: 1, _id: 1 })
@@ -29,24 +28,24 @@ const findMemberships = sharedLookup((userIds) =>
 /** The caller's groups in the order joined, each as `{ group, role }`. */
 export const listGroups = async (userId) => (await findMemberships(userId))?.held ?? [];
 
-export async function foundGroup(userId, { name, seasonName, today }) {
+export async function createGroup(userId, { name, seasonName, today }) {
   const inviteCode = await unusedInviteCode();
-  const foundedId = await changeAccount(userId, async (user, session) => {
+  const createdId = await changeAccount(userId, async (user, session) => {
     await checkAccountCanJoin(user, session);
     const group = await Group.insertOne({ name, inviteCode, createdBy: userId }, { session });
     const { _id: groupId, revision } = group;
-    await enrol({ groupId, userId, role: 'admin', revision, session });
+    await activateMember({ groupId, userId, role: 'admin', revision, session });
     await Season.insertOne(
       { groupId, order: revision, name: seasonName, startDate: today, endDate: yearEndFrom(today) },
       { session },
     );
     return groupId;
   });
-  return latestBook(foundedId);
+  return latestScorebook(createdId);
 }
 
 export const updateGroup = (access, changes) =>
-  changeSetup(access, ({ session }) =>
+  changeGroup(access, ({ session }) =>
     Group.updateOne({ _id: access.groupId }, changes, { session }),
   );
 
@@ -54,16 +53,15 @@ export const rotateInviteCode = async (access) =>
   updateGroup(access, { inviteCode: await unusedInviteCode() });
 
 export async function deleteGroup(access) {
-  const erase = ({ book, session }) => {
-    roleIn(book, access);
-    if (activeMembers(book).length > 1) {
+  const erase = async ({ scorebook, session }) => {
+    if (activeMembers(scorebook).length > 1) {
       throw conflict(
         'GROUP_NOT_EMPTY',
         'A group can be deleted only by its last member. Remove the others first, or leave it.',
       );
     }
-    return eraseGroupRecords(access.groupId, session);
+    await deleteGroupRecords(access.groupId, session);
+    return DELETED;
   };
-  await changeGroup(access.groupId, erase, ERASURE_MS);
-  forgetBook(access.groupId);
+  await changeGroup(access, erase, CASCADE_DELETE_MS);
 }

@@ -1,27 +1,29 @@
 import { sideOf } from '@doubles/rules';
 import { newId } from '../../models/define.js';
 import { Membership } from '../../models/membership.model.js';
-import { conflict, invalid, notFound } from '../../utils/Refusal.js';
-import { UNCHANGED, changeSetup } from '../ledger/writes.js';
-import { checkRoomInGroup, deactivate, updatePlayer } from './enrolment.js';
+import { conflict, invalid, notFound } from '../../utils/HttpError.js';
+import { UNCHANGED, changeGroup } from '../scorebook/writes.js';
+import { checkRoomInGroup, deactivate, updatePlayer } from './memberships.js';
 import { playerView } from './views.js';
 
-function guestIn(book, guestId) {
-  const guest = book.roster.entry(guestId);
+function guestIn(scorebook, guestId) {
+  const guest = scorebook.roster.entry(guestId);
   if (!guest?.guest) throw notFound();
   return guest;
 }
 
 /** Changes a guest, and gives the player that their id then stands for. */
 async function changeGuest(access, guestId, change) {
-  const book = await changeSetup(access, (write) => change(write, guestIn(write.book, guestId)));
-  return playerView(book, guestId);
+  const scorebook = await changeGroup(access, (write) =>
+    change(write, guestIn(write.scorebook, guestId)),
+  );
+  return playerView(scorebook, guestId);
 }
 
 export async function addGuest(access, { displayName }) {
   const playerId = newId();
-  const after = await changeSetup(access, ({ book, revision, session }) => {
-    checkRoomInGroup(book);
+  const after = await changeGroup(access, ({ scorebook, revision, session }) => {
+    checkRoomInGroup(scorebook);
     return Membership.insertOne(
       { groupId: access.groupId, playerId, order: revision, guestName: displayName },
       { session },
@@ -36,7 +38,7 @@ export const editGuest = (access, guestId, { displayName, active }) =>
     if (displayName) await updatePlayer(write, guestId, { guestName: displayName });
     if (active === false && guest.active) await deactivate(write, guest);
     if (active && !guest.active) {
-      checkRoomInGroup(write.book);
+      checkRoomInGroup(write.scorebook);
       await updatePlayer(write, guestId, { active: true, leftOn: null });
     }
   });
@@ -60,17 +62,17 @@ export const linkGuest = (access, guestId, { userId }) =>
   changeGuest(access, guestId, (write, guest) => {
     if (guest.linkedTo === userId) return UNCHANGED;
     if (guest.linkedTo) throw notFound();
-    const member = write.book.roster.entry(userId);
+    const member = write.scorebook.roster.entry(userId);
     if (!member?.active || member.guest) {
       throw invalid('userId', 'Choose a current member of this group.');
     }
-    checkNeverTogether(write.book, guestId, userId);
+    checkNeverTogether(write.scorebook, guestId, userId);
     return updatePlayer(write, guestId, { linkedTo: userId });
   });
 
 export const unlinkGuest = (access, guestId) =>
   changeGuest(access, guestId, (write, guest) => {
     if (!guest.linkedTo) return UNCHANGED;
-    if (guest.active) checkRoomInGroup(write.book);
+    if (guest.active) checkRoomInGroup(write.scorebook);
     return updatePlayer(write, guestId, { linkedTo: null });
   });

@@ -1,18 +1,18 @@
 import { CODE_NOT_RECOGNISED_TEXT, readInviteCode } from '@doubles/rules';
 import { Group } from '../../models/group.model.js';
-import { keyedQueue } from '../../utils/keyedQueue.js';
-import { Refusal } from '../../utils/Refusal.js';
+import { keyedMutex } from '../../utils/keyedMutex.js';
+import { HttpError } from '../../utils/HttpError.js';
 import { lockAccount } from '../account/lock.js';
-import { bookOf, latestBook } from '../ledger/scorebook.js';
-import { UNCHANGED, changeGroup } from '../ledger/writes.js';
+import { scorebookOf, latestScorebook } from '../scorebook/cache.js';
+import { UNCHANGED, changeGroupWithoutRoleCheck } from '../scorebook/writes.js';
 import { checkQuotas, spendQuotas } from '../quota.service.js';
-import { checkAccountCanJoin, checkRoomInGroup, enrol } from './enrolment.js';
+import { checkAccountCanJoin, checkRoomInGroup, activateMember } from './memberships.js';
 
 const GUESSES = { windowMs: 15 * 60_000, reason: 'Too many codes have been tried.' };
 
-const guessInTurn = keyedQueue();
+const withGuessLock = keyedMutex();
 
-const codeNotRecognised = () => new Refusal(404, 'CODE_NOT_RECOGNISED', CODE_NOT_RECOGNISED_TEXT);
+const codeNotRecognised = () => new HttpError(404, 'CODE_NOT_RECOGNISED', CODE_NOT_RECOGNISED_TEXT);
 
 function guessQuotas({ network, userId }, keyring) {
   const byNetwork = { name: 'guesses-network', subject: keyring.digest(network), limit: 300 };
@@ -28,7 +28,7 @@ async function groupWithCode(text) {
 /** Only misses count. One network's tries take turns, so a burst can't outrun the count. */
 function groupWithinGuessLimit(text, asker, keyring) {
   const quotas = guessQuotas(asker, keyring);
-  return guessInTurn(asker.network, async () => {
+  return withGuessLock(asker.network, async () => {
     const [group] = await Promise.all([groupWithCode(text), checkQuotas(quotas)]);
     if (!group) await spendQuotas(quotas);
     return group;
@@ -44,28 +44,36 @@ export async function findInvitedGroup(text, asker, { keyring, config }) {
   return group;
 }
 
-async function admit({ book, revision, session }, userId, inviteCode) {
-  if (book.group.inviteCode !== inviteCode) throw codeNotRecognised();
-  const known = book.roster.entry(userId);
+async function admit({ scorebook, revision, session }, userId, inviteCode) {
+  if (scorebook.group.inviteCode !== inviteCode) throw codeNotRecognised();
+  const known = scorebook.roster.entry(userId);
   if (known?.active) return UNCHANGED;
   if (known?.barredCode === inviteCode) {
-    throw new Refusal(
+    throw new HttpError(
       403,
       'REMOVED_FROM_GROUP',
       'You were removed from this group. Ask an admin for a new invitation code.',
     );
   }
   await checkAccountCanJoin(await lockAccount(userId, session), session);
-  checkRoomInGroup(book);
-  return enrol({ groupId: book.group._id, userId, role: 'member', revision, session });
+  checkRoomInGroup(scorebook);
+  return activateMember({
+    groupId: scorebook.group._id,
+    userId,
+    role: 'member',
+    revision,
+    session,
+  });
 }
 
 export async function joinGroup(userId, group) {
   try {
     // Loaded first, so that a cold group is not locked while its matches are read.
-    await bookOf(group);
-    const outcome = await changeGroup(group._id, (write) => admit(write, userId, group.inviteCode));
-    return { book: await latestBook(group._id), alreadyMember: outcome === UNCHANGED };
+    await scorebookOf(group);
+    const outcome = await changeGroupWithoutRoleCheck(group._id, (write) =>
+      admit(write, userId, group.inviteCode),
+    );
+    return { scorebook: await latestScorebook(group._id), alreadyMember: outcome === UNCHANGED };
   } catch (error) {
     throw error.code === 'NOT_FOUND' ? codeNotRecognised() : error;
   }

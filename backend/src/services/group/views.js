@@ -1,9 +1,9 @@
 import { appearancesIn } from '@doubles/rules';
-import { oncePer } from '../../utils/oncePer.js';
+import { memoize } from '../../utils/memoize.js';
 import { photoUrlOf } from '../account/photoFiles.js';
-import { foldOf } from '../ledger/results.js';
+import { foldOf } from '../scorebook/results.js';
 
-const appearancesOf = oncePer(appearancesIn);
+const appearancesOf = memoize(appearancesIn);
 
 export function groupView(group, role, publicUrl) {
   const inviteCode = role === 'admin' ? group.inviteCode : null;
@@ -15,13 +15,14 @@ export function groupView(group, role, publicUrl) {
     inviteUrl: inviteCode && `${publicUrl}/join/${inviteCode}`,
     memberCount: group.memberCount,
     revision: group.revision,
+    setupRevision: group.setupRevision,
     attendanceSource: group.attendanceSource,
   };
 }
 
-/** The group as one of the book's members sees it. */
-export const groupViewFor = (book, userId, publicUrl) =>
-  groupView(book.group, book.roster.entry(userId).role, publicUrl);
+/** The group as one of the scorebook's members sees it. */
+export const groupViewFor = (scorebook, userId, publicUrl) =>
+  groupView(scorebook.group, scorebook.roster.entry(userId).role, publicUrl);
 
 export function playerView({ roster, results }, playerId) {
   const player = roster.find(playerId);
@@ -44,5 +45,5 @@ export function playerView({ roster, results }, playerId) {
   };
 }
 
-export const playerViews = (book) =>
-  book.roster.players.map((player) => playerView(book, player.id));
+export const playerViews = (scorebook) =>
+  scorebook.roster.players.map((player) => playerView(scorebook, player.id));

@@ -1,5 +1,5 @@
 import { SEASON_CLOSED_TEXT, couldHavePlayed, lineUpProblem, seasonCovers } from '@doubles/rules';
-import { conflict, invalid } from '../../utils/Refusal.js';
+import { conflict, invalid } from '../../utils/HttpError.js';
 
 // A match's "content" is what an edit replaces: its date, teams, sets and season.
 

@@ -1,31 +1,34 @@
 import { isInClosedSeason, mayCorrectMatch } from '@doubles/rules';
 import { Match } from '../../models/match.model.js';
-import { conflict, notAllowed, notFound } from '../../utils/Refusal.js';
-import { resultOf } from '../ledger/results.js';
-import { UNCHANGED, changeMatch } from '../ledger/writes.js';
+import { conflict, notAllowed, notFound } from '../../utils/HttpError.js';
+import { resultOf } from '../scorebook/results.js';
+import { UNCHANGED, changeMatch } from '../scorebook/writes.js';
 import { checkSlotChange } from '../tournament/slotChecks.js';
 import { checkPlayers, checkSeasonFits, contentOf, playerIdsOf, seasonClosed } from './content.js';
 import { matchView } from './views.js';
 
 const HISTORY_KEPT = 200;
 
-function checkCorrection({ book, role }, before, after) {
-  if (role !== 'admin' && [before, after].some((match) => isInClosedSeason(book.seasons, match))) {
+function checkCorrection({ scorebook, role }, before, after) {
+  if (
+    role !== 'admin' &&
+    [before, after].some((match) => isInClosedSeason(scorebook.seasons, match))
+  ) {
     throw seasonClosed();
   }
-  if (!after.deletedAt) checkPlayers(book, after, playerIdsOf(before));
+  if (!after.deletedAt) checkPlayers(scorebook, after, playerIdsOf(before));
   // A season's dates may have moved since, which must not block a correction to the score.
   if (after.seasonId !== before.seasonId || after.playedOn !== before.playedOn) {
-    checkSeasonFits(book, after);
+    checkSeasonFits(scorebook, after);
   }
   if (before.tournamentMatchId) {
-    const live = (match) => (match.deletedAt ? null : resultOf(match, book.roster));
-    checkSlotChange(book, live(before), live(after));
+    const live = (match) => (match.deletedAt ? null : resultOf(match, scorebook.roster));
+    checkSlotChange(scorebook, live(before), live(after));
   }
 }
 
-async function storedMatch({ book, session, userId, role }, matchId) {
-  const match = await Match.findOne({ _id: matchId, groupId: book.group._id })
+async function storedMatch({ scorebook, session, userId, role }, matchId) {
+  const match = await Match.findOne({ _id: matchId, groupId: scorebook.group._id })
     .session(session)
     .lean();
   if (!match) throw notFound();
@@ -37,13 +40,13 @@ async function storedMatch({ book, session, userId, role }, matchId) {
   return match;
 }
 
-/** `plan(stored, { book, now })` gives `{ changes, entry }`, or null if nothing is to be done. */
+/** `plan(stored, { scorebook, now })` gives `{ changes, entry }`, or null if nothing is to be done. */
 async function correctMatch(access, matchId, plan) {
   let stored;
-  const { book, match } = await changeMatch(access, async (write) => {
+  const { scorebook, match } = await changeMatch(access, async (write) => {
     const now = new Date();
     stored = await storedMatch(write, matchId);
-    const correction = plan(stored, { book: write.book, now });
+    const correction = plan(stored, { scorebook: write.scorebook, now });
     if (!correction) return UNCHANGED;
 
     const entry = { ...correction.entry, by: access.userId, at: now };
@@ -57,21 +60,21 @@ async function correctMatch(access, matchId, plan) {
     );
     return corrected;
   });
-  return matchView(book, match ?? stored);
+  return matchView(scorebook, match ?? stored);
 }
 
 export const editMatch = (access, matchId, input) =>
-  correctMatch(access, matchId, (stored, { book }) => {
+  correctMatch(access, matchId, (stored, { scorebook }) => {
     if (stored.deletedAt) throw notFound();
     if (stored.version !== input.version) {
       throw conflict(
         'MATCH_CHANGED',
         'Someone changed this match while you were editing it. Check their version, then try again.',
-        { match: matchView(book, stored) },
+        { match: matchView(scorebook, stored) },
       );
     }
-    const before = contentOf(stored, book.roster);
-    const after = contentOf(input, book.roster, playerIdsOf(stored));
+    const before = contentOf(stored, scorebook.roster);
+    const after = contentOf(input, scorebook.roster, playerIdsOf(stored));
     return {
       changes: { ...after, version: stored.version + 1 },
       entry: { action: 'edited', before, after },

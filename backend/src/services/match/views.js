@@ -1,5 +1,5 @@
 import { matchWinner, positionOf } from '@doubles/rules';
-import { foldOf } from '../ledger/results.js';
+import { foldOf } from '../scorebook/results.js';
 
 /** The fields that an edit replaces, with guests' links resolved. */
 export const contentView = ({ roster }, { playedOn, teamA, teamB, sets, seasonId }) => ({
@@ -13,24 +13,24 @@ export const contentView = ({ roster }, { playedOn, teamA, teamB, sets, seasonId
 const ratingChangesOf = ({ results }, match) =>
   match.deletedAt ? [] : foldOf(results).changesAt(positionOf(results, match));
 
-/** `match` must be as the book has it: no newer, and no older. */
-export const matchView = (book, match) => ({
+/** `match` must be as the scorebook has it: no newer, and no older. */
+export const matchView = (scorebook, match) => ({
   id: match._id,
   groupId: match.groupId,
   clientId: match.clientId,
-  ...contentView(book, match),
+  ...contentView(scorebook, match),
   winner: matchWinner(match.sets),
   tournamentMatchId: match.tournamentMatchId,
   recordedBy: match.recordedBy,
   createdAt: match.createdAt,
   updatedAt: match.updatedAt,
   version: match.version,
-  ratingChanges: ratingChangesOf(book, match),
+  ratingChanges: ratingChangesOf(scorebook, match),
   ...(match.deletedAt && { deleted: true, deletedAt: match.deletedAt, deletedBy: match.deletedBy }),
 });
 
-export const historyView = (book, match) =>
+export const historyView = (scorebook, match) =>
   match.history.map(({ before, after, ...entry }) => ({
     ...entry,
-    ...(before && { before: contentView(book, before), after: contentView(book, after) }),
+    ...(before && { before: contentView(scorebook, before), after: contentView(scorebook, after) }),
   }));

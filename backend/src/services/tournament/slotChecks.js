@@ -1,9 +1,9 @@
 import { isBetween, sideOf, winnerOfTally } from '@doubles/rules';
-import { conflict, invalid } from '../../utils/Refusal.js';
+import { conflict, invalid } from '../../utils/HttpError.js';
 import { decidingResult, drawOf, isDecided, resultsInSlot } from './bracket.js';
 
-export function tournamentWithSlot(book, slotId) {
-  const tournament = book.tournaments.find(({ slotIds }) => slotIds.includes(slotId));
+export function tournamentWithSlot(scorebook, slotId) {
+  const tournament = scorebook.tournaments.find(({ slotIds }) => slotIds.includes(slotId));
   if (!tournament) {
     throw invalid('tournamentMatchId', 'Choose one of this group’s tournament rounds.');
   }
@@ -32,13 +32,13 @@ const hasWon = (result, playerId) =>
  * Refuses a change that would break a bracket. `before` and `after` are the match's results on
  * either side of the change, or null where it is not live.
  */
-export function checkSlotChange(book, before, after) {
+export function checkSlotChange(scorebook, before, after) {
   const { id: slotId } = (before ?? after).slot;
-  const { teams, slots } = drawOf(book, tournamentWithSlot(book, slotId));
+  const { teams, slots } = drawOf(scorebook, tournamentWithSlot(scorebook, slotId));
   const slot = slots.find(({ id }) => id === slotId);
   if (after) checkTeams(after, slot, teams);
 
-  const decider = decidingResult(book, slotId);
+  const decider = decidingResult(scorebook, slotId);
   if (!decider) return;
   if (decider.order !== before?.order) {
     // An earlier attempt with no winner can still be corrected or deleted.
@@ -49,7 +49,7 @@ export function checkSlotChange(book, before, after) {
     );
   }
   const sameWinner = hasWon(after, teams[slot.winnerTeamIndex][0]);
-  if (!sameWinner && resultsInSlot(book, slot.nextId).length > 0) {
+  if (!sameWinner && resultsInSlot(scorebook, slot.nextId).length > 0) {
     throw conflict(
       'NEXT_ROUND_PLAYED',
       'The winners have already played the next round. Delete that match first.',

@@ -2,15 +2,14 @@ import { pairsProblem, seedTeams, slotCount } from '@doubles/rules';
 import { newId } from '../../models/define.js';
 import { Match } from '../../models/match.model.js';
 import { Tournament } from '../../models/tournament.model.js';
-import { oncePer } from '../../utils/oncePer.js';
-import { conflict, invalid, notFound } from '../../utils/Refusal.js';
-import { roleIn } from '../ledger/access.js';
-import { foldOf } from '../ledger/results.js';
-import { UNCHANGED, changeGroup, changeSetup } from '../ledger/writes.js';
+import { memoize } from '../../utils/memoize.js';
+import { conflict, invalid, notFound } from '../../utils/HttpError.js';
+import { foldOf } from '../scorebook/results.js';
+import { UNCHANGED, changeGroup } from '../scorebook/writes.js';
 import { decidingResult, drawOf, resultsInSlot } from './bracket.js';
 
-function tournamentIn(book, tournamentId) {
-  const tournament = book.tournaments.find(({ id }) => id === tournamentId);
+function tournamentIn(scorebook, tournamentId) {
+  const tournament = scorebook.tournaments.find(({ id }) => id === tournamentId);
   if (!tournament) throw notFound();
   return tournament;
 }
@@ -20,8 +19,8 @@ function statusOf(slots, championIndex) {
   return championIndex === null ? 'running' : 'finished';
 }
 
-function tournamentView(book, tournament) {
-  const { teams, slots } = drawOf(book, tournament);
+function tournamentView(scorebook, tournament) {
+  const { teams, slots } = drawOf(scorebook, tournament);
   const championIndex = slots.at(-1)?.winnerTeamIndex ?? null;
   return {
     id: tournament.id,
@@ -32,17 +31,17 @@ function tournamentView(book, tournament) {
     championIndex,
     matches: slots.map(({ nextId, ...slot }) => ({
       ...slot,
-      matchId: decidingResult(book, slot.id)?.slot.matchId ?? null,
+      matchId: decidingResult(scorebook, slot.id)?.slot.matchId ?? null,
     })),
   };
 }
 
-export const listTournaments = oncePer((book) =>
-  book.tournaments.map((tournament) => tournamentView(book, tournament)).reverse(),
+export const listTournaments = memoize((scorebook) =>
+  scorebook.tournaments.map((tournament) => tournamentView(scorebook, tournament)).reverse(),
 );
 
-export const readTournament = (book, tournamentId) =>
-  tournamentView(book, tournamentIn(book, tournamentId));
+export const readTournament = (scorebook, tournamentId) =>
+  tournamentView(scorebook, tournamentIn(scorebook, tournamentId));
 
 function checkEntries({ roster }, teams) {
   if (!teams.flat().every((id) => roster.find(id)?.active)) {
@@ -54,8 +53,8 @@ function checkEntries({ roster }, teams) {
 
 export async function addTournament(access, { name, teams }) {
   const _id = newId();
-  const after = await changeSetup(access, ({ book, revision, session }) => {
-    checkEntries(book, teams);
+  const after = await changeGroup(access, ({ scorebook, revision, session }) => {
+    checkEntries(scorebook, teams);
     return Tournament.insertOne(
       { _id, groupId: access.groupId, order: revision, name, teams },
       { session },
@@ -65,12 +64,12 @@ export async function addTournament(access, { name, teams }) {
 }
 
 export async function startTournament(access, tournamentId) {
-  const after = await changeSetup(access, ({ book, session }) => {
-    const tournament = tournamentIn(book, tournamentId);
+  const after = await changeGroup(access, ({ scorebook, session }) => {
+    const tournament = tournamentIn(scorebook, tournamentId);
     if (tournament.slotIds.length > 0) return UNCHANGED;
-    checkEntries(book, tournament.teams);
-    const { teams } = drawOf(book, tournament);
-    const seeding = seedTeams(teams, foldOf(book.results).ratingOf);
+    checkEntries(scorebook, tournament.teams);
+    const { teams } = drawOf(scorebook, tournament);
+    const seeding = seedTeams(teams, foldOf(scorebook.results).ratingOf);
     const slotIds = Array.from({ length: slotCount(teams.length) }, newId);
     return Tournament.updateOne({ _id: tournamentId }, { seeding, slotIds }, { session });
   });
@@ -78,10 +77,9 @@ export async function startTournament(access, tournamentId) {
 }
 
 export const deleteTournament = (access, tournamentId) =>
-  changeGroup(access.groupId, async ({ book, session }) => {
-    roleIn(book, access);
-    const { slotIds } = tournamentIn(book, tournamentId);
-    if (slotIds.some((slotId) => resultsInSlot(book, slotId).length > 0)) {
+  changeGroup(access, async ({ scorebook, session }) => {
+    const { slotIds } = tournamentIn(scorebook, tournamentId);
+    if (slotIds.some((slotId) => resultsInSlot(scorebook, slotId).length > 0)) {
       throw conflict(
         'TOURNAMENT_PLAYED',
         'This tournament has recorded matches. Delete those first, latest round first.',

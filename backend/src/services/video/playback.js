@@ -1,6 +1,6 @@
 import { timingSafeEqual } from 'node:crypto';
 import { VideoReview } from '../../models/videoReview.model.js';
-import { notFound } from '../../utils/Refusal.js';
+import { notFound } from '../../utils/HttpError.js';
 import { clipFileOf } from './clipFiles.js';
 
 const HOUR_MS = 3_600_000;

@@ -1,7 +1,7 @@
 import { CLIP_LIMITS, NOT_A_CLIP, checkInput, clipInput, clipLengthProblem } from '@doubles/rules';
 import { newId } from '../../models/define.js';
 import { VideoReview } from '../../models/videoReview.model.js';
-import { invalid, notFound } from '../../utils/Refusal.js';
+import { invalid, notFound } from '../../utils/HttpError.js';
 import { changeAccount } from '../account/lock.js';
 import { withinDailyQuota } from '../dailyQuota.js';
 import { clipFileOf, keepUpload, removeClipsOf, removeFile, uploadFolder } from './clipFiles.js';

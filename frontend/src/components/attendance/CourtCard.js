@@ -1,7 +1,7 @@
 import { ratingText } from '@doubles/rules';
 import { StyleSheet } from 'react-native';
 import { useRoster } from '../../hooks/useGroup';
-import { useStartMatch } from '../../hooks/useStartMatch';
+import { useStartMatch } from '../../hooks/record/useStartMatch';
 import { SPACE } from '../../styles/tokens';
 import { NetLine } from '../players/NetLine';
 import { Team } from '../players/Team';
@@ -31,7 +31,7 @@ export function CourtCard({ court: { teamA, teamB, ratingA, ratingB }, number })
         <Button
           kind="link"
           label="Record this match"
-          spoken={`Record this match: ${teamName(teamA)} v ${teamName(teamB)}`}
+          accessibilityLabel={`Record this match: ${teamName(teamA)} v ${teamName(teamB)}`}
           onPress={() => startMatch({ teamA, teamB })}
         />
       </Row>

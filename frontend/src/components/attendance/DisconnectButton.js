@@ -1,7 +1,7 @@
 import { useAction } from '../../hooks/useAction';
 import { useGroup } from '../../hooks/useGroup';
 import { disconnectAttendance } from '../../services/api/attendance';
-import { keepGroup } from '../../store/groupList';
+import { cacheGroup } from '../../cache/groups';
 import { confirm } from '../../store/overlay';
 import { Button } from '../ui';
 
@@ -15,7 +15,7 @@ const QUESTION = {
 export function DisconnectButton() {
   const groupId = useGroup().id;
   const disconnect = useAction('Couldn’t disconnect', async () =>
-    keepGroup(await disconnectAttendance(groupId)),
+    cacheGroup(await disconnectAttendance(groupId)),
   );
   return (
     <Button

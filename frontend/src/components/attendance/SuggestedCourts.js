@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMatchups } from '../../hooks/queries/useAttendance';
+import { useMatchups } from '../../hooks/attendance/queries';
 import { useGroup, useRoster } from '../../hooks/useGroup';
 import { useMinute, useToday } from '../../hooks/useToday';
 import { useCalendarLink } from '../../store/calendarLinks';
 import { agoText } from '../../utils/dayText';
 import { countText } from '../../utils/numberText';
-import { Button, Card, Loaded, Row, Text } from '../ui';
+import { Button, Card, QueryView, Row, Text } from '../ui';
 import { CalendarDenied } from './CalendarDenied';
 import { CourtCard } from './CourtCard';
 
@@ -60,13 +60,13 @@ export function SuggestedCourts({ limit = Infinity }) {
   const query = useMatchups(useToday());
   if (useCalendarLink(useGroup())?.problem === 'denied') return <CalendarDenied />;
   return (
-    <Loaded query={query} blocks={1}>
+    <QueryView query={query} blocks={1}>
       {(matchups) => (
         <>
           <Courts matchups={matchups} limit={limit} />
           <ListAge updatedAt={matchups.updatedAt} />
         </>
       )}
-    </Loaded>
+    </QueryView>
   );
 }

@@ -13,7 +13,10 @@ export function TodaysCourts() {
 
   const onPress = () => navigation.navigate('Matchups');
   return (
-    <Section title="Today’s courts" action={{ label: 'All', spoken: 'All matchups', onPress }}>
+    <Section
+      title="Today’s courts"
+      action={{ label: 'All', accessibilityLabel: 'All matchups', onPress }}
+    >
       <SuggestedCourts limit={COURTS_SHOWN} />
     </Section>
   );

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useAction } from '../../hooks/useAction';
 import { useGroup, useRoster } from '../../hooks/useGroup';
 import { useToday } from '../../hooks/useToday';
-import { playerError } from '../../services/api/client';
+import { userError } from '../../services/api/client';
 import {
   askToReadCalendar,
   HAS_CALENDAR,
@@ -16,10 +16,10 @@ import {
   uploadCalendars,
   useCalendarLink,
 } from '../../store/calendarLinks';
-import { showToast } from '../../store/overlay';
+import { showToast, showActionSheet } from '../../store/overlay';
 import { dayText } from '../../utils/dayText';
 import { Page } from '../layout/Page';
-import { Button, Card, Hero, ListItem, Notice, offerChoices, Text } from '../ui';
+import { Button, Card, Hero, ListItem, Notice, Text } from '../ui';
 import { CalendarDenied } from './CalendarDenied';
 import { DisconnectButton } from './DisconnectButton';
 
@@ -41,8 +41,8 @@ function PhoneOffer() {
     setIsDenied(!isAllowed);
     if (!isAllowed) return;
     const found = await listSeries(today, SEARCH_DAYS);
-    if (found.length === 0) throw playerError(NO_SERIES);
-    offerChoices(
+    if (found.length === 0) throw userError(NO_SERIES);
+    showActionSheet(
       'Your group’s event',
       found.map((series) => ({
         title: series.title,

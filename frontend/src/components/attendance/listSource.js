@@ -1,23 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useAttendance } from '../../hooks/queries/useAttendance';
+import { useAttendance } from '../../hooks/attendance/queries';
 import { useAction, useGroupWrite } from '../../hooks/useAction';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useGroup, useRoster } from '../../hooks/useGroup';
 import { useToday } from '../../hooks/useToday';
 import { connectAttendance, putAttendance } from '../../services/api/attendance';
-import { keepGroup } from '../../store/groupList';
+import { cacheGroup } from '../../cache/groups';
 import { byLabel } from '../../utils/roster';
-import { useAddGuest } from '../groups/useAddGuest';
+import { useAddGuest } from '../../hooks/players/useAddGuest';
 import { Page } from '../layout/Page';
 import { PlayerList } from '../players/PlayerList';
-import { Button, Card, Icon, ListItem, Loaded, Section } from '../ui';
+import { Button, Card, Icon, ListItem, QueryView, Section } from '../ui';
 import { DisconnectButton } from './DisconnectButton';
 
 function Offer() {
   const groupId = useGroup().id;
   const connect = useAction('Couldn’t connect the list', async () =>
-    keepGroup(await connectAttendance(groupId, { type: 'list' })),
+    cacheGroup(await connectAttendance(groupId, { type: 'list' })),
   );
   return (
     <Card list>
@@ -61,7 +61,7 @@ function Connected() {
       title="Attendance"
       footer={query.data && <Button label="Save list" isBusy={save.isBusy} onPress={save.run} />}
     >
-      <Loaded query={query}>
+      <QueryView query={query}>
         {() => (
           <Section
             title={`${attendees.length} coming today`}
@@ -77,7 +77,7 @@ function Connected() {
             />
           </Section>
         )}
-      </Loaded>
+      </QueryView>
       <DisconnectButton />
     </Page>
   );

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useGroup, useRoster } from '../../hooks/useGroup';
 import { countText } from '../../utils/numberText';
-import { useAddGuest } from '../groups/useAddGuest';
+import { useAddGuest } from '../../hooks/players/useAddGuest';
 import { Button, EmptyState } from '../ui';
 
 /** What a group with no matches does next: gather four players, then record one. */

@@ -1,4 +1,4 @@
-import { EXERCISE_SESSIONS, PRACTICE_NOTE } from '@doubles/rules';
+import { EXERCISES, PRACTICE_NOTE } from '@doubles/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useRoster } from '../../hooks/useGroup';
 import { themedStyles } from '../../styles/scheme';
@@ -8,7 +8,7 @@ import { Avatar, Button, Card, Chip, Row, Text } from '../ui';
 function Answer({ message: { text, choices, sessionId }, onCompare }) {
   const navigation = useNavigation();
   const players = choices.map(useRoster().get);
-  const session = EXERCISE_SESSIONS.find(({ id }) => id === sessionId);
+  const session = EXERCISES.find(({ id }) => id === sessionId);
   return (
     <>
       {text.split('\n').map((line, index) => (

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { playersQuery } from '../../hooks/queries/groupQueries';
-import { useGroups } from '../../hooks/queries/useGroups';
+import { playersQuery } from '../../hooks/players/queries';
+import { useGroups } from '../../hooks/groups/queries';
 import { ActiveGroup, ActiveRoster } from '../../hooks/useGroup';
 import { useChosenGroupId } from '../../store/activeGroup';
 import { buildRoster } from '../../utils/roster';

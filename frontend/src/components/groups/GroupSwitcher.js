@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useGroups } from '../../hooks/queries/useGroups';
+import { useGroups } from '../../hooks/groups/queries';
 import { useGroup } from '../../hooks/useGroup';
-import { useUnsent } from '../../hooks/useOutbox';
+import { usePendingMatches } from '../../hooks/matches/usePending';
 import { chooseGroup } from '../../store/activeGroup';
 import { closeSheet } from '../../store/overlay';
 import { countText } from '../../utils/numberText';
@@ -16,7 +16,7 @@ export function GroupSwitcher() {
   const navigation = useNavigation();
   const groups = useGroups().data ?? [];
   const active = useGroup();
-  const unsent = useUnsent();
+  const pending = usePendingMatches();
   const open = (screen) => thenClose(() => navigation.navigate(screen));
 
   return (
@@ -31,7 +31,9 @@ export function GroupSwitcher() {
               aria-current={id === active.id}
               onPress={thenClose(() => chooseGroup(id))}
             >
-              {unsent.some((item) => item.groupId === id) && <Pill icon="pending" label="Unsent" />}
+              {pending.some((item) => item.groupId === id) && (
+                <Pill icon="pending" label="Pending" />
+              )}
               {id === active.id && <Icon name="tick" tone="action" />}
             </ListItem>
           ))}

@@ -4,8 +4,8 @@ import { agoText } from '../../utils/dayText';
 import { countText } from '../../utils/numberText';
 import { PlayerList } from '../players/PlayerList';
 import { Icon, Pill, Section } from '../ui';
-import { useAddGuest } from './useAddGuest';
-import { usePlayerMenu } from './usePlayerMenu';
+import { useAddGuest } from '../../hooks/players/useAddGuest';
+import { usePlayerMenu } from '../../hooks/players/usePlayerMenu';
 
 const NEWCOMER_MS = 24 * 3_600_000;
 

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { useGroup } from '../../hooks/useGroup';
 import { themedStyles } from '../../styles/scheme';
 import { COLUMN, RADIUS, SPACE } from '../../styles/tokens';
-import { Icon, Tappable, Text } from '../ui';
+import { Icon, Touchable, Text } from '../ui';
 
 export function BottomBar({ tabs, state, navigation, insets }) {
   const styles = useStyles();
@@ -12,13 +12,13 @@ export function BottomBar({ tabs, state, navigation, insets }) {
     <View style={[styles.layer, hasGroup && styles.raised]}>
       {hasGroup && (
         <View style={styles.recordRow}>
-          <Tappable
+          <Touchable
             label="Record match"
             onPress={() => navigation.navigate('RecordMatch')}
             style={styles.record}
           >
             <Icon name="add" size={28} tone="hero" />
-          </Tappable>
+          </Touchable>
         </View>
       )}
       <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
@@ -27,7 +27,7 @@ export function BottomBar({ tabs, state, navigation, insets }) {
             const isOn = index === state.index;
             const tone = isOn ? 'action' : 'muted';
             return (
-              <Tappable
+              <Touchable
                 key={name}
                 role="tab"
                 label={name}
@@ -46,7 +46,7 @@ export function BottomBar({ tabs, state, navigation, insets }) {
                 >
                   {name}
                 </Text>
-              </Tappable>
+              </Touchable>
             );
           })}
         </View>

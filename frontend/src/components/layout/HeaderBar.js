@@ -1,6 +1,6 @@
 import { useIsFetching } from '@tanstack/react-query';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { useGroups } from '../../hooks/queries/useGroups';
+import { useGroups } from '../../hooks/groups/queries';
 import { useMinute } from '../../hooks/useToday';
 import { useIsOffline } from '../../store/connection';
 import { usePalette } from '../../styles/scheme';

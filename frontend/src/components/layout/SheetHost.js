@@ -4,8 +4,8 @@ import { useGroup } from '../../hooks/useGroup';
 import { closeSheet, useOverlay } from '../../store/overlay';
 import { themedStyles } from '../../styles/scheme';
 import { COLUMN, RADIUS, SPACE } from '../../styles/tokens';
-import { Button, IconButton, Row, Stack, Text } from '../ui';
-import { GestureRoot, RisingPanel } from '../ui/motion';
+import { Button, Icon, IconButton, ListItem, Row, Stack, Text } from '../ui';
+import { GestureRoot, BottomSheet } from '../ui/motion';
 
 function Question({ message, confirmLabel, cancelLabel = 'Cancel', destructive, onConfirm }) {
   return (
@@ -13,6 +13,26 @@ function Question({ message, confirmLabel, cancelLabel = 'Cancel', destructive, 
       <Text tone="muted">{message}</Text>
       <Button kind={destructive ? 'danger' : 'primary'} label={confirmLabel} onPress={onConfirm} />
       {cancelLabel && <Button kind="secondary" label={cancelLabel} onPress={closeSheet} />}
+    </Stack>
+  );
+}
+
+function Options({ options }) {
+  return (
+    <Stack gap="none">
+      {options.map(({ onPress, isChosen, ...item }, index) => (
+        <ListItem
+          key={index}
+          {...item}
+          aria-current={isChosen}
+          onPress={() => {
+            closeSheet();
+            onPress();
+          }}
+        >
+          {isChosen ? <Icon name="tick" tone="action" /> : null}
+        </ListItem>
+      ))}
     </Stack>
   );
 }
@@ -52,14 +72,16 @@ export function SheetHost() {
             onPress={closeSheet}
             style={StyleSheet.absoluteFill}
           />
-          <RisingPanel key={sheet.id} handle={handle} onDismiss={closeSheet} style={styles.panel}>
+          <BottomSheet key={sheet.id} handle={handle} onDismiss={closeSheet} style={styles.panel}>
             <ScrollView
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={[styles.content, { paddingBottom: SPACE.lg + insets.bottom }]}
             >
-              {sheet.question ? <Question {...sheet.question} /> : sheet.content}
+              {sheet.question && <Question {...sheet.question} />}
+              {sheet.options && <Options options={sheet.options} />}
+              {sheet.content}
             </ScrollView>
-          </RisingPanel>
+          </BottomSheet>
         </KeyboardAvoidingView>
       </GestureRoot>
     </Modal>

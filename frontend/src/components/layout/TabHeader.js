@@ -5,7 +5,7 @@ import { useMe } from '../../store/account';
 import { openSheet } from '../../store/overlay';
 import { SPACE } from '../../styles/tokens';
 import { GroupSwitcher } from '../groups/GroupSwitcher';
-import { Avatar, Icon, Tappable, Text } from '../ui';
+import { Avatar, Icon, Touchable, Text } from '../ui';
 import { HeaderBar } from './HeaderBar';
 
 export function TabHeader() {
@@ -21,12 +21,12 @@ export function TabHeader() {
   return (
     <HeaderBar
       trailing={
-        <Tappable label="Your profile" onPress={openProfile} style={styles.profile}>
+        <Touchable label="Your profile" onPress={openProfile} style={styles.profile}>
           <Avatar player={{ ...me, order }} size={34} />
-        </Tappable>
+        </Touchable>
       }
     >
-      <Tappable
+      <Touchable
         label={`${name}. Switch group`}
         onPress={() => openSheet({ title: 'Your groups', content: <GroupSwitcher /> })}
         style={styles.switcher}
@@ -35,7 +35,7 @@ export function TabHeader() {
           {name}
         </Text>
         <Icon name="expand" size={20} />
-      </Tappable>
+      </Touchable>
     </HeaderBar>
   );
 }

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { hideToast, useOverlay } from '../../store/overlay';
 import { themedStyles } from '../../styles/scheme';
 import { COLUMN, RADIUS, SPACE, TOUCH } from '../../styles/tokens';
-import { Row, Tappable, Text } from '../ui';
+import { Row, Touchable, Text } from '../ui';
 
 const ABOVE_FOOTERS = 140;
 
@@ -38,11 +38,11 @@ export function ToastHost() {
           {toast.text}
         </Text>
         {toast.action && (
-          <Tappable label={toast.action.label} onPress={act}>
+          <Touchable label={toast.action.label} onPress={act}>
             <Text kind="small" tone="ball" strong centred>
               {toast.action.label}
             </Text>
-          </Tappable>
+          </Touchable>
         )}
       </Row>
     </View>

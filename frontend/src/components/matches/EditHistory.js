@@ -1,5 +1,5 @@
 import { scoreText } from '@doubles/rules';
-import { useSeasons } from '../../hooks/queries/useGroupData';
+import { useSeasons } from '../../hooks/seasons/queries';
 import { useRoster } from '../../hooks/useGroup';
 import { fullDayText, momentText } from '../../utils/dayText';
 import { Card, Section, Stack, Text } from '../ui';

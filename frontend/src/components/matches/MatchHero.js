@@ -1,5 +1,5 @@
 import { seasonsCovering } from '@doubles/rules';
-import { useSeasons } from '../../hooks/queries/useGroupData';
+import { useSeasons } from '../../hooks/seasons/queries';
 import { useRoster } from '../../hooks/useGroup';
 import { useToday } from '../../hooks/useToday';
 import { dayText } from '../../utils/dayText';

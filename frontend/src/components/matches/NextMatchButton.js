@@ -1,4 +1,4 @@
-import { useStartMatch } from '../../hooks/useStartMatch';
+import { useStartMatch } from '../../hooks/record/useStartMatch';
 import { swapPartners, teamsOf } from '../../utils/matchDraft';
 import { Button } from '../ui';
 

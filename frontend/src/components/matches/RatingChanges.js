@@ -21,7 +21,7 @@ function ChangeRow({ change: { userId, before, after }, format }) {
       leading={<Avatar player={player} />}
       title={player.label}
       detail={!isRoomy && steps}
-      spoken={`${player.label}: from ${ratingText(before)} to ${ratingText(after)}, ${moved}`}
+      accessibilityLabel={`${player.label}: from ${ratingText(before)} to ${ratingText(after)}, ${moved}`}
       content="figures"
       onPress={() => navigation.push('Player', { playerId: userId })}
     >

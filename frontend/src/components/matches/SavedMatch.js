@@ -4,14 +4,14 @@ import { useAction } from '../../hooks/useAction';
 import { useGroup, useRoster } from '../../hooks/useGroup';
 import { deleteMatch } from '../../services/api/matches';
 import { useMe } from '../../store/account';
-import { keepSavedMatch } from '../../store/matchCache';
+import { cacheSavedMatch } from '../../cache/matches';
 import { confirm, showToast } from '../../store/overlay';
 import { Button, Row, Text } from '../ui';
 import { EditHistory } from './EditHistory';
 import { MatchHero } from './MatchHero';
 import { NextMatchButton } from './NextMatchButton';
 import { RatingChanges } from './RatingChanges';
-import { useRestoreMatch } from './useRestoreMatch';
+import { useRestoreMatch } from '../../hooks/matches/useRestoreMatch';
 
 export function SavedMatch({ match }) {
   const navigation = useNavigation();
@@ -22,7 +22,7 @@ export function SavedMatch({ match }) {
   const remove = useAction('Couldn’t delete the match', async () => {
     await deleteMatch(match.groupId, match.id);
     if (navigation.isFocused()) navigation.goBack();
-    keepSavedMatch({ ...match, deleted: true });
+    cacheSavedMatch({ ...match, deleted: true });
     showToast('Match deleted.', { label: 'Undo', onPress: () => restore.run(match) });
   });
 

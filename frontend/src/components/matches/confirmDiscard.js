@@ -1,4 +1,4 @@
-import { discardMatch } from '../../store/outbox/actions';
+import { discardMatch } from '../../store/pending/actions';
 import { confirm } from '../../store/overlay';
 
 /** Asks, and then discards a waiting match. Resolves to whether it did. */

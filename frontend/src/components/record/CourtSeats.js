@@ -3,7 +3,7 @@ import { useRoster } from '../../hooks/useGroup';
 import { themedStyles } from '../../styles/scheme';
 import { RADIUS, SPACE, TOUCH } from '../../styles/tokens';
 import { useIsRoomy } from '../../styles/typeScale';
-import { Avatar, Icon, Row, Stack, Tappable, Text } from '../ui';
+import { Avatar, Icon, Row, Stack, Touchable, Text } from '../ui';
 
 function Seat({ playerId, team, isNext, onStand, onFind }) {
   const styles = useStyles();
@@ -12,7 +12,7 @@ function Seat({ playerId, team, isNext, onStand, onFind }) {
   if (!playerId) {
     const prompt = isNext ? 'Tap a name' : 'Player';
     return (
-      <Tappable
+      <Touchable
         label={`${prompt}, for team ${team}`}
         onPress={onFind}
         style={[styles.seat, styles.empty, isNext && styles.next]}
@@ -20,12 +20,12 @@ function Seat({ playerId, team, isNext, onStand, onFind }) {
         <Text kind="small" tone={isNext ? 'heroText' : 'courtLine'} numberOfLines={1}>
           {prompt}
         </Text>
-      </Tappable>
+      </Touchable>
     );
   }
   const player = roster.get(playerId);
   return (
-    <Tappable
+    <Touchable
       label={`Take ${player.label} off team ${team}`}
       onPress={() => onStand(playerId)}
       style={styles.seat}
@@ -35,7 +35,7 @@ function Seat({ playerId, team, isNext, onStand, onFind }) {
         {player.label}
       </Text>
       <Icon name="close" size={14} tone="muted" />
-    </Tappable>
+    </Touchable>
   );
 }
 

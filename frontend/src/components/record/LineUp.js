@@ -2,7 +2,7 @@ import { couldHavePlayed } from '@doubles/rules';
 import { useGroup, useRoster } from '../../hooks/useGroup';
 import { toggleSeat } from '../../utils/matchDraft';
 import { byRecentPlay } from '../../utils/roster';
-import { useAddGuest } from '../groups/useAddGuest';
+import { useAddGuest } from '../../hooks/players/useAddGuest';
 import { pickPlayer } from '../players/pickPlayer';
 import { Avatar, Chip, Row } from '../ui';
 import { CourtSeats } from './CourtSeats';
@@ -51,11 +51,16 @@ export function LineUp({ draft, change }) {
             <Chip
               icon="search"
               label="Search"
-              spoken="Search players"
+              accessibilityLabel="Search players"
               onPress={() => find(seats.indexOf(null))}
             />
           )}
-          <Chip icon="addPerson" label="Guest" spoken="Add a guest" onPress={addGuest} />
+          <Chip
+            icon="addPerson"
+            label="Guest"
+            accessibilityLabel="Add a guest"
+            onPress={addGuest}
+          />
         </Row>
       )}
     </>

@@ -3,7 +3,7 @@ import { confirm } from '../../store/overlay';
 import { Page } from '../layout/Page';
 import { Button, Text } from '../ui';
 import { LineUp } from './LineUp';
-import { Occasion } from './Occasion';
+import { MatchOptions } from './MatchOptions';
 import { OutcomeLine } from './OutcomeLine';
 import { SetList } from './SetList';
 
@@ -46,7 +46,7 @@ export function MatchForm({ title, form, original, isNew, children }) {
       footer={footer}
     >
       {children}
-      <Occasion draft={draft} seasons={form.seasons} isNew={isNew} change={change} />
+      <MatchOptions draft={draft} seasons={form.seasons} isNew={isNew} change={change} />
       <LineUp draft={draft} change={change} />
       <SetList draft={draft} change={change} />
     </Page>

@@ -1,13 +1,13 @@
 import { explainResult, matchWinner, scoreText, signedText } from '@doubles/rules';
 import { useGroup, useRoster } from '../../hooks/useGroup';
-import { useUnsent } from '../../hooks/useOutbox';
+import { usePendingMatches } from '../../hooks/matches/usePending';
 import { entryOf, nextStep } from '../../utils/matchDraft';
 import { noWinnerText, sidesOf } from '../../utils/resultText';
 import { Row, Text } from '../ui';
 
 function useOutcome(draft, original) {
   const roster = useRoster();
-  const unsent = useUnsent(useGroup().id);
+  const pending = usePendingMatches(useGroup().id);
   const step = nextStep(draft);
   if (step) return { text: step };
 
@@ -24,7 +24,7 @@ function useOutcome(draft, original) {
   const isExact = original
     ? entry.playedOn === original.playedOn &&
       draft.seats.every((id) => original.ratingChanges.some(({ userId }) => userId === id))
-    : unsent.length === 0 &&
+    : pending.length === 0 &&
       draft.seats.every((id) => (roster.get(id).lastPlayedOn ?? '') <= entry.playedOn);
 
   return {

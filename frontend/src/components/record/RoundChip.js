@@ -1,15 +1,16 @@
 import { matchWinner } from '@doubles/rules';
-import { useTournaments } from '../../hooks/queries/useGroupData';
+import { useTournaments } from '../../hooks/tournaments/queries';
 import { useGroup, useRoster } from '../../hooks/useGroup';
-import { useUnsent } from '../../hooks/useOutbox';
+import { usePendingMatches } from '../../hooks/matches/usePending';
 import { roundText, slotTeams } from '../../utils/bracketText';
-import { Chip, offerChoices } from '../ui';
+import { showActionSheet } from '../../store/overlay';
+import { Chip } from '../ui';
 
 /** Offers the open slots of running tournaments. Choosing one seats its two pairs. */
 export function RoundChip({ draft, change }) {
   const roster = useRoster();
   // A round whose result is waiting on this device is taken, though the server can't know it yet.
-  const taken = useUnsent(useGroup().id)
+  const taken = usePendingMatches(useGroup().id)
     .filter(({ discarded, entry }) => !discarded && matchWinner(entry.sets) !== 'none')
     .map(({ entry }) => entry.tournamentMatchId);
   const isOffered = ({ id, open }) =>
@@ -25,7 +26,7 @@ export function RoundChip({ draft, change }) {
 
   const chosen = slots.find(({ id }) => id === draft.tournamentMatchId);
   const choose = () =>
-    offerChoices('Tournament round', [
+    showActionSheet('Tournament round', [
       ...slots.map(({ id, name, teamA, teamB }) => ({
         title: name,
         detail: `${roster.teamName(teamA)} v ${roster.teamName(teamB)}`,

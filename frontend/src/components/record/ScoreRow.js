@@ -1,12 +1,12 @@
 import { useWindowDimensions, View } from 'react-native';
 import { themedStyles } from '../../styles/scheme';
 import { RADIUS, SPACE, TOUCH } from '../../styles/tokens';
-import { Stack, Tappable, Text } from '../ui';
+import { Stack, Touchable, Text } from '../ui';
 
 const EIGHT_ACROSS = 8 * TOUCH + 2 * SPACE.lg + 2;
 
-/** The numbers below `count`, of which one is a team's score. `spoken` names the row. */
-export function ScoreRow({ team, spoken, count, value, onChange }) {
+/** The numbers below `count`, of which one is a team's score. `accessibilityLabel` names the row. */
+export function ScoreRow({ team, accessibilityLabel, count, value, onChange }) {
   const styles = useStyles();
   const isNarrow = useWindowDimensions().width < EIGHT_ACROSS;
   return (
@@ -14,12 +14,12 @@ export function ScoreRow({ team, spoken, count, value, onChange }) {
       <Text kind="small" tone="muted" strong numberOfLines={1}>
         {team}
       </Text>
-      <View role="radiogroup" aria-label={spoken} style={styles.row}>
+      <View role="radiogroup" aria-label={accessibilityLabel} style={styles.row}>
         {Array.from({ length: count }, (_, score) => (
-          <Tappable
+          <Touchable
             key={score}
             role="radio"
-            label={`${spoken}: ${score}`}
+            label={`${accessibilityLabel}: ${score}`}
             aria-checked={score === value}
             onPress={() => onChange(score)}
             style={[isNarrow ? styles.quarter : styles.eighth, score === value && styles.on]}
@@ -32,7 +32,7 @@ export function ScoreRow({ team, spoken, count, value, onChange }) {
             >
               {score}
             </Text>
-          </Tappable>
+          </Touchable>
         ))}
       </View>
     </Stack>

@@ -42,7 +42,7 @@ export function SetEditor({ set, index, teamNames, isOpen, onOpen, onChange }) {
         <ScoreRow
           key={side}
           team={teamNames[side]}
-          spoken={`${name}, ${teamNames[side]}`}
+          accessibilityLabel={`${name}, ${teamNames[side]}`}
           count={set.isTiebreak ? pointsOffered(set) : LIMITS.gamesPerSet + 1}
           value={set[side]}
           onChange={(score) => onChange((latest) => withScore(latest, side, score))}

@@ -45,13 +45,13 @@ export function SetList({ draft: { sets, seats }, change }) {
       ))}
       <Row wrap>
         {hasRoom && !isBlank(sets[lastIndex]) && (
-          <Chip icon="add" label="Set" spoken="Add a set" onPress={() => add(false)} />
+          <Chip icon="add" label="Set" accessibilityLabel="Add a set" onPress={() => add(false)} />
         )}
         {hasRoom && begun.length > 0 && (
           <Chip
             icon="add"
             label="Tiebreak"
-            spoken="Add a match tiebreak"
+            accessibilityLabel="Add a match tiebreak"
             onPress={() => add(true)}
           />
         )}
@@ -59,7 +59,7 @@ export function SetList({ draft: { sets, seats }, change }) {
           <Chip
             icon="delete"
             label="Remove"
-            spoken={`Remove ${setName(sets[openIndex], openIndex)}`}
+            accessibilityLabel={`Remove ${setName(sets[openIndex], openIndex)}`}
             onPress={() =>
               rearrange((latest) =>
                 latest.length > 1 ? latest.filter((_, at) => at !== openIndex) : [blankSet()],

@@ -5,9 +5,9 @@ import { useGroupWrite } from '../../hooks/useAction';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useForm } from '../../hooks/useForm';
 import { useToday } from '../../hooks/useToday';
-import { sentenceFor } from '../../services/api/client';
+import { errorMessageOf } from '../../services/api/client';
 import { changeSeason, postSeason } from '../../services/api/seasons';
-import { inform } from '../../store/overlay';
+import { showAlert } from '../../store/overlay';
 import { fullDayText } from '../../utils/dayText';
 import { Page } from '../layout/Page';
 import { Button, Card, ListItem, Notice } from '../ui';
@@ -29,7 +29,7 @@ export function NewSeasonForm({ seasons }) {
   // The new season exists by now, so a failure here must not invite a second "Create season".
   const endEarly = ({ id, name }, endDate) =>
     change({ id, endDate }).catch((error) => {
-      inform(`${name} keeps its dates`, `The new season is saved. ${sentenceFor(error)}`);
+      showAlert(`${name} keeps its dates`, `The new season is saved. ${errorMessageOf(error)}`);
     });
 
   const form = useForm({

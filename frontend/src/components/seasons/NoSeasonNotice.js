@@ -1,6 +1,6 @@
 import { openSeasonOn, SEASON_CLOSED_TEXT, seasonsCovering } from '@doubles/rules';
 import { useNavigation } from '@react-navigation/native';
-import { useSeasons } from '../../hooks/queries/useGroupData';
+import { useSeasons } from '../../hooks/seasons/queries';
 import { useGroup } from '../../hooks/useGroup';
 import { useToday } from '../../hooks/useToday';
 import { Notice } from '../ui';

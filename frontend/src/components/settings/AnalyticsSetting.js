@@ -4,14 +4,14 @@ import { turnAnalyticsOff, useIsMeasured } from '../../store/analytics';
 import { themedStyles } from '../../styles/scheme';
 import { RADIUS } from '../../styles/tokens';
 import { Card, ListItem } from '../ui';
-import { askForConsent } from './askForConsent';
+import { promptForConsent } from './promptForConsent';
 
 const TITLE = 'Analytics and marketing measurement';
 
 export function AnalyticsSetting() {
   const styles = useStyles();
   const isMeasured = useIsMeasured();
-  const ask = useAction('Couldn’t turn analytics on', askForConsent);
+  const ask = useAction('Couldn’t turn analytics on', promptForConsent);
   const isOn = isMeasured || ask.isBusy;
 
   // The whole row is the switch: the platform's own is too small for a thumb in a browser.
@@ -21,7 +21,7 @@ export function AnalyticsSetting() {
         icon="analytics"
         title={TITLE}
         detail={isMeasured ? 'On. Sent only to your club’s server.' : 'Off. Nothing is sent.'}
-        spoken={TITLE}
+        accessibilityLabel={TITLE}
         role="switch"
         aria-checked={isOn}
         disabled={ask.isBusy}

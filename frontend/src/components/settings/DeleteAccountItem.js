@@ -1,6 +1,6 @@
 import { FORMER_PLAYER } from '@doubles/rules';
 import { useAction } from '../../hooks/useAction';
-import { useUnsent } from '../../hooks/useOutbox';
+import { usePendingMatches } from '../../hooks/matches/usePending';
 import { eraseAccount } from '../../store/accountDeletion';
 import { confirm, showToast } from '../../store/overlay';
 import { matchesText } from '../../utils/numberText';
@@ -11,17 +11,17 @@ const CONSEQUENCES = `Your profile, photo, chats, videos and exercise log are de
 Where you are the only admin, the longest-standing member takes over. A group with no other member is deleted.`;
 
 export function DeleteAccountItem() {
-  const unsentCount = useUnsent().length;
+  const pendingCount = usePendingMatches().length;
   const erase = useAction('Couldn’t delete your account', async () => {
     await eraseAccount();
     showToast('Your account is deleted.');
   });
 
   async function ask() {
-    const unsent = `\n\n${matchesText(unsentCount)} on this device will never be sent.`;
+    const pending = `\n\n${matchesText(pendingCount)} on this device will never be sent.`;
     const isSure = await confirm({
       title: 'Delete your account?',
-      message: CONSEQUENCES + (unsentCount > 0 ? unsent : ''),
+      message: CONSEQUENCES + (pendingCount > 0 ? pending : ''),
       confirmLabel: 'Delete my account',
       destructive: true,
     });

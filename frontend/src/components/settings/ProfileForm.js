@@ -62,7 +62,7 @@ export function ProfileForm({ intro, action, submitLabel, onSaved }) {
           <Button
             kind="dangerLink"
             label="Remove"
-            spoken="Remove photo"
+            accessibilityLabel="Remove photo"
             onPress={() => setPhoto(null)}
           />
         )}

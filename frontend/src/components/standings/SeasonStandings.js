@@ -1,14 +1,14 @@
 import { SEASON_CLOSED_TEXT, seasonToShow } from '@doubles/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useStandings } from '../../hooks/queries/useGroupData';
+import { useStandings } from '../../hooks/stats/queries';
 import { useRoster } from '../../hooks/useGroup';
 import { useToday } from '../../hooks/useToday';
 import { spanText } from '../../utils/dayText';
 import { firstName } from '../../utils/roster';
-import { Button, EmptyState, Hero, Loaded, Pill, Row } from '../ui';
+import { Button, EmptyState, Hero, QueryView, Pill, Row } from '../ui';
 import { RECORD_COLUMNS } from './columns';
-import { offerSeasons } from './offerSeasons';
+import { pickSeason } from './pickSeason';
 import { StandingsTable } from './StandingsTable';
 
 function leaderText(rows, roster) {
@@ -39,7 +39,7 @@ export function SeasonStandings({ seasons }) {
         title={title}
         picker={{
           label: `Season: ${title}`,
-          onPress: () => offerSeasons(seasons, season?.id, setPickedId),
+          onPress: () => pickSeason(seasons, season?.id, setPickedId),
         }}
         stats={[
           { label: 'Leader', value: leaderText(rows, roster) },
@@ -53,7 +53,7 @@ export function SeasonStandings({ seasons }) {
           </Row>
         )}
       </Hero>
-      <Loaded query={standings} blocks={2}>
+      <QueryView query={standings} blocks={2}>
         {() =>
           rows.length > 0 ? (
             <StandingsTable rows={rows} columns={RECORD_COLUMNS} />
@@ -68,7 +68,7 @@ export function SeasonStandings({ seasons }) {
             </EmptyState>
           )
         }
-      </Loaded>
+      </QueryView>
     </>
   );
 }

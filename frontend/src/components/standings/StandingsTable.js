@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { ScrollView, View } from 'react-native';
 import { useRoster } from '../../hooks/useGroup';
 import { useMe } from '../../store/account';
-import { inform } from '../../store/overlay';
+import { showAlert } from '../../store/overlay';
 import { themedStyles } from '../../styles/scheme';
 import { SPACE } from '../../styles/tokens';
 import { textRoom, useIsRoomy } from '../../styles/typeScale';
 import { ratingColumn } from '../../utils/numberText';
-import { Avatar, Card, Row, Tappable, Text, useFirstRows } from '../ui';
+import { Avatar, Card, Row, Touchable, Text, useFirstRows } from '../ui';
 import { RANK, RATING } from './columns';
 
 const CHARACTER = 8.5;
@@ -37,31 +37,31 @@ export function StandingsTable({ rows, rankColumn = RANK, columns }) {
   });
 
   const heading = (column) => (
-    <Tappable
+    <Touchable
       key={column.name}
       label={
         column.heading === column.name
           ? `About ${column.name}`
           : `About ${column.heading}, ${column.name}`
       }
-      onPress={() => inform(column.name, column.help)}
+      onPress={() => showAlert(column.name, column.help)}
       style={column.box}
     >
       <Text kind="caption" tone="muted" strong style={column !== rank && styles.figure}>
         {column.heading}
       </Text>
-    </Tappable>
+    </Touchable>
   );
 
   function line(row) {
     const player = roster.get(row.playerId);
-    const spoken = [rank, ...figures]
+    const accessibilityLabel = [rank, ...figures]
       .map((column) => `${column.name} ${column.text(row)}`)
       .join(', ');
     return (
-      <Tappable
+      <Touchable
         key={row.playerId}
-        label={`${player.label}: ${spoken}`}
+        label={`${player.label}: ${accessibilityLabel}`}
         content="figures"
         onPress={() => navigation.navigate('Player', { playerId: row.playerId })}
         style={[styles.row, styles.ruled, row.playerId === myId && styles.mine]}
@@ -85,7 +85,7 @@ export function StandingsTable({ rows, rankColumn = RANK, columns }) {
             {column.text(row)}
           </Text>
         ))}
-      </Tappable>
+      </Touchable>
     );
   }
 

@@ -51,7 +51,7 @@ export const RATING_RANK = {
 export const MATCH_COUNT = column(
   'Matches',
   'Matches',
-  'Every match in the book with this player in it. The more there are, the more a rating means.',
+  'Every match in the scorebook with this player in it. The more there are, the more a rating means.',
   (row) => row.matchCount,
 );
 

@@ -1,4 +1,4 @@
-import { useMatchList } from '../../hooks/queries/useMatches';
+import { useMatchList } from '../../hooks/matches/queries';
 import { roundText } from '../../utils/bracketText';
 import { Section, Stack, Text } from '../ui';
 import { BracketSlot } from './BracketSlot';

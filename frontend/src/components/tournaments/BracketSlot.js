@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMatch } from '../../hooks/queries/useMatches';
+import { useMatch } from '../../hooks/matches/queries';
 import { useRoster } from '../../hooks/useGroup';
-import { useStartMatch } from '../../hooks/useStartMatch';
+import { useStartMatch } from '../../hooks/record/useStartMatch';
 import { roundText, slotTeams } from '../../utils/bracketText';
 import { ResultCard } from '../matches/ResultCard';
 import { NetLine } from '../players/NetLine';
@@ -53,7 +53,7 @@ function Fixture({ tournament, slot }) {
         <Button
           kind="secondary"
           label="Record this match"
-          spoken={`Record this match: ${teamName(teamA)} v ${teamName(teamB)}`}
+          accessibilityLabel={`Record this match: ${teamName(teamA)} v ${teamName(teamB)}`}
           onPress={() => startMatch({ teamA, teamB, tournamentMatchId: slot.id })}
         />
       )}

@@ -1,6 +1,6 @@
 import { useRoster } from '../../hooks/useGroup';
 import { toggleEntrant } from '../../utils/pairing';
-import { useAddGuest } from '../groups/useAddGuest';
+import { useAddGuest } from '../../hooks/players/useAddGuest';
 import { PlayerList } from '../players/PlayerList';
 import { Icon, Section, Text } from '../ui';
 

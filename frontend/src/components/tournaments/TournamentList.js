@@ -1,8 +1,8 @@
 import { LIMITS } from '@doubles/rules';
 import { useNavigation } from '@react-navigation/native';
-import { useTournaments } from '../../hooks/queries/useGroupData';
+import { useTournaments } from '../../hooks/tournaments/queries';
 import { useGroup, useRoster } from '../../hooks/useGroup';
-import { Button, Card, EmptyState, ListItem, Loaded, Pill } from '../ui';
+import { Button, Card, EmptyState, ListItem, QueryView, Pill } from '../ui';
 import { TOURNAMENT_STATUSES } from './statuses';
 
 const { min, max } = LIMITS.tournamentTeams;
@@ -16,7 +16,7 @@ function TournamentItem({ tournament: { id, name, status, teams, championIndex }
     <ListItem
       title={name}
       detail={detail}
-      spoken={`${name}, ${detail}, ${status}`}
+      accessibilityLabel={`${name}, ${detail}, ${status}`}
       onPress={() => navigation.navigate('Tournament', { tournamentId: id })}
     >
       <Pill {...TOURNAMENT_STATUSES[status]} />
@@ -32,7 +32,7 @@ export function TournamentList() {
   );
 
   return (
-    <Loaded query={useTournaments()} blocks={2}>
+    <QueryView query={useTournaments()} blocks={2}>
       {(tournaments) =>
         tournaments.length === 0 ? (
           <EmptyState
@@ -52,6 +52,6 @@ export function TournamentList() {
           </>
         )
       }
-    </Loaded>
+    </QueryView>
   );
 }

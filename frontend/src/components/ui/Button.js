@@ -2,7 +2,7 @@ import { ActivityIndicator } from 'react-native';
 import { themedStyles, usePalette } from '../../styles/scheme';
 import { RADIUS, SPACE } from '../../styles/tokens';
 import { Icon } from './Icon';
-import { Tappable } from './Tappable';
+import { Touchable } from './Touchable';
 import { Text } from './Text';
 
 const TONES = {
@@ -13,14 +13,23 @@ const TONES = {
   dangerLink: 'loss',
 };
 
-/** `kind` is a key of TONES. `spoken` replaces the label for screen readers. */
-export function Button({ label, spoken, kind = 'primary', icon, isBusy, disabled, grow, onPress }) {
+/** `kind` is a key of TONES. `accessibilityLabel` replaces the label for screen readers. */
+export function Button({
+  label,
+  accessibilityLabel,
+  kind = 'primary',
+  icon,
+  isBusy,
+  disabled,
+  grow,
+  onPress,
+}) {
   const styles = useStyles();
   const palette = usePalette();
   const tone = TONES[kind];
   return (
-    <Tappable
-      label={spoken ?? label}
+    <Touchable
+      label={accessibilityLabel ?? label}
       aria-busy={isBusy}
       disabled={disabled || isBusy}
       onPress={onPress}
@@ -34,15 +43,15 @@ export function Button({ label, spoken, kind = 'primary', icon, isBusy, disabled
       <Text kind={kind === 'primary' ? 'body' : 'small'} tone={tone} strong centred>
         {label}
       </Text>
-    </Tappable>
+    </Touchable>
   );
 }
 
 export function IconButton({ label, icon, tone, size = 22, onPress }) {
   return (
-    <Tappable label={label} onPress={onPress} style={useStyles().button}>
+    <Touchable label={label} onPress={onPress} style={useStyles().button}>
       <Icon name={icon} size={size} tone={tone} />
-    </Tappable>
+    </Touchable>
   );
 }
 

@@ -1,14 +1,14 @@
 import { themedStyles } from '../../styles/scheme';
 import { RADIUS, SPACE } from '../../styles/tokens';
 import { Stack } from './Stack';
-import { Tappable } from './Tappable';
+import { Touchable } from './Touchable';
 
 /** `list` suits ListItems, and `flush` drops the padding. With `onPress` it needs a `label`. */
 export function Card({ list, flush, label, onPress, style, ...rest }) {
   const styles = useStyles();
   const look = [styles.card, list && styles.list, flush && styles.flush, style];
   return onPress ? (
-    <Tappable label={label} content="figures" onPress={onPress} style={look} {...rest} />
+    <Touchable label={label} content="figures" onPress={onPress} style={look} {...rest} />
   ) : (
     <Stack style={look} {...rest} />
   );

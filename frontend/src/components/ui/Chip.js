@@ -2,16 +2,16 @@ import { themedStyles } from '../../styles/scheme';
 import { RADIUS, SPACE } from '../../styles/tokens';
 import { textRoom } from '../../styles/typeScale';
 import { Icon } from './Icon';
-import { Tappable } from './Tappable';
+import { Touchable } from './Touchable';
 import { Text } from './Text';
 
 /** A small rounded control. Give `isOn` only to one that toggles; `opens` adds a chevron. */
-export function Chip({ label, spoken, icon, leading, isOn, opens, onPress }) {
+export function Chip({ label, accessibilityLabel, icon, leading, isOn, opens, onPress }) {
   const styles = useStyles();
   const tone = isOn ? 'onAction' : 'text';
   return (
-    <Tappable
-      label={spoken ?? label}
+    <Touchable
+      label={accessibilityLabel ?? label}
       {...(isOn !== undefined && { role: 'checkbox', 'aria-checked': isOn })}
       onPress={onPress}
       style={[styles.chip, isOn && styles.on]}
@@ -21,7 +21,7 @@ export function Chip({ label, spoken, icon, leading, isOn, opens, onPress }) {
         {label}
       </Text>
       {opens && <Icon name="expand" size={15} tone={tone} />}
-    </Tappable>
+    </Touchable>
   );
 }
 

@@ -24,7 +24,7 @@ export function DateField({ label, value, latest, error, onChange }) {
           kind="secondary"
           icon="calendar"
           label={fullDayText(value)}
-          spoken={`${label}: ${fullDayText(value)}`}
+          accessibilityLabel={`${label}: ${fullDayText(value)}`}
           onPress={() => DateTimePickerAndroid.open(picker)}
         />
       ) : (

@@ -6,7 +6,7 @@ import { RADIUS, SPACE } from '../../styles/tokens';
 import { textRoom } from '../../styles/typeScale';
 import { Icon } from './Icon';
 import { Row, Stack } from './Stack';
-import { Tappable } from './Tappable';
+import { Touchable } from './Touchable';
 import { Text } from './Text';
 
 const roomFor = (label) => ({ flexBasis: textRoom(Math.max(6, label.length) * 9.5 + 14) });
@@ -38,10 +38,10 @@ export function Hero({ leading, eyebrow, title, picker, stats, centred, children
             {eyebrow}
           </Text>
           {picker ? (
-            <Tappable {...picker} style={styles.picker}>
+            <Touchable {...picker} style={styles.picker}>
               {heading}
               <Icon name="expand" size={20} tone="heroText" />
-            </Tappable>
+            </Touchable>
           ) : (
             heading
           )}

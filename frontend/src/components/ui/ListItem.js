@@ -2,14 +2,14 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../styles/tokens';
 import { Icon } from './Icon';
 import { Stack } from './Stack';
-import { Tappable } from './Tappable';
+import { Touchable } from './Touchable';
 import { Text } from './Text';
 
 /** One line of a list. `children` go at its end, where a tappable one has a chevron by default. */
 export function ListItem({
   title,
   detail,
-  spoken,
+  accessibilityLabel,
   icon,
   leading,
   tone,
@@ -33,15 +33,15 @@ export function ListItem({
   );
   if (!onPress) return <View style={styles.item}>{content}</View>;
   return (
-    <Tappable
-      label={spoken ?? (detail ? `${title}, ${detail}` : title)}
+    <Touchable
+      label={accessibilityLabel ?? (detail ? `${title}, ${detail}` : title)}
       content="words"
       onPress={onPress}
       style={styles.item}
       {...rest}
     >
       {content}
-    </Tappable>
+    </Touchable>
   );
 }
 

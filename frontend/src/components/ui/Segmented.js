@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { themedStyles } from '../../styles/scheme';
 import { RADIUS, SPACE } from '../../styles/tokens';
-import { Tappable } from './Tappable';
+import { Touchable } from './Touchable';
 import { Text } from './Text';
 
 /** One choice out of a few `options`, each `{ value, label }`. */
@@ -12,7 +12,7 @@ export function Segmented({ label, options, value, onChange }) {
       {options.map((option) => {
         const isOn = option.value === value;
         return (
-          <Tappable
+          <Touchable
             key={option.label}
             role="radio"
             label={option.label}
@@ -23,7 +23,7 @@ export function Segmented({ label, options, value, onChange }) {
             <Text kind="small" tone={isOn ? 'onAction' : 'muted'} strong centred>
               {option.label}
             </Text>
-          </Tappable>
+          </Touchable>
         );
       })}
     </View>

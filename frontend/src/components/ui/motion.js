@@ -26,7 +26,7 @@ export function Pulse({ style, ...rest }) {
 }
 
 /** Slides in from below. Dragging its `handle` down dismisses it. */
-export function RisingPanel({ handle, onDismiss, style, children }) {
+export function BottomSheet({ handle, onDismiss, style, children }) {
   const offset = useSharedValue(0);
   const drag = Gesture.Pan()
     .runOnJS(true)

@@ -8,7 +8,7 @@ export const Pulse = ({ style, ...rest }) => (
   <View style={[style, !isCalm && styles.pulse]} {...rest} />
 );
 
-export function RisingPanel({ handle, style, children }) {
+export function BottomSheet({ handle, style, children }) {
   return (
     <View style={[style, !isCalm && styles.rise]}>
       {handle}

@@ -1,6 +1,6 @@
 import { CLIP_LIMITS_TEXT, STROKES } from '@doubles/rules';
 import { useState } from 'react';
-import { useClipUpload } from '../../hooks/useClipUpload';
+import { useClipUpload } from '../../hooks/videos/useClipUpload';
 import { secondsText, strokeText } from '../../utils/clipText';
 import { Button, Card, ListItem, Notice, Segmented, Stack, Text } from '../ui';
 import { ProgressLine } from './ProgressLine';
@@ -41,7 +41,12 @@ export function ClipForm({ onUploaded }) {
               title={clip.name}
               detail={clip.seconds && secondsText(clip.seconds)}
             >
-              <Button kind="link" label="Change" spoken="Change clip" onPress={choose} />
+              <Button
+                kind="link"
+                label="Change"
+                accessibilityLabel="Change clip"
+                onPress={choose}
+              />
             </ListItem>
           </Card>
           <Button label="Upload for review" onPress={() => upload(stroke)} />

@@ -1,10 +1,10 @@
 import { useVideoPlayer, VideoView } from 'expo-video';
-import { mediaAddress } from '../../services/api/client';
+import { mediaUrlOf } from '../../services/api/client';
 import { themedStyles } from '../../styles/scheme';
 import { RADIUS } from '../../styles/tokens';
 
 export function ClipPlayer({ mediaUrl }) {
-  const player = useVideoPlayer(mediaAddress(mediaUrl));
+  const player = useVideoPlayer(mediaUrlOf(mediaUrl));
   return <VideoView player={player} playsInline contentFit="contain" style={useStyles().video} />;
 }
 

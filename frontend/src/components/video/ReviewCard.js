@@ -18,7 +18,7 @@ export function ReviewCard({ review, onPress }) {
       <ListItem
         title={title}
         detail={detail}
-        spoken={`${title}, ${detail}, ${pill.label}`}
+        accessibilityLabel={`${title}, ${detail}, ${pill.label}`}
         onPress={onPress}
       >
         <Pill {...pill} />

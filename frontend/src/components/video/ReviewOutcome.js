@@ -1,5 +1,5 @@
 import { PRACTICE_NOTE } from '@doubles/rules';
-import { isAnalysing, keepVideo } from '../../hooks/queries/useVideos';
+import { isAnalysing, cacheVideo } from '../../hooks/videos/queries';
 import { useAction } from '../../hooks/useAction';
 import { retryVideo } from '../../services/api/videos';
 import { Card, Notice, Section, Text } from '../ui';
@@ -20,7 +20,7 @@ function Analysing({ progress }) {
 }
 
 function Failed({ review }) {
-  const retry = useAction('Couldn’t try again', () => retryVideo(review.id).then(keepVideo));
+  const retry = useAction('Couldn’t try again', () => retryVideo(review.id).then(cacheVideo));
   return (
     <Notice
       isProblem

@@ -3,8 +3,8 @@ import { ChatBubble } from '../../components/coach/ChatBubble';
 import { QuestionBox } from '../../components/coach/QuestionBox';
 import { SuggestedQuestions } from '../../components/coach/SuggestedQuestions';
 import { Page } from '../../components/layout/Page';
-import { EmptyState, Loaded, Notice } from '../../components/ui';
-import { useCoachChat } from '../../hooks/useCoachChat';
+import { EmptyState, QueryView, Notice } from '../../components/ui';
+import { useCoachChat } from '../../hooks/coach/queries';
 import { useGroup } from '../../hooks/useGroup';
 import { themedStyles } from '../../styles/scheme';
 import { SPACE } from '../../styles/tokens';
@@ -12,7 +12,9 @@ import { SPACE } from '../../styles/tokens';
 function NoMessages({ thread }) {
   const text = `I answer from your results in ${useGroup().name}. Pick a question, or type your own.`;
   return (
-    <Loaded query={thread}>{() => <EmptyState title="Ask about your game" text={text} />}</Loaded>
+    <QueryView query={thread}>
+      {() => <EmptyState title="Ask about your game" text={text} />}
+    </QueryView>
   );
 }
 

@@ -1,12 +1,12 @@
-import { EXERCISE_FOCUSES, EXERCISE_SESSIONS } from '@doubles/rules';
-import { WorkoutLog } from '../../components/exercises/WorkoutLog';
+import { EXERCISE_FOCUSES, EXERCISES } from '@doubles/rules';
+import { ExerciseLog } from '../../components/exercises/ExerciseLog';
 import { Page } from '../../components/layout/Page';
 import { Card, Chip, ListItem, Row } from '../../components/ui';
-import { focusText, workoutOutline } from '../../utils/workoutText';
+import { focusText, exerciseOutline } from '../../utils/exerciseText';
 
 export function ExercisesScreen({ navigation, route }) {
   const chosen = EXERCISE_FOCUSES.find((focus) => focus === route.params?.focus);
-  const workouts = EXERCISE_SESSIONS.filter(({ focus }) => !chosen || focus === chosen);
+  const exercises = EXERCISES.filter(({ focus }) => !chosen || focus === chosen);
 
   return (
     <Page title="Exercises">
@@ -21,16 +21,16 @@ export function ExercisesScreen({ navigation, route }) {
         ))}
       </Row>
       <Card list>
-        {workouts.map((workout) => (
+        {exercises.map((exercise) => (
           <ListItem
-            key={workout.id}
-            title={workout.title}
-            detail={workoutOutline(workout)}
-            onPress={() => navigation.navigate('Exercise', { sessionId: workout.id })}
+            key={exercise.id}
+            title={exercise.title}
+            detail={exerciseOutline(exercise)}
+            onPress={() => navigation.navigate('Exercise', { sessionId: exercise.id })}
           />
         ))}
       </Card>
-      <WorkoutLog />
+      <ExerciseLog />
     </Page>
   );
 }

@@ -3,10 +3,10 @@ import { Page } from '../../components/layout/Page';
 import { Button, Notice, Text, TextField } from '../../components/ui';
 import { useForm } from '../../hooks/useForm';
 import { useToday } from '../../hooks/useToday';
-import { goHome } from '../../navigation/goHome';
+import { goHome } from '../../utils/goHome';
 import { createGroup } from '../../services/api/groups';
 import { track } from '../../store/analytics';
-import { enterGroup } from '../../store/groupList';
+import { enterGroup } from '../../cache/groups';
 
 export function CreateGroupScreen({ navigation }) {
   const today = useToday();

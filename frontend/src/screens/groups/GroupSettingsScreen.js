@@ -1,12 +1,12 @@
 import { groupChangeInput } from '@doubles/rules';
-import { askForName } from '../../components/groups/askForName';
+import { promptForName } from '../../components/groups/promptForName';
 import { MemberList } from '../../components/groups/MemberList';
-import { useLeaveGroup } from '../../components/groups/useLeaveGroup';
+import { useLeaveGroup } from '../../hooks/groups/useLeaveGroup';
 import { Page } from '../../components/layout/Page';
 import { Button, Card, ListItem } from '../../components/ui';
 import { useGroup } from '../../hooks/useGroup';
 import { renameGroup } from '../../services/api/groups';
-import { keepGroup } from '../../store/groupList';
+import { cacheGroup } from '../../cache/groups';
 
 export function GroupSettingsScreen({ navigation }) {
   const group = useGroup();
@@ -14,7 +14,7 @@ export function GroupSettingsScreen({ navigation }) {
   const open = (screen) => () => navigation.navigate(screen);
 
   const rename = () =>
-    askForName({
+    promptForName({
       title: 'Rename group',
       groupId: group.id,
       schema: groupChangeInput,
@@ -22,7 +22,7 @@ export function GroupSettingsScreen({ navigation }) {
       label: 'Group name',
       initial: group.name,
       submitLabel: 'Save name',
-      onSubmit: async (values) => keepGroup(await renameGroup(group.id, values)),
+      onSubmit: async (values) => cacheGroup(await renameGroup(group.id, values)),
     });
 
   return (

@@ -5,13 +5,13 @@ import { InvitationCard } from '../../components/groups/InvitationCard';
 import { MemberList } from '../../components/groups/MemberList';
 import { Page } from '../../components/layout/Page';
 import { Button, Notice, Row } from '../../components/ui';
-import { useGroups } from '../../hooks/queries/useGroups';
+import { useGroups } from '../../hooks/groups/queries';
 import { useAction } from '../../hooks/useAction';
 import { useGroup } from '../../hooks/useGroup';
 import { rotateInviteCode } from '../../services/api/groups';
 import { shareImage } from '../../services/device/shareImage';
 import { copyText, shareOrCopy } from '../../services/device/shareText';
-import { keepGroup } from '../../store/groupList';
+import { cacheGroup } from '../../cache/groups';
 import { confirm, showToast } from '../../store/overlay';
 
 const ARRIVALS_POLL_MS = 3000;
@@ -30,7 +30,7 @@ export function InviteScreen({ navigation }) {
     );
   const sharePicture = useAction('Couldn’t share the picture', () => shareImage(card.current));
   const rotate = useAction('Couldn’t change the code', async () =>
-    keepGroup(await rotateInviteCode(group.id)),
+    cacheGroup(await rotateInviteCode(group.id)),
   );
 
   async function confirmRotation() {

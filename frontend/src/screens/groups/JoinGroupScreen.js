@@ -5,14 +5,14 @@ import { InvitationPreview } from '../../components/groups/InvitationPreview';
 import { OpenInApp } from '../../components/groups/OpenInApp';
 import { Page } from '../../components/layout/Page';
 import { Button, Notice, Text, TextField } from '../../components/ui';
-import { useInvitationPreview } from '../../hooks/queries/useGroups';
-import { goHome } from '../../navigation/goHome';
-import { playerError, sentenceFor } from '../../services/api/client';
+import { useInvitationPreview } from '../../hooks/groups/queries';
+import { goHome } from '../../utils/goHome';
+import { userError, errorMessageOf } from '../../services/api/client';
 import { joinGroup } from '../../services/api/groups';
 import { currentUserId } from '../../store/account';
 import { track } from '../../store/analytics';
-import { holdInvitation } from '../../store/arrival';
-import { enterGroup } from '../../store/groupList';
+import { holdInvitation } from '../../store/onboarding';
+import { enterGroup } from '../../cache/groups';
 import { showToast } from '../../store/overlay';
 
 function JoinForm({ linked, navigation }) {
@@ -23,7 +23,7 @@ function JoinForm({ linked, navigation }) {
   const join = useMutation({
     async mutationFn() {
       if (!code)
-        throw playerError(
+        throw userError(
           hint ?? `A code has ${INVITE_LENGTH} characters. Type them all, or paste the link.`,
         );
       const { group, alreadyMember } = await joinGroup(code);
@@ -75,7 +75,7 @@ function JoinForm({ linked, navigation }) {
       ) : (
         <>
           {(isGoodLink || preview.data) && <InvitationPreview code={code} group={preview.data} />}
-          <Notice isProblem text={join.error && !hint && sentenceFor(join.error)} />
+          <Notice isProblem text={join.error && !hint && errorMessageOf(join.error)} />
         </>
       )}
       {isGoodLink && <OpenInApp code={code} />}

@@ -1,8 +1,8 @@
 import { Page } from '../../components/layout/Page';
 import { ResultCard } from '../../components/matches/ResultCard';
-import { useRestoreMatch } from '../../components/matches/useRestoreMatch';
-import { Button, EmptyState, Loaded, Row, Text } from '../../components/ui';
-import { useDeletedMatches } from '../../hooks/queries/useGroupData';
+import { useRestoreMatch } from '../../hooks/matches/useRestoreMatch';
+import { Button, EmptyState, QueryView, Row, Text } from '../../components/ui';
+import { useDeletedMatches } from '../../hooks/matches/queries';
 import { useRoster } from '../../hooks/useGroup';
 import { momentText } from '../../utils/dayText';
 
@@ -29,7 +29,7 @@ function DeletedMatch({ match }) {
 export function DeletedMatchesScreen() {
   return (
     <Page title="Deleted matches">
-      <Loaded query={useDeletedMatches()}>
+      <QueryView query={useDeletedMatches()}>
         {(matches) =>
           matches.length > 0 ? (
             matches.map((match) => <DeletedMatch key={match.id} match={match} />)
@@ -40,7 +40,7 @@ export function DeletedMatchesScreen() {
             />
           )
         }
-      </Loaded>
+      </QueryView>
     </Page>
   );
 }

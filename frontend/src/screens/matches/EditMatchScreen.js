@@ -2,17 +2,17 @@ import { Page } from '../../components/layout/Page';
 import { MissingMatch } from '../../components/matches/MissingMatch';
 import { ResultCard } from '../../components/matches/ResultCard';
 import { MatchForm } from '../../components/record/MatchForm';
-import { Button, Loaded, Notice, Row } from '../../components/ui';
-import { useMatch } from '../../hooks/queries/useMatches';
-import { useMatchForm } from '../../hooks/useMatchForm';
-import { useOutboxItem } from '../../hooks/useOutbox';
+import { Button, QueryView, Notice, Row } from '../../components/ui';
+import { useMatch } from '../../hooks/matches/queries';
+import { useMatchForm } from '../../hooks/record/useMatchForm';
+import { usePendingItem } from '../../hooks/matches/usePending';
 import { putMatch } from '../../services/api/matches';
-import { keepSavedMatch } from '../../store/matchCache';
-import { queueMatch } from '../../store/outbox/actions';
+import { cacheSavedMatch } from '../../cache/matches';
+import { savePendingMatch } from '../../store/pending/actions';
 import { draftOf } from '../../utils/matchDraft';
-import { asMatch } from '../../utils/waitingMatches';
+import { asMatch } from '../../utils/pendingMatches';
 
-function EditWaiting({ item, onDone }) {
+function EditPending({ item, onDone }) {
   const { groupId, clientId } = item;
   const original = asMatch(item);
   const isNew = !item.matchId;
@@ -20,7 +20,7 @@ function EditWaiting({ item, onDone }) {
     matchId: clientId,
     isNew,
     fresh: draftOf(original),
-    save: (entry) => queueMatch({ groupId, clientId, entry }).then(onDone),
+    save: (entry) => savePendingMatch({ groupId, clientId, entry }).then(onDone),
   });
   return <MatchForm title="Edit match" form={form} original={original} isNew={isNew} />;
 }
@@ -32,12 +32,12 @@ function EditSaved({ match, onDone }) {
     async save(entry, { version }) {
       const saved = await putMatch(match.groupId, { ...entry, id: match.id, version }).catch(
         (error) => {
-          if (error.code === 'MATCH_CHANGED') keepSavedMatch(error.details.match);
+          if (error.code === 'MATCH_CHANGED') cacheSavedMatch(error.details.match);
           throw error;
         },
       );
       onDone();
-      keepSavedMatch(saved);
+      cacheSavedMatch(saved);
     },
   });
 
@@ -72,17 +72,17 @@ function LoadSaved({ matchId, onDone }) {
     return <EditSaved match={query.data} onDone={onDone} />;
   return (
     <Page title="Edit match">
-      <Loaded query={query} missing={<MissingMatch />} />
+      <QueryView query={query} missing={<MissingMatch />} />
     </Page>
   );
 }
 
 export function EditMatchScreen({ navigation, route }) {
   const { matchId } = route.params;
-  const item = useOutboxItem(matchId);
+  const item = usePendingItem(matchId);
   const onDone = () => navigation.isFocused() && navigation.popTo('Match', { matchId });
   return item ? (
-    <EditWaiting item={item} onDone={onDone} />
+    <EditPending item={item} onDone={onDone} />
   ) : (
     <LoadSaved matchId={matchId} onDone={onDone} />
   );

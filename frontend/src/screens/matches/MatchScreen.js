@@ -3,23 +3,23 @@ import { useEffect } from 'react';
 import { Page } from '../../components/layout/Page';
 import { MissingMatch } from '../../components/matches/MissingMatch';
 import { SavedMatch } from '../../components/matches/SavedMatch';
-import { WaitingMatch } from '../../components/matches/WaitingMatch';
-import { Loaded } from '../../components/ui';
-import { useMatch } from '../../hooks/queries/useMatches';
-import { useOutboxItem } from '../../hooks/useOutbox';
+import { PendingMatch } from '../../components/matches/PendingMatch';
+import { QueryView } from '../../components/ui';
+import { useMatch } from '../../hooks/matches/queries';
+import { usePendingItem } from '../../hooks/matches/usePending';
 import { isId } from '@doubles/rules';
 
 function FromServer({ matchId }) {
   return (
-    <Loaded query={useMatch(matchId)} missing={<MissingMatch />}>
+    <QueryView query={useMatch(matchId)} missing={<MissingMatch />}>
       {(match) => <SavedMatch match={match} />}
-    </Loaded>
+    </QueryView>
   );
 }
 
 /** `matchId` is the server's id, or the `clientId` of a match that is still on this device. */
 export function MatchScreen({ navigation, route }) {
-  const item = useOutboxItem(route.params.matchId);
+  const item = usePendingItem(route.params.matchId);
   const deliveredId = item?.deliveredAt ? item.matchId : null;
   const matchId = deliveredId ?? route.params.matchId;
   const isFocused = useIsFocused();
@@ -30,7 +30,7 @@ export function MatchScreen({ navigation, route }) {
 
   function body() {
     if (isId(matchId)) return <FromServer matchId={matchId} />;
-    return item && !item.discarded ? <WaitingMatch item={item} /> : <MissingMatch />;
+    return item && !item.discarded ? <PendingMatch item={item} /> : <MissingMatch />;
   }
 
   return <Page title="Match">{body()}</Page>;

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { MatchForm } from '../../components/record/MatchForm';
 import { useGroup } from '../../hooks/useGroup';
-import { useMatchForm } from '../../hooks/useMatchForm';
+import { useMatchForm } from '../../hooks/record/useMatchForm';
 import { useToday } from '../../hooks/useToday';
 import { randomId } from '../../services/device/randomId';
 import { useMe } from '../../store/account';
 import { track } from '../../store/analytics';
-import { queueMatch } from '../../store/outbox/actions';
+import { savePendingMatch } from '../../store/pending/actions';
 import { newDraft } from '../../utils/matchDraft';
 
 export function RecordMatchScreen({ navigation }) {
@@ -19,7 +19,7 @@ export function RecordMatchScreen({ navigation }) {
     isNew: true,
     fresh: newDraft({ playedOn: useToday(), seats: [useMe().id, null, null, null] }),
     async save(entry) {
-      await queueMatch({ groupId, clientId, entry });
+      await savePendingMatch({ groupId, clientId, entry });
       track('match_recorded');
       navigation.replace('Match', { matchId: clientId });
     },

@@ -1,8 +1,8 @@
 import { Page } from '../../components/layout/Page';
 import { ResultCard } from '../../components/matches/ResultCard';
 import { pickPlayer } from '../../components/players/pickPlayer';
-import { Avatar, Chip, EmptyState, Hero, Loaded, Row, Section, Text } from '../../components/ui';
-import { useHeadToHead } from '../../hooks/queries/useGroupData';
+import { Avatar, Chip, EmptyState, Hero, QueryView, Row, Section, Text } from '../../components/ui';
+import { useHeadToHead } from '../../hooks/stats/queries';
 import { useGroup, useRoster } from '../../hooks/useGroup';
 import { useMe } from '../../store/account';
 import { recordText } from '../../utils/numberText';
@@ -24,7 +24,7 @@ function Meetings({ title, summary, none, record: { played, matches } }) {
 
 function Comparison({ a, b }) {
   return (
-    <Loaded query={useHeadToHead({ playerA: a.id, playerB: b.id })}>
+    <QueryView query={useHeadToHead({ playerA: a.id, playerB: b.id })}>
       {({ opponents, partners }) => (
         <>
           <Hero
@@ -49,7 +49,7 @@ function Comparison({ a, b }) {
           />
         </>
       )}
-    </Loaded>
+    </QueryView>
   );
 }
 
@@ -74,7 +74,7 @@ export function HeadToHeadScreen({ navigation, route }) {
       <Chip
         opens
         label={label}
-        spoken={`${name}: ${label}`}
+        accessibilityLabel={`${name}: ${label}`}
         leading={player && <Avatar player={player} size={22} />}
         onPress={choose}
       />

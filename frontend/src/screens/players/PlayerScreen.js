@@ -10,12 +10,12 @@ import {
   EmptyState,
   Hero,
   ListItem,
-  Loaded,
+  QueryView,
   Row,
   Section,
   Text,
 } from '../../components/ui';
-import { usePlayerProfile } from '../../hooks/queries/useGroupData';
+import { usePlayerProfile } from '../../hooks/stats/queries';
 import { useRoster } from '../../hooks/useGroup';
 import { useMe } from '../../store/account';
 import { recordText } from '../../utils/numberText';
@@ -127,9 +127,9 @@ export function PlayerScreen({ navigation, route }) {
           }
         />
       </Row>
-      <Loaded query={query}>
+      <QueryView query={query}>
         {(profile) => <Figures profile={profile} onPartner={({ id }) => compare(id)} />}
-      </Loaded>
+      </QueryView>
     </Page>
   );
 }

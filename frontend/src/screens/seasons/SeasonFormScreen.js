@@ -1,8 +1,8 @@
 import { Page } from '../../components/layout/Page';
 import { EditSeasonForm } from '../../components/seasons/EditSeasonForm';
 import { NewSeasonForm } from '../../components/seasons/NewSeasonForm';
-import { Button, EmptyState, Loaded } from '../../components/ui';
-import { useSeasons } from '../../hooks/queries/useGroupData';
+import { Button, EmptyState, QueryView } from '../../components/ui';
+import { useSeasons } from '../../hooks/seasons/queries';
 
 export function SeasonFormScreen({ navigation, route }) {
   const { seasonId } = route.params;
@@ -13,13 +13,13 @@ export function SeasonFormScreen({ navigation, route }) {
 
   return (
     <Page title="Season">
-      <Loaded query={query}>
+      <QueryView query={query}>
         {() => (
           <EmptyState title="No such season" text="It may belong to another of your groups.">
             <Button label="See all seasons" onPress={() => navigation.popTo('Seasons')} />
           </EmptyState>
         )}
-      </Loaded>
+      </QueryView>
     </Page>
   );
 }

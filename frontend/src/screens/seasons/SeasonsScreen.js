@@ -1,6 +1,6 @@
 import { Page } from '../../components/layout/Page';
-import { Button, Card, ListItem, Loaded, Pill } from '../../components/ui';
-import { useSeasons } from '../../hooks/queries/useGroupData';
+import { Button, Card, ListItem, QueryView, Pill } from '../../components/ui';
+import { useSeasons } from '../../hooks/seasons/queries';
 import { spanText } from '../../utils/dayText';
 
 const STATUSES = { open: { label: 'Open', tone: 'gain' }, closed: { label: 'Closed' } };
@@ -11,7 +11,7 @@ export function SeasonsScreen({ navigation }) {
   const open = (seasonId) => () => navigation.navigate('SeasonForm', { seasonId });
   return (
     <Page title="Seasons" footer={<Button icon="add" label="New season" onPress={open('new')} />}>
-      <Loaded query={useSeasons()} blocks={1}>
+      <QueryView query={useSeasons()} blocks={1}>
         {(seasons) => (
           <Card list>
             {[...seasons].sort(latestFirst).map((season) => (
@@ -19,7 +19,7 @@ export function SeasonsScreen({ navigation }) {
                 key={season.id}
                 title={season.name}
                 detail={spanText(season)}
-                spoken={`${season.name}, ${spanText(season)}, ${season.status}`}
+                accessibilityLabel={`${season.name}, ${spanText(season)}, ${season.status}`}
                 onPress={open(season.id)}
               >
                 <Pill {...STATUSES[season.status]} />
@@ -27,7 +27,7 @@ export function SeasonsScreen({ navigation }) {
             ))}
           </Card>
         )}
-      </Loaded>
+      </QueryView>
     </Page>
   );
 }

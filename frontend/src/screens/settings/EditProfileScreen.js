@@ -1,11 +1,11 @@
 import { ProfileForm } from '../../components/settings/ProfileForm';
 import { showToast } from '../../store/overlay';
-import { cacheKeys, serverCache } from '../../store/serverCache';
+import { cacheKeys, queryClient } from '../../cache/queryClient';
 
 export function EditProfileScreen({ navigation }) {
   function onSaved() {
     // A new name or photo moves the revision of every group that shows it.
-    serverCache.invalidateQueries({ queryKey: cacheKeys.groups });
+    queryClient.invalidateQueries({ queryKey: cacheKeys.groups });
     navigation.goBack();
     showToast('Profile saved.');
   }

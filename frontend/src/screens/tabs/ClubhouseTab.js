@@ -6,9 +6,9 @@ import { ResultCard } from '../../components/matches/ResultCard';
 import { NoSeasonNotice } from '../../components/seasons/NoSeasonNotice';
 import { WINS_AND_LOSSES } from '../../components/standings/columns';
 import { StandingsTable } from '../../components/standings/StandingsTable';
-import { Loaded, Section } from '../../components/ui';
-import { useCurrentStandings } from '../../hooks/queries/useCurrentStandings';
-import { useMatchList } from '../../hooks/queries/useMatches';
+import { QueryView, Section } from '../../components/ui';
+import { useCurrentStandings } from '../../hooks/stats/queries';
+import { useMatchList } from '../../hooks/matches/queries';
 import { useGroup } from '../../hooks/useGroup';
 
 const RECENT_RESULTS = 3;
@@ -20,7 +20,7 @@ export function ClubhouseTab({ navigation }) {
   const isNewGroup = query.data && matches.length === 0;
   const seeAll = (tab) => ({
     label: 'All',
-    spoken: `All ${tab.toLowerCase()}`,
+    accessibilityLabel: `All ${tab.toLowerCase()}`,
     onPress: () => navigation.navigate(tab),
   });
 
@@ -32,7 +32,7 @@ export function ClubhouseTab({ navigation }) {
       <TodaysCourts />
       {!isNewGroup && (
         <Section title="Recent results" action={seeAll('Matches')}>
-          {matches.length === 0 && <Loaded query={query} blocks={2} />}
+          {matches.length === 0 && <QueryView query={query} blocks={2} />}
           {matches.slice(0, RECENT_RESULTS).map((match) => (
             <ResultCard key={match.id} match={match} />
           ))}

@@ -26,7 +26,7 @@ export function CoachTab({ navigation }) {
         <ListItem
           icon="exercise"
           title="Exercises"
-          detail="Short timed workouts, with or without signal"
+          detail="Short timed exercises, with or without signal"
           onPress={open('Exercises')}
         />
       </Card>

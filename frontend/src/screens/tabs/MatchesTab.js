@@ -2,23 +2,23 @@ import { StyleSheet } from 'react-native';
 import { Page } from '../../components/layout/Page';
 import { ResultCard } from '../../components/matches/ResultCard';
 import { pickPlayer } from '../../components/players/pickPlayer';
-import { offerSeasons } from '../../components/standings/offerSeasons';
+import { pickSeason } from '../../components/standings/pickSeason';
 import {
   Button,
   Chip,
   EmptyState,
-  Loaded,
+  QueryView,
   Notice,
   Row,
   Skeleton,
   Stack,
   Text,
 } from '../../components/ui';
-import { useSeasons } from '../../hooks/queries/useGroupData';
-import { useMatchList } from '../../hooks/queries/useMatches';
+import { useSeasons } from '../../hooks/seasons/queries';
+import { useMatchList } from '../../hooks/matches/queries';
 import { useGroup, useRoster } from '../../hooks/useGroup';
 import { useToday } from '../../hooks/useToday';
-import { sentenceFor } from '../../services/api/client';
+import { errorMessageOf } from '../../services/api/client';
 import { SPACE } from '../../styles/tokens';
 import { dayText } from '../../utils/dayText';
 import { byLabel } from '../../utils/roster';
@@ -29,7 +29,7 @@ function ListEnd({ query }) {
     <Stack style={styles.item}>
       {query.isFetchNextPageError ? (
         <Notice
-          text={sentenceFor(query.error)}
+          text={errorMessageOf(query.error)}
           action={{ label: 'Load earlier matches', onPress: query.fetchNextPage }}
         />
       ) : (
@@ -58,7 +58,7 @@ export function MatchesTab({ navigation, route }) {
       onPick: (picked) => navigation.setParams({ playerId: picked?.id }),
     });
   const chooseSeason = () =>
-    offerSeasons(seasons, season?.id, (id) => navigation.setParams({ seasonId: id ?? undefined }));
+    pickSeason(seasons, season?.id, (id) => navigation.setParams({ seasonId: id ?? undefined }));
 
   const empty =
     player || season ? (
@@ -70,7 +70,10 @@ export function MatchesTab({ navigation, route }) {
         />
       </EmptyState>
     ) : (
-      <EmptyState title="No matches yet" text="Every result goes into this book, newest first.">
+      <EmptyState
+        title="No matches yet"
+        text="Every result goes into this scorebook, newest first."
+      >
         <Button label="Record a match" onPress={() => navigation.navigate('RecordMatch')} />
       </EmptyState>
     );
@@ -93,7 +96,7 @@ export function MatchesTab({ navigation, route }) {
     ),
     ListEmptyComponent: (
       <Stack style={styles.item}>
-        <Loaded query={query}>{() => empty}</Loaded>
+        <QueryView query={query}>{() => empty}</QueryView>
       </Stack>
     ),
     ListFooterComponent: <ListEnd query={query} />,
@@ -106,14 +109,14 @@ export function MatchesTab({ navigation, route }) {
           icon="person"
           opens
           label={player?.label ?? 'All players'}
-          spoken={`Player: ${player?.label ?? 'All players'}`}
+          accessibilityLabel={`Player: ${player?.label ?? 'All players'}`}
           onPress={choosePlayer}
         />
         <Chip
           icon="calendar"
           opens
           label={season?.name ?? 'All time'}
-          spoken={`Season: ${season?.name ?? 'All time'}`}
+          accessibilityLabel={`Season: ${season?.name ?? 'All time'}`}
           onPress={chooseSeason}
         />
       </Row>

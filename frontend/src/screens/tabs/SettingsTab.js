@@ -1,10 +1,10 @@
-import { useLeaveGroup } from '../../components/groups/useLeaveGroup';
+import { useLeaveGroup } from '../../hooks/groups/useLeaveGroup';
 import { Page } from '../../components/layout/Page';
 import { AnalyticsSetting } from '../../components/settings/AnalyticsSetting';
 import { DeleteAccountItem } from '../../components/settings/DeleteAccountItem';
 import { Avatar, Card, ListItem, Section } from '../../components/ui';
 import { useGroup, useRoster } from '../../hooks/useGroup';
-import { useUnsent } from '../../hooks/useOutbox';
+import { usePendingMatches } from '../../hooks/matches/usePending';
 import { useMe } from '../../store/account';
 import { confirm } from '../../store/overlay';
 import { signOut } from '../../store/session';
@@ -32,15 +32,15 @@ export function SettingsTab({ navigation }) {
   const me = useMe();
   const group = useGroup();
   const order = useRoster()?.get(me.id).order;
-  const unsentCount = useUnsent().length;
+  const pendingCount = usePendingMatches().length;
   const open = (screen) => () => navigation.navigate(screen);
 
   async function askToSignOut() {
     const isSure =
-      unsentCount === 0 ||
+      pendingCount === 0 ||
       (await confirm({
-        title: `${matchesText(unsentCount)} not sent yet`,
-        message: `Your group won’t see ${unsentCount === 1 ? 'it' : 'them'} until you sign in on this device again.`,
+        title: `${matchesText(pendingCount)} not sent yet`,
+        message: `Your group won’t see ${pendingCount === 1 ? 'it' : 'them'} until you sign in on this device again.`,
         confirmLabel: 'Sign out anyway',
         destructive: true,
       }));
@@ -56,12 +56,12 @@ export function SettingsTab({ navigation }) {
           detail={me.email}
           onPress={open('EditProfile')}
         />
-        {unsentCount > 0 && (
+        {pendingCount > 0 && (
           <ListItem
             icon="pending"
-            title="Unsent matches"
-            detail={`${matchesText(unsentCount)} on this device`}
-            onPress={open('UnsentMatches')}
+            title="Pending matches"
+            detail={`${matchesText(pendingCount)} on this device`}
+            onPress={open('PendingMatches')}
           />
         )}
       </Card>

@@ -2,11 +2,11 @@ import { Page } from '../../components/layout/Page';
 import { RatingsList } from '../../components/standings/RatingsList';
 import { SeasonStandings } from '../../components/standings/SeasonStandings';
 import { TournamentList } from '../../components/tournaments/TournamentList';
-import { Loaded, Segmented } from '../../components/ui';
-import { useSeasons } from '../../hooks/queries/useGroupData';
+import { QueryView, Segmented } from '../../components/ui';
+import { useSeasons } from '../../hooks/seasons/queries';
 
 const SeasonView = () => (
-  <Loaded query={useSeasons()}>{(seasons) => <SeasonStandings seasons={seasons} />}</Loaded>
+  <QueryView query={useSeasons()}>{(seasons) => <SeasonStandings seasons={seasons} />}</QueryView>
 );
 
 const VIEWS = [

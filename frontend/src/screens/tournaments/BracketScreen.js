@@ -2,8 +2,8 @@ import { Page } from '../../components/layout/Page';
 import { Bracket } from '../../components/tournaments/Bracket';
 import { DraftEntries } from '../../components/tournaments/DraftEntries';
 import { TOURNAMENT_STATUSES } from '../../components/tournaments/statuses';
-import { Button, EmptyState, Hero, Loaded, Skeleton, Text } from '../../components/ui';
-import { useTournaments } from '../../hooks/queries/useGroupData';
+import { Button, EmptyState, Hero, QueryView, Skeleton, Text } from '../../components/ui';
+import { useTournaments } from '../../hooks/tournaments/queries';
 import { useAction, useGroupWrite } from '../../hooks/useAction';
 import { useGroup, useRoster } from '../../hooks/useGroup';
 import { deleteTournament } from '../../services/api/tournaments';
@@ -74,9 +74,9 @@ export function BracketScreen({ navigation, route }) {
 
   return (
     <Page title="Tournament">
-      <Loaded query={query}>
+      <QueryView query={query}>
         {() => (tournament ? <Overview tournament={tournament} onDeleted={showAll} /> : absent)}
-      </Loaded>
+      </QueryView>
     </Page>
   );
 }

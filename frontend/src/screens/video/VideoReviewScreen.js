@@ -1,9 +1,9 @@
 import { Page } from '../../components/layout/Page';
-import { Button, EmptyState, Loaded, Text } from '../../components/ui';
+import { Button, EmptyState, QueryView, Text } from '../../components/ui';
 import { ClipPlayer } from '../../components/video/ClipPlayer';
 import { NeedsConnection } from '../../components/video/NeedsConnection';
 import { ReviewOutcome } from '../../components/video/ReviewOutcome';
-import { dropVideo, useVideo } from '../../hooks/queries/useVideos';
+import { dropVideo, useVideo } from '../../hooks/videos/queries';
 import { useAction } from '../../hooks/useAction';
 import { deleteVideo } from '../../services/api/videos';
 import { confirm } from '../../store/overlay';
@@ -37,7 +37,7 @@ export function VideoReviewScreen({ navigation, route }) {
   return (
     <Page title={query.data ? strokeText(query.data.stroke) : 'Video review'}>
       <NeedsConnection />
-      <Loaded query={query} missing={missing}>
+      <QueryView query={query} missing={missing}>
         {(review) => (
           <>
             <ClipPlayer mediaUrl={review.mediaUrl} />
@@ -54,7 +54,7 @@ export function VideoReviewScreen({ navigation, route }) {
             />
           </>
         )}
-      </Loaded>
+      </QueryView>
     </Page>
   );
 }

@@ -1,9 +1,9 @@
 import { Page } from '../../components/layout/Page';
-import { EmptyState, Loaded, Section } from '../../components/ui';
+import { EmptyState, QueryView, Section } from '../../components/ui';
 import { ClipForm } from '../../components/video/ClipForm';
 import { NeedsConnection } from '../../components/video/NeedsConnection';
 import { ReviewCard } from '../../components/video/ReviewCard';
-import { useVideos } from '../../hooks/queries/useVideos';
+import { useVideos } from '../../hooks/videos/queries';
 
 export function VideosScreen({ navigation }) {
   const videos = useVideos();
@@ -12,9 +12,9 @@ export function VideosScreen({ navigation }) {
     data: videos.data ?? [],
     renderItem: ({ item }) => <ReviewCard review={item} onPress={() => open(item)} />,
     ListEmptyComponent: (
-      <Loaded query={videos}>
+      <QueryView query={videos}>
         {() => <EmptyState title="No reviews yet" text="Choose a clip to get your first." />}
-      </Loaded>
+      </QueryView>
     ),
   };
   return (

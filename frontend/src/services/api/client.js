@@ -4,7 +4,7 @@ import { SERVER_ORIGIN } from '../../config/server';
 const NO_CONNECTION = 'This needs a connection. Check your signal and try again.';
 
 /** A failed call, with a sentence fit to show. `status` is 0 when our server did not answer. */
-class RequestFailure extends Error {
+class RequestError extends Error {
   constructor(status, { code, message, details }, retryAfterSeconds) {
     super(message);
     Object.assign(this, { status, code, details, retryAfterSeconds });
@@ -15,19 +15,19 @@ class RequestFailure extends Error {
 export const isRefusal = ({ status }) =>
   status >= 400 && status < 500 && status !== 401 && status !== 429;
 
-export const sentenceFor = (error) =>
-  error instanceof RequestFailure || error.forPlayer
+export const errorMessageOf = (error) =>
+  error instanceof RequestError || error.isUserError
     ? error.message
     : 'Something went wrong. Please try again.';
 
 /** An error raised on the device, with a message that is written for the player. */
-export const playerError = (message) => Object.assign(new Error(message), { forPlayer: true });
+export const userError = (message) => Object.assign(new Error(message), { isUserError: true });
 
-export const mediaAddress = (path) => SERVER_ORIGIN + path;
+export const mediaUrlOf = (path) => SERVER_ORIGIN + path;
 
 const http = create({ baseURL: `${SERVER_ORIGIN}/api`, timeout: 15_000, validateStatus: null });
 
-let watcher = { currentToken: () => null, onReach() {}, onTokenRefused() {} };
+let watcher = { currentToken: () => null, onReach() {}, onTokenRefused() {}, onGroupWrite() {} };
 
 /** Lets the stores supply the token and hear outcomes without this module importing them. */
 export function watchRequests(hooks) {
@@ -54,13 +54,11 @@ export async function request(
   // A Wi-Fi sign-in page or a proxy may answer in our server's place, with any status.
   const isOurs = typeof reply?.data?.success === 'boolean';
   watcher.onReach(isOurs);
-  if (!isOurs) throw new RequestFailure(0, { code: 'NO_CONNECTION', message: NO_CONNECTION });
+  if (!isOurs) throw new RequestError(0, { code: 'NO_CONNECTION', message: NO_CONNECTION });
+  const written = reply.headers['group-revision'];
+  if (written) watcher.onGroupWrite(JSON.parse(written));
   if (reply.data.success) return reply.data.data;
 
   if (reply.status === 401) watcher.onTokenRefused(token);
-  throw new RequestFailure(
-    reply.status,
-    reply.data.error,
-    Number(reply.headers['retry-after']) || 0,
-  );
+  throw new RequestError(reply.status, reply.data.error, Number(reply.headers['retry-after']) || 0);
 }

@@ -1,9 +1,8 @@
 import { groupRequest } from './groups';
 
-const playerPath = (playerId) => `/players/${encodeURIComponent(playerId)}`;
+export const playerPath = (playerId) => `/players/${encodeURIComponent(playerId)}`;
 
 export const listPlayers = (groupId) => groupRequest('get', groupId, '/players');
-export const getPlayer = (groupId, playerId) => groupRequest('get', groupId, playerPath(playerId));
 
 export const setRole = (groupId, { playerId, role }) =>
   groupRequest('patch', groupId, playerPath(playerId), { data: { role } });
@@ -21,9 +20,3 @@ export const linkGuest = (groupId, { guestId, userId }) =>
 
 export const unlinkGuest = (groupId, guestId) =>
   groupRequest('delete', groupId, `/guests/${guestId}/link`);
-
-export const getStandings = (groupId, seasonId) =>
-  groupRequest('get', groupId, '/standings', { params: { seasonId } });
-
-export const getHeadToHead = (groupId, params) =>
-  groupRequest('get', groupId, '/head-to-head', { params });

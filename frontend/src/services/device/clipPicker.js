@@ -1,7 +1,7 @@
 import { CLIP_LIMITS, CLIP_TOO_LARGE, NOT_A_CLIP, clipLengthProblem } from '@doubles/rules';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { Platform } from 'react-native';
-import { playerError } from '../api/client';
+import { userError } from '../api/client';
 
 // The picker counts in seconds in a browser, and in milliseconds on a phone.
 const UNITS_PER_SECOND = Platform.OS === 'web' ? 1 : 1000;
@@ -23,14 +23,14 @@ export async function pickClip() {
     mediaTypes: ['videos'],
     shouldDownloadFromNetwork: true,
   }).catch(() => {
-    throw playerError(NOT_A_CLIP);
+    throw userError(NOT_A_CLIP);
   });
   if (picked.canceled) return null;
 
   const [asset] = picked.assets;
   const seconds = secondsOf(asset);
   const problem = problemWith(asset, seconds);
-  if (problem) throw playerError(problem);
+  if (problem) throw userError(problem);
   const name = asset.fileName ?? 'Your clip';
   return { uri: asset.uri, name, type: asset.mimeType ?? 'video/mp4', seconds };
 }

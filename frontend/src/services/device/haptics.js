@@ -1,4 +1,5 @@
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 
 // A device with no vibration motor rejects, which must not look like a failed save.
-export const buzzSaved = () => notificationAsync(NotificationFeedbackType.Success).catch(() => {});
+export const vibrateOnSave = () =>
+  notificationAsync(NotificationFeedbackType.Success).catch(() => {});

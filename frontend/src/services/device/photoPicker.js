@@ -1,6 +1,6 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
-import { playerError } from '../api/client';
+import { userError } from '../api/client';
 
 const UPLOAD_WIDTH = 640;
 
@@ -19,6 +19,6 @@ export async function pickPhoto() {
     const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.85 });
     return { uri, name: 'photo.jpg', type: 'image/jpeg' };
   } catch {
-    throw playerError('That file can’t be opened as a picture. Choose a JPEG or PNG.');
+    throw userError('That file can’t be opened as a picture. Choose a JPEG or PNG.');
   }
 }

@@ -1,0 +1,7 @@
+import { defineModel, required } from './define.js';
+
+export const ExerciseLog = defineModel('ExerciseLog', 'sessionLogs', {
+  userId: required(String),
+  sessionId: required(String),
+  completedAt: { type: Date, default: Date.now },
+});

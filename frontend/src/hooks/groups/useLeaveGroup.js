@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import { useAction } from '../useAction';
+import { useGroup, useRoster } from '../useGroup';
+import { usePendingMatches } from '../matches/usePending';
+import { goHome } from '../../utils/goHome';
+import { deleteGroup, leaveGroup } from '../../services/api/groups';
+import { getStandings } from '../../services/api/stats';
+import { exitGroup } from '../../cache/groups';
+import { confirm, showToast } from '../../store/overlay';
+import { matchesText } from '../../utils/numberText';
+
+const pendingWarning = (count) =>
+  count > 0
+    ? ` ${matchesText(count)} on this device ${count === 1 ? 'has' : 'have'} not been sent, and won’t be.`
+    : '';
+
+/** `{ leave, destroy }` for the active group, each of which asks first. */
+export function useLeaveGroup() {
+  const navigation = useNavigation();
+  const group = useGroup();
+  const admins =
+    useRoster()?.players.filter(({ active, role }) => active && role === 'admin') ?? [];
+  const warning = pendingWarning(usePendingMatches(group.id).length);
+
+  async function exitAfter(question, call, farewell) {
+    if (!(await confirm({ ...question, destructive: true }))) return;
+    await exitGroup(group.id, call);
+    goHome(navigation);
+    showToast(farewell);
+  }
+
+  async function offerHandOver() {
+    const wantsTo = await confirm({
+      title: 'You are the only admin',
+      message: `${group.name} needs someone to share its code and correct scores. Make another member an admin, then leave.`,
+      confirmLabel: 'Choose an admin',
+    });
+    if (wantsTo) navigation.navigate('GroupSettings');
+  }
+
+  const destroy = useAction('Couldn’t delete the group', async () => {
+    const { matchCount } = await getStandings(group.id, null);
+    const message = `You are its only member. The group and its ${matchesText(matchCount)} will be deleted for good.${warning}`;
+    await exitAfter(
+      { title: `Delete ${group.name}?`, message, confirmLabel: 'Delete group' },
+      deleteGroup,
+      `${group.name} is deleted.`,
+    );
+  });
+
+  const leave = useAction('Couldn’t leave the group', async () => {
+    if (group.memberCount === 1) return destroy.run();
+    if (group.isAdmin && admins.length === 1) return offerHandOver();
+    const message = `Your matches stay in the scorebook, and your rating comes back if you rejoin.${warning}`;
+    return exitAfter(
+      { title: `Leave ${group.name}?`, message, confirmLabel: 'Leave group' },
+      leaveGroup,
+      `You have left ${group.name}.`,
+    ).catch((error) => (error.code === 'LAST_ADMIN' ? offerHandOver() : Promise.reject(error)));
+  });
+
+  return { leave, destroy };
+}

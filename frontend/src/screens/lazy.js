@@ -1,0 +1,19 @@
+// On the web these form a second download, so that the first screen is usable sooner.
+export { AttendanceScreen } from './attendance/AttendanceScreen';
+export { MatchupsScreen } from './attendance/MatchupsScreen';
+export { CoachChatScreen } from './coach/CoachChatScreen';
+export { ExercisesScreen } from './exercises/ExercisesScreen';
+export { ExerciseScreen } from './exercises/ExerciseScreen';
+export { GroupSettingsScreen } from './groups/GroupSettingsScreen';
+export { InviteScreen } from './groups/InviteScreen';
+export { DeletedMatchesScreen } from './matches/DeletedMatchesScreen';
+export { PendingMatchesScreen } from './matches/PendingMatchesScreen';
+export { HeadToHeadScreen } from './players/HeadToHeadScreen';
+export { PlayerScreen } from './players/PlayerScreen';
+export { SeasonFormScreen } from './seasons/SeasonFormScreen';
+export { SeasonsScreen } from './seasons/SeasonsScreen';
+export { EditProfileScreen } from './settings/EditProfileScreen';
+export { BracketScreen } from './tournaments/BracketScreen';
+export { NewTournamentScreen } from './tournaments/NewTournamentScreen';
+export { VideoReviewScreen } from './video/VideoReviewScreen';
+export { VideosScreen } from './video/VideosScreen';

@@ -1,0 +1,85 @@
+import { checkInput, SIGN_IN_CODE_LENGTH, signInInput, tidySignInCode } from '@doubles/rules';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { Page } from '../../components/layout/Page';
+import { Button, Notice, Text, TextField } from '../../components/ui';
+import { verifySignInCode } from '../../services/api/account';
+import { userError, errorMessageOf } from '../../services/api/client';
+import { sendSignInCode, stopAwaitingCode, useOnboarding } from '../../store/onboarding';
+import { startSession } from '../../store/session';
+
+const NEEDS_NEW_CODE = ['CODE_LOCKED', 'CODE_EXPIRED'];
+// The whole of a pasted subject line works too.
+const CODE_IN_TEXT = new RegExp(`(?:^|\\D)(\\d{${SIGN_IN_CODE_LENGTH}})(?!\\d)`);
+
+const codeIn = (text) => (CODE_IN_TEXT.exec(text) ?? CODE_IN_TEXT.exec(tidySignInCode(text)))?.[1];
+
+async function signIn(input) {
+  const { value, problem } = checkInput(signInInput, input);
+  if (problem) throw userError(problem.message);
+  await startSession(await verifySignInCode(value));
+}
+
+export function CodeEntryScreen({ navigation }) {
+  const [email] = useState(() => useOnboarding.getState().awaitedCode?.email);
+  const [code, setCode] = useState('');
+  const verify = useMutation({ mutationFn: signIn });
+  const resend = useMutation({
+    mutationFn: () => sendSignInCode(email),
+    onSuccess() {
+      setCode('');
+      verify.reset();
+    },
+  });
+  const needsNewCode =
+    NEEDS_NEW_CODE.includes(verify.error?.code) || verify.error?.details?.attemptsLeft === 0;
+  const submit = (typed) => verify.isPending || verify.mutate({ email, code: typed });
+
+  useEffect(() => {
+    if (!email) navigation.popTo('Welcome');
+    return navigation.addListener('beforeRemove', stopAwaitingCode);
+  }, [email, navigation]);
+
+  function onChange(text) {
+    const complete = codeIn(text);
+    setCode(complete ?? text);
+    if (complete && complete !== code) submit(complete);
+  }
+
+  return (
+    <Page title="Check your email" refreshable={false} onBack={() => navigation.popTo('Welcome')}>
+      <Text tone="muted">
+        We sent a {SIGN_IN_CODE_LENGTH}-digit code to <Text strong>{email}</Text>. It works for 10
+        minutes.
+      </Text>
+      <TextField
+        isCode
+        label="Sign-in code"
+        autoFocus
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        value={code}
+        error={verify.error && errorMessageOf(verify.error)}
+        onChange={onChange}
+        onSubmit={() => submit(code)}
+      />
+      {!needsNewCode && (
+        <Button label="Sign in" isBusy={verify.isPending} onPress={() => submit(code)} />
+      )}
+      <Button
+        kind={needsNewCode ? 'primary' : 'link'}
+        label="Send a new code"
+        isBusy={resend.isPending}
+        onPress={resend.mutate}
+      />
+      <Notice isProblem text={resend.error && errorMessageOf(resend.error)} />
+      <Notice
+        text={
+          resend.isSuccess &&
+          verify.isIdle &&
+          'A new code is on its way. Earlier ones no longer work.'
+        }
+      />
+    </Page>
+  );
+}

@@ -1,7 +1,0 @@
-import { totalSeconds } from './workoutClock';
-
-export const focusText = (focus) => focus[0].toUpperCase() + focus.slice(1);
-
-/** "Footwork · 11 min" */
-export const workoutOutline = ({ focus, steps }) =>
-  `${focusText(focus)} · ${Math.round(totalSeconds(steps) / 60)} min`;

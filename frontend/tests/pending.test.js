@@ -1,0 +1,240 @@
+import { randomUUID } from 'node:crypto';
+import { groupOfFour, signIn } from './support/api';
+import { coldStart, signInOnPhone } from './support/app';
+import { phone, resetPhone, setAppState, setConnected } from './support/phone';
+import storedQueue from './fixtures/queue-format-1.json';
+
+const eventually = async (check) => {
+  const deadline = Date.now() + 20_000;
+  for (;;) {
+    try {
+      return await check();
+    } catch (error) {
+      if (Date.now() > deadline) throw error;
+      await new Promise((resolve) => setTimeout(resolve, 20));
+    }
+  }
+};
+
+/** The app's stores without its screens, as they are after a launch. */
+async function launchStores() {
+  coldStart();
+  await require('../src/store/launch').launchStores();
+  const items = require('../src/store/pending/items');
+  return {
+    ...require('../src/store/pending/actions'),
+    ...require('../src/store/pending/sender'),
+    ...require('../src/store/session'),
+    ...require('../src/store/account'),
+    pending: () => items.usePendingStore.getState().items.filter((item) => !item.deliveredAt),
+  };
+}
+
+async function annAtTheCourt() {
+  const four = await groupOfFour();
+  const { ann, bo, cy, di, group, savedMatches } = four;
+  signInOnPhone(ann);
+  const entry = (losingGames) => ({
+    playedOn: new Date().toISOString().slice(0, 10),
+    teamA: [ann.id, bo.id],
+    teamB: [cy.id, di.id],
+    sets: [{ gamesA: 6, gamesB: losingGames, status: 'completed' }],
+  });
+  return {
+    ...four,
+    entry,
+    app: await launchStores(),
+    match: (losingGames, clientId = randomUUID()) => ({
+      groupId: group.id,
+      clientId,
+      entry: entry(losingGames),
+    }),
+    saved: async () => (await savedMatches()).map(({ sets }) => sets[0].gamesB).reverse(),
+  };
+}
+
+/** The server handles requests of this method, and the phone never hears back. */
+function loseRepliesTo(method) {
+  phone.intercept = async (config, send) => {
+    const reply = await send();
+    if (config.method === method) throw new Error('timeout');
+    return reply;
+  };
+}
+
+async function queueAndSettle(app, match) {
+  await app.savePendingMatch(match);
+  await app.sendPending();
+}
+
+async function regainSignal(app) {
+  phone.intercept = null;
+  await app.sendPending();
+}
+
+describe('when the reply is lost after the server has saved', () => {
+  test('the resend makes no second match', async () => {
+    const { app, match, saved } = await annAtTheCourt();
+    loseRepliesTo('post');
+    await queueAndSettle(app, match(1));
+    expect([await saved(), app.pending().length]).toEqual([[1], 1]);
+
+    await regainSignal(app);
+    expect([await saved(), app.pending()]).toEqual([[1], []]);
+  });
+
+  test('later edits still arrive, through a restart and another lost reply', async () => {
+    const { app, match, saved } = await annAtTheCourt();
+    const first = match(1);
+    loseRepliesTo('post');
+    await queueAndSettle(app, first);
+    await queueAndSettle(app, match(2, first.clientId));
+
+    const restarted = await launchStores();
+    loseRepliesTo('put');
+    await restarted.sendPending();
+    expect(await saved()).toEqual([2]);
+
+    await restarted.savePendingMatch(match(1, first.clientId));
+    await regainSignal(restarted);
+    await eventually(() => expect(restarted.pending()).toEqual([]));
+    expect(await saved()).toEqual([1]);
+  });
+
+  test('a discard deletes it, and it does not come back', async () => {
+    const { app, match, saved } = await annAtTheCourt();
+    const first = match(1);
+    loseRepliesTo('post');
+    await queueAndSettle(app, first);
+    loseRepliesTo('delete');
+    await app.discardMatch(first.clientId);
+    await app.sendPending();
+
+    await regainSignal(app);
+    expect([await saved(), app.pending()]).toEqual([[], []]);
+  });
+
+  test('an edit does not overwrite someone else’s correction until its author says so', async () => {
+    const { app, match, entry, saved, savedMatches, ann, bo, path } = await annAtTheCourt();
+    const first = match(1);
+    loseRepliesTo('post');
+    await queueAndSettle(app, first);
+    await queueAndSettle(app, match(2, first.clientId));
+    const [{ id, version }] = await savedMatches();
+    await ann.call('patch', `${path}/players/${bo.id}`, { role: 'admin' });
+    await bo.call('put', `${path}/matches/${id}`, { ...entry(4), version });
+
+    await regainSignal(app);
+    expect(app.pending()).toMatchObject([{ refusal: { code: 'MATCH_CHANGED' } }]);
+    expect(await saved()).toEqual([4]);
+
+    await app.resendMatch(first.clientId);
+    await app.sendPending();
+    expect(await saved()).toEqual([2]);
+  });
+});
+
+test('an edit made while the original is on its way, or just after it arrived, is kept', async () => {
+  const { app, match, saved } = await annAtTheCourt();
+  const first = match(1);
+  phone.intercept = async (_config, send) => {
+    phone.intercept = null;
+    await app.savePendingMatch(match(2, first.clientId));
+    return send();
+  };
+  await queueAndSettle(app, first);
+  expect(await saved()).toEqual([2]);
+
+  await queueAndSettle(app, match(3, first.clientId));
+  expect(await saved()).toEqual([3]);
+});
+
+test('a queue outlives a restart, and goes in order on reconnecting', async () => {
+  const { app, match, saved, ann } = await annAtTheCourt();
+  setConnected(false);
+  for (const games of [3, 1, 4, 0]) await app.savePendingMatch(match(games));
+
+  const restarted = await launchStores();
+  const stop = restarted.startSendingPending(ann.id);
+  expect(restarted.pending()).toHaveLength(4);
+  setConnected(true);
+
+  await eventually(async () => expect(await saved()).toEqual([3, 1, 4, 0]));
+  stop();
+});
+
+test.each([500, 503, 429])('a %i is retried on a timer, with nothing held', async (status) => {
+  const { app, match, saved } = await annAtTheCourt();
+  const error = { code: 'UNAVAILABLE', message: 'Try again.' };
+  phone.intercept = async () => ({ status, headers: {}, data: { success: false, error } });
+  await queueAndSettle(app, match(1));
+  expect(app.pending()).toHaveLength(1);
+  expect(app.pending()[0].refusal).toBeFalsy();
+
+  phone.intercept = null;
+  await eventually(async () => expect(await saved()).toEqual([1]));
+});
+
+test('coming to the foreground sends at once', async () => {
+  const { app, match, ann } = await annAtTheCourt();
+  const stop = app.startSendingPending(ann.id);
+  const error = { code: 'RATE_LIMITED', message: 'Wait.' };
+  phone.intercept = async () => ({
+    status: 429,
+    headers: { 'retry-after': '600' },
+    data: { success: false, error },
+  });
+  await queueAndSettle(app, match(1));
+  await app.sendPending();
+
+  phone.intercept = null;
+  setAppState('active');
+  await eventually(() => expect(app.pending()).toEqual([]));
+  stop();
+});
+
+test('a queue outlives its token, and is never sent as another user', async () => {
+  const { app, match, savedMatches, ann, cy } = await annAtTheCourt();
+  await ann.call('post', '/auth/sign-out');
+  await queueAndSettle(app, match(1));
+  expect(app.useAccount.getState().user).toBeNull();
+
+  await app.startSession(cy);
+  await app.sendPending();
+  expect([await savedMatches(), app.pending()]).toEqual([[], []]);
+
+  await app.signOut();
+  await app.startSession(await signIn('Ann', ann.email));
+  await app.sendPending();
+  expect(await savedMatches()).toMatchObject([{ recordedBy: ann.id }]);
+});
+
+test('a full cache gives way to a save', async () => {
+  const { app, match } = await annAtTheCourt();
+  setConnected(false);
+  phone.storageLimit = 50_000;
+  phone.storage.set('cache', 'x'.repeat(phone.storageLimit - phone.storage.get('account').length));
+
+  await app.savePendingMatch(match(1));
+
+  expect((await launchStores()).pending()).toHaveLength(1);
+});
+
+test('a queue stored in format 1 opens whole and is delivered', async () => {
+  const { ann, bo, cy, di, group, saved } = await annAtTheCourt();
+  const ids = { ANN: ann.id, BO: bo.id, CY: cy.id, DI: di.id, GROUP: group.id };
+  const withIds = (text) => text.replace(/<(\w+)>/g, (_, name) => ids[name]);
+  resetPhone();
+  phone.keychain.set('token', ann.token);
+  for (const [key, value] of Object.entries(storedQueue))
+    phone.storage.set(withIds(key), withIds(JSON.stringify(value)));
+
+  const app = await launchStores();
+  expect(app.pending()).toHaveLength(4);
+  await app.sendPending();
+
+  expect(await saved()).toEqual([3, 2]);
+  expect(app.pending()).toMatchObject([
+    { clientId: 'held-by-closed-season', refusal: { code: 'SEASON_CLOSED' } },
+  ]);
+});
