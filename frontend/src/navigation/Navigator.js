@@ -5,7 +5,6 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { createURL } from 'expo-linking';
 import { StatusBar } from 'expo-status-bar';
 import { Suspense, useMemo, useRef } from 'react';
 import { Platform } from 'react-native';
@@ -20,14 +19,14 @@ import { track } from '../store/analytics';
 import { closeSheet } from '../store/overlay';
 import { usePalette } from '../styles/scheme';
 import { PALETTES } from '../styles/tokens';
-import { LINKING_CONFIG, ROUTES } from './routes';
+import { linking } from './linking';
+import { ROUTES } from './routes';
 import { SignedInTasks } from './SignedInTasks';
 
 // Off by default on the web, where hidden tabs would stay in reach of the keyboard.
 if (Platform.OS === 'web') enableScreens();
 
 const Stack = createNativeStackNavigator();
-const linking = { prefixes: [createURL('/')], config: LINKING_CONFIG };
 const documentTitle = {
   formatter: (options) => [options?.title, 'Doubles Tennis Tracker'].filter(Boolean).join(' · '),
 };

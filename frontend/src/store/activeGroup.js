@@ -12,3 +12,7 @@ export const chosenGroupId = () => useChoices.getState().byUser[currentUserId()]
 
 export const chooseGroup = (groupId) =>
   useChoices.setState(({ byUser }) => ({ byUser: { ...byUser, [currentUserId()]: groupId } }));
+
+/** The chosen group, or the first when none is chosen or the player is no longer in it. */
+export const activeGroupAmong = (groups, chosenId) =>
+  groups?.find(({ id }) => id === chosenId) ?? groups?.[0];

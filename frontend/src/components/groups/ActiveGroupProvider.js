@@ -3,14 +3,14 @@ import { useMemo } from 'react';
 import { playersQuery } from '../../hooks/players/queries';
 import { useGroups } from '../../hooks/groups/queries';
 import { ActiveGroup, ActiveRoster } from '../../hooks/useGroup';
-import { useChosenGroupId } from '../../store/activeGroup';
+import { activeGroupAmong, useChosenGroupId } from '../../store/activeGroup';
 import { buildRoster } from '../../utils/roster';
 
 /** Hands the active group and its players down together, so they always change in one frame. */
 export function ActiveGroupProvider({ children }) {
   const chosenId = useChosenGroupId();
   const groups = useGroups().data;
-  const listed = groups?.find(({ id }) => id === chosenId) ?? groups?.[0];
+  const listed = activeGroupAmong(groups, chosenId);
   const players = useQuery({ ...playersQuery(listed?.id), enabled: Boolean(listed) }).data;
 
   const group = useMemo(

@@ -30,7 +30,7 @@ const AwaitingPlayers = () => <QueryView query={usePlayers()}>{() => <Skeleton /
 
 /** Shows a screen only once the active group and its players are known, afresh for each group. */
 export function withGroup(Screen, { forAdmins } = {}) {
-  return function GroupScreen(props) {
+  function GroupScreen(props) {
     const group = useGroup();
     const roster = useRoster();
     const isAllowed = !forAdmins || group?.isAdmin;
@@ -45,5 +45,6 @@ export function withGroup(Screen, { forAdmins } = {}) {
         )}
       </Page>
     );
-  };
+  }
+  return Object.assign(GroupScreen, { needsGroup: true });
 }
