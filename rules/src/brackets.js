@@ -17,15 +17,19 @@ export function seedTeams(teams, ratingOf) {
 const drawOrder = (size) =>
   size === 1 ? [0] : drawOrder(size / 2).flatMap((seed) => [seed, size - 1 - seed]);
 
-function winningPlayer(result) {
-  return winnerOfTally(result.tally) === 'A' ? result.a1 : result.b1;
+/** The index of the slot's team that won `result`, or null if nobody did. */
+export function winnerByScore(teams, { teamIndexA, teamIndexB }, result) {
+  const winner = result ? winnerOfTally(result.tally) : 'none';
+  if (winner === 'none') return null;
+  return teams[teamIndexA].some((id) => sideOf(result, id) === winner) ? teamIndexA : teamIndexB;
 }
 
 /**
- * Plays a draw forward. `decidingResult(slotId)` gives the result that won a slot, if one has.
- * Slots come round by round, and `nextId` names the one that the winner goes on to.
+ * Plays a draw forward. `decidingResult(slotId)` gives the result that won a slot, if one has, and
+ * an award, `{ slotId, teamIndex, by }`, outranks it. Slots come round by round, and `nextId` names
+ * the one that the winner goes on to.
  */
-export function bracketOf({ teams, seeding, slotIds }, decidingResult) {
+export function bracketOf({ teams, seeding, slotIds, awards = [] }, decidingResult) {
   const size = drawSize(teams.length);
   // Each slot takes the next two entrants and adds its winner, or null, to the end.
   const entrants = drawOrder(size).map((seed) => seeding[seed] ?? null);
@@ -35,10 +39,11 @@ export function bracketOf({ teams, seeding, slotIds }, decidingResult) {
     const [teamIndexA, teamIndexB] = entrants.slice(index * 2, index * 2 + 2);
     const bye = round === 1 && teamIndexB === null;
     const ready = teamIndexA !== null && teamIndexB !== null;
-    const result = ready ? decidingResult(id) : undefined;
+    const award = awards.find(({ slotId }) => slotId === id);
     let winnerTeamIndex = bye ? teamIndexA : null;
-    if (result) {
-      winnerTeamIndex = teams[teamIndexA].includes(winningPlayer(result)) ? teamIndexA : teamIndexB;
+    if (ready) {
+      winnerTeamIndex =
+        award?.teamIndex ?? winnerByScore(teams, { teamIndexA, teamIndexB }, decidingResult(id));
     }
     entrants.push(winnerTeamIndex);
     return {
@@ -49,7 +54,9 @@ export function bracketOf({ teams, seeding, slotIds }, decidingResult) {
       teamIndexB,
       winnerTeamIndex,
       bye,
-      open: ready && !result,
+      open: ready && winnerTeamIndex === null,
+      awardedTo: award?.teamIndex ?? null,
+      awardedBy: award?.by ?? null,
       nextId: slotIds[(size + index) >> 1] ?? null,
     };
   });
@@ -59,4 +66,23 @@ export function bracketOf({ teams, seeding, slotIds }, decidingResult) {
 export function isBetween(result, firstPair, secondPair) {
   const sides = [...firstPair, ...secondPair].map((playerId) => sideOf(result, playerId)).join('');
   return sides === 'AABB' || sides === 'BBAA';
+}
+
+/** An open slot is anyone's to award. `recordedBy` is the recorder of its match, if it has one. */
+export const mayAwardSlot = ({ open, awardedBy }, recordedBy, { userId, role }) =>
+  open || role === 'admin' || [awardedBy, recordedBy].includes(userId);
+
+const LAST_ROUNDS = ['Final', 'Semi-final', 'Quarter-final'];
+
+/** "Final", "Semi-final", "Quarter-final" or "Round 1", for a draw of these `slots`. */
+export const roundName = (slots, round) =>
+  LAST_ROUNDS[slots.at(-1).round - round] ?? `Round ${round}`;
+
+/** Why these players can't be entered in a tournament, or null. `nameOf(player)` gives a name. */
+export function departedProblem(players, nameOf) {
+  const names = players.filter(({ active }) => !active).map(nameOf);
+  if (names.length === 0) return null;
+  const [last, verb] = [names.pop(), names.length > 0 ? 'are' : 'is'];
+  const who = names.length > 0 ? `${names.join(', ')} and ${last}` : last;
+  return `${who} ${verb} no longer in the group. Change the pairs first.`;
 }

@@ -72,3 +72,24 @@ test('a result is between two pairs only if the partners are right', () => {
   expect(isBetween(result, ['ann', 'cy'], ['bo', 'di'])).toBe(false);
   expect(isBetween(result, ['ann', 'bo'], ['cy', 'eve'])).toBe(false);
 });
+
+test('an award sends its team on, whatever the score and with none', () => {
+  const teams = [
+    ['ann', 'bo'],
+    ['eve', 'flo'],
+    ['gus', 'hal'],
+    ['cy', 'di'],
+  ];
+  const awards = [
+    { slotId: 'first', teamIndex: 3, by: 'ann' },
+    { slotId: 'second', teamIndex: 1, by: 'bo' },
+  ];
+  const draw = { teams, seeding: upTo(4), slotIds: ['first', 'second', 'final'] };
+  const decidingResult = (id) => (id === 'first' ? resultsOf([WIN])[0] : undefined);
+  expect(bracketOf(draw, decidingResult)[2]).toMatchObject({ teamIndexA: 0, teamIndexB: null });
+  expect(bracketOf({ ...draw, awards }, decidingResult)[2]).toMatchObject({
+    teamIndexA: 3,
+    teamIndexB: 1,
+    open: true,
+  });
+});

@@ -1,11 +1,13 @@
+import { awardSlot } from '../services/tournament/awards.service.js';
 import {
   addTournament,
   deleteTournament,
+  editTournament,
   listTournaments,
   readTournament,
   startTournament,
 } from '../services/tournament/tournaments.service.js';
-import { sendData } from '../utils/sendData.js';
+import { sendCreated, sendData } from '../utils/sendData.js';
 
 export function list(req, res) {
   sendData(res, listTournaments(req.access.scorebook));
@@ -16,7 +18,16 @@ export function show(req, res) {
 }
 
 export async function create(req, res) {
-  sendData(res, await addTournament(req.access, req.input), 201);
+  const { tournament, created } = await addTournament(req.access, req.input);
+  sendCreated(res, tournament, created);
+}
+
+export async function edit(req, res) {
+  sendData(res, await editTournament(req.access, req.params.tournamentId, req.input));
+}
+
+export async function award(req, res) {
+  sendData(res, await awardSlot(req.access, req.params, req.input));
 }
 
 export async function start(req, res) {

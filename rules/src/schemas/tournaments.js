@@ -1,5 +1,12 @@
 import { LIMITS } from '../limits.js';
-import { idField, listField, nameField, recordOf } from './fields.js';
+import {
+  clientIdField,
+  idField,
+  listField,
+  nameField,
+  recordOf,
+  wholeNumberField,
+} from './fields.js';
 
 const { min, max } = LIMITS.tournamentTeams;
 const TWO_PLAYERS = 'Choose two players for each team.';
@@ -14,7 +21,7 @@ export function pairsProblem(teams) {
 
 const pair = listField(idField(TWO_PLAYERS), { min: 2, max: 2 }, TWO_PLAYERS);
 
-export const newTournamentInput = recordOf({
+const entries = {
   name: nameField('The tournament’s name', LIMITS.eventName),
   teams: listField(pair, { min, max }, `A tournament has ${min} to ${max} teams.`, (list) =>
     list.test('one-team-each', (teams, { createError }) => {
@@ -22,4 +29,18 @@ export const newTournamentInput = recordOf({
       return !problem || createError({ message: () => problem });
     }),
   ),
+};
+
+export const tournamentInput = recordOf(entries);
+
+export const newTournamentInput = recordOf({ ...entries, clientId: clientIdField.optional() });
+
+const ONE_OF_TWO = 'Choose one of that round’s two teams.';
+
+export const awardInput = recordOf({
+  awardedTo: wholeNumberField(0, max - 1, ONE_OF_TWO).nullable(),
 });
+
+/** Why a slot can't be awarded to this team index, or null. */
+export const awardProblem = ({ teamIndexA, teamIndexB }, awardedTo) =>
+  [teamIndexA, teamIndexB, null].includes(awardedTo) ? null : ONE_OF_TWO;
