@@ -12,6 +12,7 @@ export * from './limits.js';
 export * from './matchups.js';
 export * from './membership.js';
 export * from './names.js';
+export * from './nearNames.js';
 export * from './records.js';
 export * from './seasons.js';
 export * from './sets.js';

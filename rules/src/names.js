@@ -1,3 +1,5 @@
+import deburr from 'lodash/deburr.js';
+
 export const FORMER_PLAYER = 'Former player';
 
 // Direction overrides and blank fillers would let a name look empty or garble the text after it.
@@ -11,19 +13,51 @@ export const tidyName = (text) =>
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim();
 
-/** Text for comparing and searching, without case or accents. */
+/** Text as anyone can type it: lower case, with no accents or special letters, and one apostrophe. */
 export const plainText = (text) =>
-  tidyName(text)
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
+  deburr(
+    tidyName(text)
+      .replace(/[’‘`´ʼʻ′]/g, "'")
+      .normalize('NFKD')
+      .toLowerCase(),
+  ).replaceAll('ς', 'σ');
+
+/** The plain words of a name or a search, without punctuation. */
+export const plainWords = (text) =>
+  plainText(text)
+    .replaceAll("'", '')
+    .match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
+
+const isInitial = (word) => /^[a-z]\.?$/.test(word);
+
+/**
+ * Equal for names that differ only in case, accents, spacing or apostrophes. An initial stays apart,
+ * because "Paul A" is not "Paula".
+ */
+export const nameKey = (name) =>
+  plainText(name)
+    .replace(/' ?/g, '')
+    .split(' ')
+    .map((word) => (isInitial(word) ? ` ${word} ` : word))
+    .join('');
+
+/** A test of whether a name holds every word that was typed. */
+export function nameSearch(typed) {
+  const words = plainWords(typed);
+  // Someone may be known only by a symbol or an emoji.
+  if (words.length === 0) return (name) => plainText(name).includes(plainText(typed));
+  return (name) => {
+    const letters = plainWords(name).join('');
+    return words.every((word) => letters.includes(word));
+  };
+}
 
 /**
  * A Map from player id to a label that no other player has. Namesakes are numbered in the order
  * given, which is the order in which they joined, so the first "Sam" is always "Sam (1)".
  */
 export function playerLabels(players) {
-  const keys = players.map((player) => plainText(player.displayName));
+  const keys = players.map((player) => nameKey(player.displayName));
   const counts = new Map();
   for (const key of keys) counts.set(key, (counts.get(key) ?? 0) + 1);
 
@@ -31,7 +65,7 @@ export function playerLabels(players) {
   const labelFor = ({ displayName }, key) => {
     if (counts.get(key) === 1) return displayName;
     let number = (lastNumbers.get(key) ?? 0) + 1;
-    while (counts.has(`${key} (${number})`)) number += 1;
+    while (counts.has(nameKey(`${displayName} (${number})`))) number += 1;
     lastNumbers.set(key, number);
     return `${displayName} (${number})`;
   };

@@ -3,6 +3,9 @@ import {
   drawInviteCode,
   invitationMessage,
   isLocalLink,
+  nameKey,
+  nameSearch,
+  nearNameFinder,
   plainText,
   playerLabels,
   readInviteCode,
@@ -92,5 +95,70 @@ describe('names', () => {
         expect(new Set(labelsOf(names).map(plainText)).size).toBe(names.length);
       },
     );
+  });
+});
+
+describe('finding a name', () => {
+  const NAMES = ['Łukasz', 'Søren', 'Đức', 'Yıldız', 'Weiß', 'Pat O’Neil', 'Anne-Marie', '🎾🎾'];
+
+  test.each([
+    ['luk', 'Łukasz'],
+    ['soren', 'Søren'],
+    ['duc', 'Đức'],
+    ['yildiz', 'Yıldız'],
+    ['weiss', 'Weiß'],
+    ["o'neil", 'Pat O’Neil'],
+    ['oneil', 'Pat O’Neil'],
+    ['O´Neil pat', 'Pat O’Neil'],
+    ['anne marie', 'Anne-Marie'],
+    ['🎾', '🎾🎾'],
+  ])('%s finds %s', (typed, name) => expect(NAMES.filter(nameSearch(typed))).toEqual([name]));
+
+  test('any name finds itself, and an empty search finds everyone', () => {
+    forAll(anyText, (name) => {
+      expect([nameSearch(name)(name), nameSearch(' ')(name)]).toEqual([true, true]);
+    });
+  });
+
+  test.each([
+    ['José  García', 'jose garcia', true],
+    ['Pat O’Neil', "PAT O'NEIL", true],
+    ['De Luca', 'DeLuca', true],
+    ['Paul A', 'Paula', false],
+    ['Dave', 'Dave Kent', false],
+    ['=1+1', '=1-1', false],
+  ])('%s and %s are one person: %s', (a, b, same) => {
+    expect(nameKey(a) === nameKey(b)).toBe(same);
+  });
+
+  const near = (name, names) =>
+    nearNameFinder(names.map((displayName) => ({ displayName })))(name).map(
+      ({ displayName }) => displayName,
+    );
+
+  test.each([
+    ['Dave', ['Dave Wilson', 'Dave Kent']],
+    ['dave kent', ['Dave Kent']],
+    ['Dave K.', ['Dave Kent']],
+    ['D Wilson', ['Dave Wilson']],
+    ['Kent, Dave', ['Dave Kent']],
+    ['David Kent', ['Dave Kent']],
+    ['Chris', ['Christopher']],
+    ['Jonh', ['John']],
+    ['Ken', ['Dave Kent']],
+    ['Len', []],
+    ['D K', []],
+  ])('%s is near %j', (name, expected) => {
+    expect(near(name, ['Dave Wilson', 'Dave Kent', 'Christopher', 'John', 'Ben'])).toEqual(
+      expected,
+    );
+  });
+
+  test('the closest name comes first', () => {
+    expect(near('Sam Lee', ['Sam Lea', 'Sam', 'Bo', 'sam lee'])).toEqual([
+      'sam lee',
+      'Sam',
+      'Sam Lea',
+    ]);
   });
 });

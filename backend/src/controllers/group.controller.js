@@ -10,7 +10,7 @@ import {
 import { findInvitedGroup, joinGroup } from '../services/group/invites.service.js';
 import { leaveGroup } from '../services/group/members.service.js';
 import { groupView, groupViewFor } from '../services/group/views.js';
-import { sendData } from '../utils/sendData.js';
+import { sendCreated, sendData } from '../utils/sendData.js';
 
 const publicUrlOf = (req) => req.app.locals.config.publicUrl;
 const asSeenBy = (req, scorebook) => groupViewFor(scorebook, req.caller.userId, publicUrlOf(req));
@@ -27,7 +27,8 @@ export async function list(req, res) {
 }
 
 export async function create(req, res) {
-  sendData(res, asSeenBy(req, await createGroup(req.caller.userId, req.input)), 201);
+  const { scorebook, created } = await createGroup(req.caller.userId, req.input);
+  sendCreated(res, asSeenBy(req, scorebook), created);
 }
 
 export async function preview(req, res) {

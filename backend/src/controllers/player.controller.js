@@ -1,7 +1,7 @@
 import { addGuest, editGuest, linkGuest, unlinkGuest } from '../services/group/guests.service.js';
 import { removePlayer, setRole } from '../services/group/members.service.js';
 import { playerView, playerViews } from '../services/group/views.js';
-import { sendData } from '../utils/sendData.js';
+import { sendCreated, sendData } from '../utils/sendData.js';
 
 export function list(req, res) {
   sendData(res, playerViews(req.access.scorebook));
@@ -18,7 +18,8 @@ export async function remove(req, res) {
 }
 
 export async function createGuest(req, res) {
-  sendData(res, await addGuest(req.access, req.input), 201);
+  const { player, created } = await addGuest(req.access, req.input);
+  sendCreated(res, player, created);
 }
 
 export async function changeGuest(req, res) {

@@ -4,6 +4,7 @@ export const Group = defineModel('Group', 'groups', {
   name: required(String),
   inviteCode: required(String),
   createdBy: required(String),
+  clientId: String,
   createdAt: { type: Date, default: Date.now },
   memberCount: { type: Number, default: 0 },
   attendanceSource: nullable(Object),

@@ -15,6 +15,8 @@ export const Membership = defineModel('Membership', 'memberships', {
   // The invite code at the time of a removal, which does not let them back in.
   barredCode: nullable(String),
   guestName: nullable(String),
+  // Of the request that added a guest.
+  clientId: String,
   // The member that a guest turned out to be.
   linkedTo: nullable(String),
   coachQuestions: { type: Number, default: 0 },

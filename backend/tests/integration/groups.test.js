@@ -28,6 +28,7 @@ describe('creating and joining', () => {
       inviteUrl: `https://tennis.example.org/join/${group.inviteCode}`,
       memberCount: 1,
       revision: expect.any(Number),
+      setupRevision: expect.any(Number),
       attendanceSource: null,
     });
     expect(await ann.get(`/groups/${group.id}/seasons`)).toMatchObject([

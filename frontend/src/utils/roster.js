@@ -1,4 +1,4 @@
-import { fromTenths, plainText, playerLabels, STARTING_TENTHS } from '@doubles/rules';
+import { fromTenths, nameSearch, playerLabels, STARTING_TENTHS } from '@doubles/rules';
 
 /** Someone that a match names before the list of players has caught up. */
 const newcomer = (id) => ({
@@ -42,8 +42,8 @@ export const byRecentPlay = (a, b) =>
   (b.lastPlayedOn ?? '').localeCompare(a.lastPlayedOn ?? '') || a.order - b.order;
 
 export function searchPlayers(players, text) {
-  const wanted = plainText(text);
-  return players.filter((player) => plainText(player.label).includes(wanted));
+  const isWanted = nameSearch(text);
+  return players.filter((player) => isWanted(player.label));
 }
 
 export const firstName = ({ displayName }) => displayName.split(' ')[0];

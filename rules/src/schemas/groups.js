@@ -1,6 +1,7 @@
 import { LIMITS } from '../limits.js';
 import {
   choiceField,
+  clientIdField,
   dayField,
   flagField,
   idField,
@@ -16,6 +17,7 @@ export const newGroupInput = recordOf({
   name,
   seasonName: nameField('The season’s name', LIMITS.eventName),
   today: dayField('Today'),
+  clientId: clientIdField.optional(),
 });
 
 export const groupChangeInput = recordOf({ name });
@@ -31,7 +33,7 @@ export const roleInput = recordOf({
   role: choiceField(['member', 'admin'], 'A role is either “member” or “admin”.'),
 });
 
-export const guestInput = recordOf({ displayName: guestName });
+export const guestInput = recordOf({ displayName: guestName, clientId: clientIdField.optional() });
 
 export const guestChangeInput = recordOf({
   displayName: guestName.optional(),

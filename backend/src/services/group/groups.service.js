@@ -7,8 +7,10 @@ import { conflict } from '../../utils/HttpError.js';
 import { batchLoader } from '../../utils/batchLoader.js';
 import { changeAccount } from '../account/lock.js';
 import { CASCADE_DELETE_MS, deleteGroupRecords } from '../cascadeDelete.js';
+import { createOnce } from '../createOnce.js';
+import { roleIn } from '../scorebook/access.js';
 import { latestScorebook } from '../scorebook/cache.js';
-import { DELETED, changeGroup } from '../scorebook/writes.js';
+import { DELETED, UNCHANGED, changeGroup, changesNothing } from '../scorebook/writes.js';
 import { activeMembers, checkAccountCanJoin, activateMember } from './memberships.js';
 
 async function unusedInviteCode() {
@@ -28,25 +30,38 @@ const findMemberships = batchLoader((userIds) =>
 /** The caller's groups in the order joined, each as `{ group, role }`. */
 export const listGroups = async (userId) => (await findMemberships(userId))?.held ?? [];
 
-export async function createGroup(userId, { name, seasonName, today }) {
-  const inviteCode = await unusedInviteCode();
-  const createdId = await changeAccount(userId, async (user, session) => {
-    await checkAccountCanJoin(user, session);
-    const group = await Group.insertOne({ name, inviteCode, createdBy: userId }, { session });
-    const { _id: groupId, revision } = group;
-    await activateMember({ groupId, userId, role: 'admin', revision, session });
-    await Season.insertOne(
-      { groupId, order: revision, name: seasonName, startDate: today, endDate: yearEndFrom(today) },
-      { session },
-    );
-    return groupId;
-  });
-  return latestScorebook(createdId);
+async function insertGroup(user, { name, seasonName, today, clientId }, session) {
+  await checkAccountCanJoin(user, session);
+  const group = await Group.insertOne(
+    { name, inviteCode: await unusedInviteCode(), createdBy: user._id, clientId },
+    { session },
+  );
+  const { _id: groupId, revision } = group;
+  await activateMember({ groupId, userId: user._id, role: 'admin', revision, session });
+  await Season.insertOne(
+    { groupId, order: revision, name: seasonName, startDate: today, endDate: yearEndFrom(today) },
+    { session },
+  );
+  return group;
+}
+
+/** Gives `{ scorebook, created }`. */
+export async function createGroup(userId, input) {
+  const key = { createdBy: userId, clientId: input.clientId };
+  const { record, created } = await changeAccount(userId, (user, session) =>
+    createOnce(Group, key, session, () => insertGroup(user, input, session)),
+  );
+  const scorebook = await latestScorebook(record._id);
+  // A late repeat must not show the group to a founder who has since left it.
+  roleIn(scorebook, { userId });
+  return { scorebook, created };
 }
 
 export const updateGroup = (access, changes) =>
-  changeGroup(access, ({ session }) =>
-    Group.updateOne({ _id: access.groupId }, changes, { session }),
+  changeGroup(access, ({ scorebook, session }) =>
+    changesNothing(scorebook.group, changes)
+      ? UNCHANGED
+      : Group.updateOne({ _id: access.groupId }, changes, { session }),
   );
 
 export const rotateInviteCode = async (access) =>

@@ -1,9 +1,8 @@
 import { sideOf } from '@doubles/rules';
-import { newId } from '../../models/define.js';
 import { Membership } from '../../models/membership.model.js';
 import { conflict, invalid, notFound } from '../../utils/HttpError.js';
-import { UNCHANGED, changeGroup } from '../scorebook/writes.js';
-import { checkRoomInGroup, deactivate, updatePlayer } from './memberships.js';
+import { UNCHANGED, changeGroup, createInGroup } from '../scorebook/writes.js';
+import { checkRoomInGroup, deactivate, insertGuests, updatePlayer } from './memberships.js';
 import { playerView } from './views.js';
 
 function guestIn(scorebook, guestId) {
@@ -20,16 +19,12 @@ async function changeGuest(access, guestId, change) {
   return playerView(scorebook, guestId);
 }
 
-export async function addGuest(access, { displayName }) {
-  const playerId = newId();
-  const after = await changeGroup(access, ({ scorebook, revision, session }) => {
-    checkRoomInGroup(scorebook);
-    return Membership.insertOne(
-      { groupId: access.groupId, playerId, order: revision, guestName: displayName },
-      { session },
-    );
-  });
-  return playerView(after, playerId);
+/** Gives `{ player, created }`. */
+export async function addGuest(access, { displayName, clientId }) {
+  const insert = async (write) =>
+    (await insertGuests(write, [{ guestName: displayName, clientId }]))[0];
+  const { scorebook, record, created } = await createInGroup(access, Membership, clientId, insert);
+  return { player: playerView(scorebook, record.playerId), created };
 }
 
 export const editGuest = (access, guestId, { displayName, active }) =>

@@ -4,7 +4,8 @@ import { Season } from '../../models/season.model.js';
 import { Tournament } from '../../models/tournament.model.js';
 import { User } from '../../models/user.model.js';
 
-const inGroup = (Model, groupId) => Model.find({ groupId }).sort({ order: 1 }).lean();
+// Guests who are added together share an `order`.
+const inGroup = (Model, groupId) => Model.find({ groupId }).sort({ order: 1, _id: 1 }).lean();
 const withId = ({ _id, ...fields }) => ({ id: _id, ...fields });
 
 async function loadPlayers(groupId) {
