@@ -21,10 +21,12 @@ export const pairAverage = (ratings) => fromTenths(meanTenths(ratings));
 /** The working behind a result, from the two winners' and two losers' ratings before it. */
 export function explainResult(winnerRatings, loserRatings) {
   const [winners, losers] = [winnerRatings, loserRatings].map(meanTenths);
+  const chance = winChance(winners, losers);
   return {
     winnerAverage: fromTenths(winners),
     loserAverage: fromTenths(losers),
-    chance: winChance(winners, losers),
+    chance,
+    percent: Math.round(chance * 1000) / 10,
     points: fromTenths(tenthsAtStake(winners, losers)),
   };
 }
@@ -37,3 +39,7 @@ export function signedText(amount) {
   const size = ratingText(Math.abs(amount));
   return size === '0' ? size : `${amount > 0 ? '+' : '−'}${size}`;
 }
+
+/** The working of `explainResult` in words. */
+export const workingText = ({ winnerAverage, loserAverage, percent }, winners = 'The winners') =>
+  `${winners} averaged ${ratingText(winnerAverage)} against ${ratingText(loserAverage)}, so their chance was ${percent}%. A win earns ${K_FACTOR} × the other ${ratingText(100 - percent)}%, and the losers give up the same.`;

@@ -3,6 +3,7 @@ export * from './brackets.js';
 export * from './clips.js';
 export * from './coach.js';
 export * from './dates.js';
+export * from './days.js';
 export * from './duplicates.js';
 export * from './elo.js';
 export * from './exercises.js';

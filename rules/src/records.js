@@ -37,3 +37,11 @@ export const recordIn = (records, playerId) =>
 
 export const winPercentOf = ({ won, lost }) =>
   won + lost === 0 ? null : Math.round((won * 1000) / (won + lost)) / 10;
+
+/** What became of all `matchCount` matches. An `unfinished` one has no completed set. */
+export const breakdownOf = ({ matchCount, played, won, lost }) => ({
+  won,
+  lost,
+  level: played - won - lost,
+  unfinished: matchCount - played,
+});

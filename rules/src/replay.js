@@ -84,13 +84,18 @@ function resume(replay, earlier) {
   return shared;
 }
 
-function changesAt({ results, before, gains }, position) {
+/** The tenths of the player in `seat`, 0 to 3, once the result at `position` is counted. */
+const tenthsAfter = ({ before, gains }, position, seat) =>
+  before[position * 4 + seat] + (seat < 2 ? gains[position] : -gains[position]);
+
+function changesAt(replay, position) {
+  const { results, before } = replay;
   if (winnerOfTally(results[position].tally) === 'none') return [];
-  return playersOf(results[position]).map((userId, seat) => {
-    const tenths = before[position * 4 + seat];
-    const gain = seat < 2 ? gains[position] : -gains[position];
-    return { userId, before: fromTenths(tenths), after: fromTenths(tenths + gain) };
-  });
+  return playersOf(results[position]).map((userId, seat) => ({
+    userId,
+    before: fromTenths(before[position * 4 + seat]),
+    after: fromTenths(tenthsAfter(replay, position, seat)),
+  }));
 }
 
 /**
@@ -105,5 +110,6 @@ export function foldRatings(results, earlier) {
     replay,
     ratingOf: (playerId) => fromTenths(replay.players.get(playerId)?.tenths ?? STARTING_TENTHS),
     changesAt: (position) => changesAt(replay, position),
+    tenthsAfter: (position, seat) => tenthsAfter(replay, position, seat),
   };
 }

@@ -34,6 +34,8 @@ const EXPECTED = {
   'GET /deleted-matches': ['200', '200'],
   'GET /standings': ['200', '200'],
   'GET /head-to-head': ['200', '200'],
+  'GET /meetings': ['200', '200'],
+  'GET /days/:date': ['200', '200'],
   'GET /seasons': ['200', '200'],
   'POST /seasons': [NO, '201', 'changes'],
   'PATCH /seasons/:seasonId': [NO, '200', 'changes'],

@@ -65,7 +65,13 @@ export const validInputs = ({ ann, bo, four, group, match, teams, params }) => (
   },
   [`PUT ${G}/matches/:matchId`]: editBody(match),
   [`GET ${G}/standings`]: { seasonId: params.seasonId },
-  [`GET ${G}/head-to-head`]: { playerA: ann.id, playerB: bo.id },
+  [`GET ${G}/head-to-head`]: { playerA: ann.id, playerB: bo.id, seasonId: params.seasonId },
+  [`GET ${G}/meetings`]: {
+    playerA: ann.id,
+    playerB: bo.id,
+    as: 'partners',
+    cursor: '2025-12-31_1',
+  },
   [`POST ${G}/seasons`]: { name: 'Next', startDate: '2026-01-01', endDate: '2026-12-31' },
   [`PATCH ${G}/seasons/:seasonId`]: {
     name: 'This',

@@ -1,6 +1,16 @@
-import { recordOf } from './fields.js';
-import { playerFilter, seasonFilter } from './queries.js';
+import { choiceField, dayField, recordOf } from './fields.js';
+import { matchListInput, playerFilter, seasonFilter } from './queries.js';
 
 export const standingsInput = recordOf({ seasonId: seasonFilter });
 
-export const headToHeadInput = recordOf({ playerA: playerFilter, playerB: playerFilter });
+const twoPlayers = { playerA: playerFilter, playerB: playerFilter, seasonId: seasonFilter };
+
+export const headToHeadInput = recordOf(twoPlayers);
+
+export const meetingsInput = recordOf({
+  ...twoPlayers,
+  as: choiceField(['opponents', 'partners'], 'Two players meet as opponents or as partners.'),
+  cursor: matchListInput.fields.cursor,
+});
+
+export const dayInput = recordOf({ date: dayField('The date') });

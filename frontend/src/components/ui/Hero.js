@@ -4,6 +4,7 @@ import courtCorner from '../../../assets/art/court-corner.svg';
 import { themedStyles, usePalette } from '../../styles/scheme';
 import { RADIUS, SPACE } from '../../styles/tokens';
 import { textRoom } from '../../styles/typeScale';
+import { Artwork } from './Artwork';
 import { Icon } from './Icon';
 import { Row, Stack } from './Stack';
 import { Touchable } from './Touchable';
@@ -13,9 +14,9 @@ const roomFor = (label) => ({ flexBasis: textRoom(Math.max(6, label.length) * 9.
 
 /**
  * The dark card at the top of a screen. `stats` is up to three `{ label, value }`, and `picker`,
- * `{ label, onPress }`, makes the title a control.
+ * `{ label, onPress }`, makes the title a control. `art` names an `Artwork` scene to open with.
  */
-export function Hero({ leading, eyebrow, title, picker, stats, centred, children }) {
+export function Hero({ art, leading, eyebrow, title, picker, stats, centred, children }) {
   const styles = useStyles();
   const palette = usePalette();
   const heading = (
@@ -25,13 +26,17 @@ export function Hero({ leading, eyebrow, title, picker, stats, centred, children
   );
   return (
     <LinearGradient
-      colors={[palette.hero, palette.heroEnd]}
+      colors={[palette.hero, art ? palette.hero : palette.heroEnd]}
       start={{ x: 0, y: 0 }}
       end={{ x: 1, y: 1 }}
       style={styles.hero}
     >
-      <Image source={courtCorner} accessibilityLabel="" style={styles.art} />
-      <Row gap="md" style={centred ? styles.centredHead : styles.head}>
+      {art ? (
+        <Artwork name={art} style={styles.scene} />
+      ) : (
+        <Image source={courtCorner} accessibilityLabel="" style={styles.corner} />
+      )}
+      <Row gap="md" style={!art && (centred ? styles.centredHead : styles.head)}>
         {leading}
         <Stack gap="xs" grow>
           <Text kind="eyebrow" tone="heroMuted" centred={centred}>
@@ -68,7 +73,8 @@ export function Hero({ leading, eyebrow, title, picker, stats, centred, children
 
 const useStyles = themedStyles((palette) => ({
   hero: { gap: SPACE.md, padding: SPACE.lg, borderRadius: RADIUS.hero, overflow: 'hidden' },
-  art: { position: 'absolute', top: 0, right: 0, width: 200, height: 150 },
+  scene: { marginTop: -SPACE.lg, marginHorizontal: -SPACE.lg },
+  corner: { position: 'absolute', top: 0, right: 0, width: 200, height: 150 },
   // Clear of the ball in the corner.
   head: { paddingRight: 40, paddingTop: SPACE.xs },
   centredHead: { paddingHorizontal: 40, paddingTop: SPACE.xs },

@@ -1,3 +1,4 @@
+export { Artwork } from './Artwork';
 export { Avatar } from './Avatar';
 export { Button, IconButton } from './Button';
 export { Card } from './Card';
