@@ -5,6 +5,7 @@ export const STROKES = ['forehand', 'backhand', 'serve'];
 export const CLIP_LIMITS = {
   seconds: { min: 3, max: 20 },
   bytes: 100 * 1024 * 1024,
+  bytesPerAccount: 500 * 1024 * 1024,
   perDay: 20,
   // Long enough for the largest clip on a weak signal.
   uploadMs: 30 * 60_000,

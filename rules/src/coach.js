@@ -1,5 +1,5 @@
 import { mixed } from 'yup';
-import { idField, isId, recordOf, textField, tidied } from './schemas/fields.js';
+import { clientIdField, idField, isId, recordOf, textField, tidied } from './schemas/fields.js';
 
 export const COACH_LIMITS = { characters: 1000, messagesPerDay: 50 };
 
@@ -22,6 +22,7 @@ export const coachMessageInput = recordOf({
     ),
     (text) => text.trim(),
   ),
+  clientId: clientIdField.optional(),
   context: mixed()
     .nonNullable(CHOOSE_A_PLAYER)
     .test({ name: 'rule', message: CHOOSE_A_PLAYER, skipAbsent: true, test: isContext }),

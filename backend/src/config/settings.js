@@ -34,6 +34,7 @@ const FORMATS = {
   ],
   PUBLIC_URL: [isOrigin, 'an address with no path, such as https://tennis.example.org'],
   TRUST_PROXY: [(text) => isWholeNumber(text, 10), 'the number of proxies in front, from 0 to 10'],
+  DISK_RESERVE_MB: [(text) => isWholeNumber(text, 1e9), 'a whole number of megabytes, such as 500'],
   RATE_LIMITS: [(text) => /^(on|off)$/i.test(text), '"on" or "off"'],
   LOG_LEVEL: [(text) => LOG_LEVELS.includes(text.toLowerCase()), `one of ${LOG_LEVELS.join(', ')}`],
 };
@@ -91,6 +92,7 @@ export function readSettings(env) {
     publicUrl: publicUrl.origin,
     jwtSecret: given.JWT_SECRET ?? storedSecret(storage.dataDir, 'token-key'),
     trustProxy: Number(given.TRUST_PROXY ?? 0),
+    diskReserveBytes: Number(given.DISK_RESERVE_MB ?? 500) * 1024 * 1024,
     rateLimits: given.RATE_LIMITS?.toLowerCase() !== 'off',
     production,
     // Request lines would bury the sign-in codes that are printed when there is no mail server.

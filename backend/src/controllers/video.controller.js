@@ -15,7 +15,7 @@ export async function list(req, res) {
 }
 
 export async function upload(req, res) {
-  sendData(res, await submitClip(req.caller.userId, req.receiveClip, req.app.locals), 201);
+  sendData(res, await submitClip(req.caller.userId, req.clip, req.app.locals), 201);
 }
 
 export async function show(req, res) {

@@ -9,7 +9,7 @@ const limits = { fileSize: CLIP_LIMITS.bytes, files: 1, fields: 4, fieldSize: 10
 
 function toHttpError(error) {
   if (error.code === 'LIMIT_FILE_SIZE') return tooLarge(CLIP_TOO_LARGE);
-  // A full disk is the server's fault, not the sender's.
+  // A fault of the disk is the server's, not the sender's.
   if (error.syscall) return error;
   return invalid('video', 'That upload could not be read. Send one stroke and one clip.');
 }
@@ -22,17 +22,17 @@ async function receive(req, res, destination) {
     throw toHttpError(error);
   });
   if (!req.file) throw invalid('video', 'Choose a clip to upload.');
-  return { upload: req.file.path, fields: req.body };
+  return { upload: req.file.path, bytes: req.file.size, fields: req.body };
 }
 
 /**
- * Sets `req.receiveClip(folder)`, which streams a multipart `video` to disk and gives
- * `{ upload, fields }`. Nothing is read until then, so a refusal costs no disk space.
+ * Sets `req.clip`: `leastBytes`, which the clip must have by the request's length, and
+ * `receive(folder)`, which streams a multipart `video` to disk and gives `{ upload, bytes, fields }`.
+ * Nothing is read until then, so a refusal costs no disk space.
  */
 export function readClip(req, res, next) {
-  if (Number(req.headers['content-length']) > CLIP_LIMITS.bytes + FORM_BYTES) {
-    throw tooLarge(CLIP_TOO_LARGE);
-  }
-  req.receiveClip = (folder) => receive(req, res, folder);
+  const leastBytes = Math.max(0, Number(req.headers['content-length'] ?? 0) - FORM_BYTES);
+  if (leastBytes > CLIP_LIMITS.bytes) throw tooLarge(CLIP_TOO_LARGE);
+  req.clip = { leastBytes, receive: (folder) => receive(req, res, folder) };
   next();
 }

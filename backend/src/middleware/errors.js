@@ -1,9 +1,10 @@
 import { isDatabaseOutage } from '../utils/outage.js';
-import { HttpError, notFound, unavailable } from '../utils/HttpError.js';
+import { HttpError, noSpace, notFound, unavailable } from '../utils/HttpError.js';
 
 function toHttpError(error) {
   if (error instanceof HttpError) return error;
   if (isDatabaseOutage(error)) return unavailable();
+  if (error.code === 'ENOSPC' || error.code === 'EDQUOT') return noSpace();
   // Express and its file sender mark a path that can't be decoded or served with a 4xx status.
   if (error.status >= 400 && error.status < 500) return notFound();
   return new HttpError(500, 'SERVER_FAULT', 'Something went wrong on the server. Try again.');

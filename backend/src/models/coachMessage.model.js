@@ -9,5 +9,7 @@ export const CoachMessage = defineModel('CoachMessage', 'coachMessages', {
   // The players that a reply asks the user to choose from, and the exercise that it points at.
   choices: [String],
   sessionId: nullable(String),
+  // Shared by a question and its answer.
+  clientId: String,
   createdAt: required(Date),
 });

@@ -6,4 +6,5 @@ import { route } from './route.js';
 export default [
   route('GET /me/session-logs', signedIn, exercise.listLogs),
   route('POST /me/session-logs', signedIn, exercise.addLog, { body: exerciseLogInput }),
+  route('DELETE /me/session-logs/:logId', signedIn, exercise.removeLog),
 ];

@@ -1,5 +1,6 @@
 import { Router } from 'express';
 import * as health from '../controllers/health.controller.js';
+import { keepDiskReserve } from '../middleware/diskReserve.js';
 import { anyone } from '../middleware/guards.js';
 import { checkRouteInput, readJson } from '../middleware/input.js';
 import account from './account.routes.js';
@@ -33,10 +34,11 @@ export const API_ROUTES = [
 
 export function apiRouter() {
   const router = Router();
-  for (const { method, path, guard, controller, reader = readJson, ...schemas } of API_ROUTES) {
+  for (const { method, path, guard, controller, reader, ...schemas } of API_ROUTES) {
     // The guard comes first, so nothing that a stranger sends is read.
     const admit = (req, _res, next) => guard(req).then(() => next(), next);
-    router[method.toLowerCase()](path, admit, reader, checkRouteInput(schemas), controller);
+    const read = reader ? [keepDiskReserve, reader] : readJson;
+    router[method.toLowerCase()](path, admit, read, checkRouteInput(schemas), controller);
   }
   return router;
 }

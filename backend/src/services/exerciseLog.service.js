@@ -1,10 +1,13 @@
 import { ExerciseLog } from '../models/exerciseLog.model.js';
+import { notFound } from '../utils/HttpError.js';
 import { changeAccount } from './account/lock.js';
+import { createOnce } from './createOnce.js';
 
-const logView = ({ _id, userId, sessionId, completedAt }) => ({
+const logView = ({ _id, userId, sessionId, clientId, completedAt }) => ({
   id: _id,
   userId,
   sessionId,
+  clientId: clientId ?? null,
   completedAt,
 });
 
@@ -13,7 +16,18 @@ export async function listExerciseLogs(userId) {
   return logs.map(logView);
 }
 
-export const logExercise = (userId, { sessionId }) =>
-  changeAccount(userId, async (_user, session) =>
-    logView(await ExerciseLog.insertOne({ userId, sessionId }, { session })),
-  );
+/** Gives `{ log, created }`. */
+export const logExercise = (userId, { sessionId, clientId, completedAt }) =>
+  changeAccount(userId, async (_user, session) => {
+    // A phone's clock may be ahead, which is no reason to lose the entry.
+    const time = Math.min(Date.now(), completedAt ? Date.parse(completedAt) : Infinity);
+    const { record, created } = await createOnce(ExerciseLog, { userId, clientId }, session, () =>
+      ExerciseLog.insertOne({ userId, sessionId, clientId, completedAt: time }, { session }),
+    );
+    return { log: logView(record), created };
+  });
+
+export async function deleteExerciseLog(userId, logId) {
+  const { deletedCount } = await ExerciseLog.deleteOne({ _id: logId, userId });
+  if (deletedCount === 0) throw notFound();
+}

@@ -24,6 +24,13 @@ export const conflict = (code, message, details) => new HttpError(409, code, mes
 
 export const tooLarge = (message) => new HttpError(413, 'TOO_LARGE', message);
 
+export const noSpace = () =>
+  new HttpError(
+    507,
+    'NO_SPACE',
+    'The server is short of storage, so it can’t take uploads. Tell whoever runs it.',
+  );
+
 export const unavailable = (
   message = 'The scorebook can’t be reached just now. Try again in a moment.',
 ) => new HttpError(503, 'UNAVAILABLE', message);

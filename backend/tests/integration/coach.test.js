@@ -194,3 +194,20 @@ test('a deleted group loses its chats, even those sent as it goes', async () => 
   await Promise.all([ann.delete(group.path), ...late]);
   expect(await stored({ groupId: group.id })).toBe(0);
 });
+
+test('a question that is sent again gets its first answer, and uses none of the day’s 50', async () => {
+  const { ann, group } = await groupOfFour(server);
+  const callers = [ann, via(await server.addServer(), ann)];
+  const send = (caller, clientId) =>
+    caller.attempt.post('/coach/messages', { groupId: group.id, text: 'my form', clientId });
+  const repeats = times(6, (index) => send(callers[index % 2], 'question-1'));
+  expect(await countVerdicts(repeats)).toEqual({ 201: 1, 200: 5 });
+  const [{ data: first }, ...rest] = await Promise.all(repeats);
+  expect(rest.map(({ data }) => data)).toEqual(times(5, () => first));
+  expect(first.question.role).toBe('user');
+  expect(await threadOf(ann, group)).toHaveLength(2);
+
+  for (let sent = 1; sent < 50; sent += 1) await ask(ann, group, 'my form');
+  expect(await verdictOf(send(ann, 'question-2'))).toBe('429 COACH_LIMIT');
+  expect(await send(ann, 'question-1')).toMatchObject({ status: 200, data: first });
+});

@@ -1,4 +1,6 @@
 import { once } from 'node:events';
+import { truncate } from 'node:fs/promises';
+import { join } from 'node:path';
 import { CLIP_LIMITS, CLIP_TOO_LARGE, NOT_A_CLIP, clipLengthProblem } from '@doubles/rules';
 import { buildKeyring } from '../../src/services/account/keyring.js';
 import { until } from '../operations/processes.js';
@@ -72,6 +74,22 @@ test('an account uploads 20 a day, and a refused clip is not one of them', async
   const [response] = await once(open, 'response');
   open.destroy();
   expect([response.statusCode, response.headers['retry-after'] > 0]).toEqual([429, true]);
+});
+
+test('an account’s clips stop at 500 MB, even when sent together, until one is deleted', async () => {
+  const sizeTo = ({ id }, bytes) =>
+    truncate(join(server.dataDir, 'media/videos', ann.id, id), bytes);
+  const { data: big } = await upload(clip);
+  await sizeTo(big, CLIP_LIMITS.bytesPerAccount - 2 * clip.length);
+  const burst = times(5, () => upload(clip));
+  expect(await countVerdicts(burst)).toEqual({ 201: 2, '409 LIMIT_REACHED': 3 });
+  expect(await files()).toHaveLength(3);
+
+  // Junk would be a 400, so this one is refused unread.
+  const { status, error } = await upload(Buffer.alloc(200_000));
+  expect([status, error.message]).toEqual([409, expect.stringContaining('Delete old reviews')]);
+  await ann.delete(`/videos/${big.id}`);
+  expect(await verdictOf(upload(clip))).toBe('201');
 });
 
 test('only its owner sees, retries or deletes a review', async () => {

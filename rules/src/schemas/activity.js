@@ -1,11 +1,17 @@
 import { ANALYTICS_EVENTS } from '../analytics.js';
 import { EXERCISES } from '../exercises.js';
-import { choiceField, recordOf, textField } from './fields.js';
+import { choiceField, clientIdField, recordOf, textField } from './fields.js';
 
 export const exerciseLogInput = recordOf({
-  sessionId: textField('Choose a session from the catalogue.', (id) =>
-    EXERCISES.some((session) => session.id === id),
+  sessionId: textField('Choose an exercise from the catalogue.', (id) =>
+    EXERCISES.some((exercise) => exercise.id === id),
   ),
+  // For an exercise that was finished with no signal, and is sent later.
+  completedAt: textField(
+    'completedAt must be a time such as 2027-03-10T18:30:00.000Z.',
+    (text) => new Date(text).toJSON() === text && Date.parse(text) >= 0,
+  ).optional(),
+  clientId: clientIdField.optional(),
 });
 
 // Narrow on purpose, so that an event can't carry an address, a link or an id.

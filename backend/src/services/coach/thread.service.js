@@ -3,6 +3,7 @@ import { CoachMessage } from '../../models/coachMessage.model.js';
 import { Membership } from '../../models/membership.model.js';
 import { invalid, notFound } from '../../utils/HttpError.js';
 import { changeAccount } from '../account/lock.js';
+import { createOnce } from '../createOnce.js';
 import { withinDailyQuota } from '../dailyQuota.js';
 import { answerQuestion } from './answer.js';
 import { withNames } from './players.js';
@@ -43,29 +44,57 @@ function pickedPlayerId({ scorebook, userId }, playerId) {
   throw invalid('context', 'Choose another of this group’s players to compare with.');
 }
 
-const saveMessages = ({ groupId, userId }, messages) =>
-  changeAccount(userId, async (_user, session) => {
-    // Writing the membership collides with the group's deletion, so no chat outlives its group.
-    const { matchedCount } = await Membership.updateOne(
-      { groupId, playerId: userId, active: true },
-      { $inc: { coachQuestions: 1 } },
-      { session },
-    );
-    if (matchedCount === 0) throw notFound();
-    const shared = { userId, groupId, createdAt: new Date() };
-    const documents = messages.map((message) => ({ ...shared, ...message }));
-    return CoachMessage.create(documents, { session, ordered: true });
+async function holdMembership({ groupId, userId }, session) {
+  // Writing the membership collides with the group's deletion, so no chat outlives its group.
+  const { matchedCount } = await Membership.updateOne(
+    { groupId, playerId: userId, active: true },
+    { $inc: { coachQuestions: 1 } },
+    { session },
+  );
+  if (matchedCount === 0) throw notFound();
+}
+
+const findExchange = (key) =>
+  key.clientId ? CoachMessage.find(key).sort({ role: -1 }).lean() : [];
+
+// Thrown so that the day's quota is refunded, as for any question that is not stored.
+class AlreadyAnswered extends Error {}
+
+const saveExchange = (key, messages) =>
+  changeAccount(key.userId, async (_user, session) => {
+    const { record, created } = await createOnce(CoachMessage, key, session, async () => {
+      await holdMembership(key, session);
+      const createdAt = new Date();
+      const documents = messages.map((message) => ({ ...key, createdAt, ...message }));
+      return CoachMessage.create(documents, { session, ordered: true });
+    });
+    if (!created) throw new AlreadyAnswered();
+    return record;
   });
 
-/** Stores a question with its answer. Gives the answer, with the stored `question` in it. */
-export async function askCoach(access, { text, context }) {
-  const pickedId = pickedPlayerId(access, context?.playerId);
-  const saved = await withinDailyQuota(access.userId, MESSAGES, async () =>
-    saveMessages(access, [
-      { role: 'user', text },
-      { role: 'coach', ...(await answerQuestion(access, text, pickedId)) },
-    ]),
-  );
-  const [question, answer] = saved.map((message) => messageView(message, access.scorebook));
-  return { ...answer, question };
+/**
+ * Answers a question and stores both. Gives `{ answer, created }`, with the stored `question` in
+ * the answer. A repeat of a `clientId` gives the first answer, and uses none of the day's messages.
+ */
+export async function askCoach(access, { text, context, clientId }) {
+  const { userId, groupId, scorebook } = access;
+  const key = { userId, groupId, clientId };
+  const reply = ([question, answer], created) => ({
+    answer: { ...messageView(answer, scorebook), question: messageView(question, scorebook) },
+    created,
+  });
+  try {
+    const pickedId = pickedPlayerId(access, context?.playerId);
+    const saved = await withinDailyQuota(userId, MESSAGES, async () =>
+      saveExchange(key, [
+        { role: 'user', text },
+        { role: 'coach', ...(await answerQuestion(access, text, pickedId)) },
+      ]),
+    );
+    return reply(saved, true);
+  } catch (error) {
+    const first = await findExchange(key);
+    if (first.length === 0) throw error;
+    return reply(first, false);
+  }
 }

@@ -22,6 +22,13 @@ export const removeClipsOf = (userId, mediaDir) =>
 
 const unlessMissing = (error) => (error.code === 'ENOENT' ? undefined : Promise.reject(error));
 
+/** The space that these reviews' clips take. */
+export async function bytesOfClips(reviews, mediaDir) {
+  const sizeOf = (review) => stat(clipFileOf(review, mediaDir)).catch(unlessMissing);
+  const files = await Promise.all(reviews.map(sizeOf));
+  return files.reduce((sum, file) => sum + (file?.size ?? 0), 0);
+}
+
 /** Removes what a killed server was receiving. */
 export async function sweepUploads({ mediaDir, mongodbUri }) {
   // With the embedded database no other server shares the folder, so older files are all dead.

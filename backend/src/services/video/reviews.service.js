@@ -1,10 +1,17 @@
 import { CLIP_LIMITS, NOT_A_CLIP, checkInput, clipInput, clipLengthProblem } from '@doubles/rules';
 import { newId } from '../../models/define.js';
 import { VideoReview } from '../../models/videoReview.model.js';
-import { invalid, notFound } from '../../utils/HttpError.js';
+import { conflict, invalid, notFound } from '../../utils/HttpError.js';
 import { changeAccount } from '../account/lock.js';
 import { withinDailyQuota } from '../dailyQuota.js';
-import { clipFileOf, keepUpload, removeClipsOf, removeFile, uploadFolder } from './clipFiles.js';
+import {
+  bytesOfClips,
+  clipFileOf,
+  keepUpload,
+  removeClipsOf,
+  removeFile,
+  uploadFolder,
+} from './clipFiles.js';
 import { inspectClip } from './clipLength.js';
 import { queued } from './jobs.js';
 import { playbackAddress } from './playback.js';
@@ -14,6 +21,8 @@ import { playbackAddress } from './playback.js';
 const limit = CLIP_LIMITS.perDay;
 const UPLOADS = { name: 'clips', limit, reason: `You have uploaded today’s ${limit} clips.` };
 const RETRIES = { name: 'clipRetries', limit, reason: `You have used today’s ${limit} retries.` };
+const NO_ROOM =
+  'Your clips can take up 500 MB in all. Delete old reviews to make room for this one.';
 
 const reviewView = (review, keyring) => ({
   id: review._id,
@@ -37,26 +46,38 @@ async function describeUpload({ upload, fields }) {
   return { ...value, ...clip };
 }
 
-async function storeReview(review, upload, mediaDir) {
+async function checkRoomFor(bytes, { userId, mediaDir, session }) {
+  const reviews = await VideoReview.find({ userId }, 'userId', { session, lean: true });
+  if ((await bytesOfClips(reviews, mediaDir)) + bytes > CLIP_LIMITS.bytesPerAccount) {
+    throw conflict('LIMIT_REACHED', NO_ROOM);
+  }
+}
+
+async function storeReview(review, { upload, bytes }, mediaDir) {
+  const { userId } = review;
   await keepUpload(upload, review, mediaDir);
   try {
-    return await changeAccount(review.userId, (_user, session) =>
-      VideoReview.insertOne(review, { session }),
-    );
+    return await changeAccount(userId, async (_user, session) => {
+      await checkRoomFor(bytes, { userId, mediaDir, session });
+      return VideoReview.insertOne(review, { session });
+    });
   } catch (error) {
-    // The account has just been deleted. After any other failure the review may have been saved.
-    if (error.status === 401) await removeClipsOf(review.userId, mediaDir);
+    // A 401 means that the account has just been deleted. After any failure but these two, the
+    // review may have been saved.
+    if (error.status === 401) await removeClipsOf(userId, mediaDir);
+    if (error.status === 409) await removeFile(clipFileOf(review, mediaDir));
     throw error;
   }
 }
 
-/** `receive(folder)` writes the clip to disk, and is called only if the day's quota allows. */
-export const submitClip = (userId, receive, { config: { mediaDir }, keyring }) =>
+/** `receive(folder)` writes the clip to disk, and is called only if the account's limits allow. */
+export const submitClip = (userId, { leastBytes, receive }, { config: { mediaDir }, keyring }) =>
   withinDailyQuota(userId, UPLOADS, async () => {
+    await checkRoomFor(leastBytes, { userId, mediaDir });
     const received = await receive(uploadFolder(mediaDir));
     try {
       const review = { _id: newId(), userId, ...(await describeUpload(received)), ...queued() };
-      return reviewView(await storeReview(review, received.upload, mediaDir), keyring);
+      return reviewView(await storeReview(review, received, mediaDir), keyring);
     } finally {
       await removeFile(received.upload);
     }
