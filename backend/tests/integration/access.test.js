@@ -42,6 +42,8 @@ const EXPECTED = {
   'GET /tournaments': ['200', '200'],
   'POST /tournaments': [NO, '201', 'changes'],
   'GET /tournaments/:tournamentId': ['200', '200'],
+  'PUT /tournaments/:tournamentId': [NO, '200', 'changes'],
+  'PUT /tournaments/:tournamentId/slots/:slotId': ['200', '200'],
   'POST /tournaments/:tournamentId/start': [NO, '200', 'changes'],
   'DELETE /tournaments/:tournamentId': [NO, '200', 'changes'],
   'PUT /attendance-source': [NO, '200', 'changes'],

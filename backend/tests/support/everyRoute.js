@@ -14,6 +14,8 @@ export async function populatedGroup(server) {
   const guestIds = (await addGuests(ann, group, 9)).map(({ id }) => id);
   const teams = [0, 2, 4, 6].map((index) => guestIds.slice(index, index + 2));
   const tournament = await ann.post(`${path}/tournaments`, { name: 'Cup', teams });
+  const plate = await ann.post(`${path}/tournaments`, { name: 'Plate', teams });
+  const [slot] = (await ann.post(`${path}/tournaments/${plate.id}/start`)).matches;
   const [season] = await ann.get(`${path}/seasons`);
   const match = await record();
   const params = {
@@ -23,6 +25,8 @@ export async function populatedGroup(server) {
     matchId: match.id,
     seasonId: season.id,
     tournamentId: tournament.id,
+    runningTournamentId: plate.id,
+    slotId: slot.id,
     videoId: '0'.repeat(24),
     logId: '0'.repeat(24),
     pass: 'unsigned',
@@ -81,6 +85,8 @@ export const validInputs = ({ ann, bo, four, group, match, teams, params }) => (
     status: 'open',
   },
   [`POST ${G}/tournaments`]: { name: 'Plate', teams },
+  [`PUT ${G}/tournaments/:tournamentId`]: { name: 'Shield', teams },
+  [`PUT ${G}/tournaments/:tournamentId/slots/:slotId`]: { awardedTo: 0 },
   [`PUT ${G}/attendance-source`]: { type: 'calendar', calendarEventSeriesId: 'weekly' },
   [`PUT ${G}/attendance/:date`]: { attendees: [ann.id], emails: [bo.email] },
   [`GET ${G}/matchups`]: { date: params.date },
@@ -90,7 +96,9 @@ export const lineOf = ({ method, path }) => `${method} ${path}`;
 
 /** Calls a route as a person, with `input` as the query of a GET or the body of anything else. */
 export function callRoute(person, { method, path }, params, input) {
-  const address = path.replace(/:(\w+)/g, (_, name) => params[name]);
+  const address = path
+    .replace(':tournamentId/slots', ':runningTournamentId/slots')
+    .replace(/:(\w+)/g, (_, name) => params[name]);
   return method === 'GET'
     ? person.attempt.get(`${address}?${new URLSearchParams(input)}`)
     : person.attempt[method.toLowerCase()](address, input);
