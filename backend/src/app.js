@@ -5,7 +5,7 @@ import express from 'express';
 import { handleError, handleUnknownRoute } from './middleware/errors.js';
 import { readCaller } from './middleware/guards.js';
 import { requestRateLimit } from './middleware/rateLimit.js';
-import { requestLog } from './middleware/requestLog.js';
+import { logRequest } from './middleware/requestLog.js';
 import { securityHeaders } from './middleware/securityHeaders.js';
 import { apiRouter } from './routes/index.js';
 import { buildKeyring } from './services/account/keyring.js';
@@ -27,7 +27,7 @@ const devServerAccess = () =>
 
 function apiStack(settings) {
   return [
-    requestLog(settings),
+    logRequest,
     !settings.production && devServerAccess(),
     neverCache,
     compression({ threshold: '4kb' }),

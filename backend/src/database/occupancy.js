@@ -1,12 +1,15 @@
-// Keeps servers and restores apart. A restore rewinds the revisions that a server's cache relies on.
-import { randomUUID } from 'node:crypto';
+// Who is using the database. It keeps servers and restores apart, and notices a server that has gone.
+import { setTimeout as sleep } from 'node:timers/promises';
 import { OperatorError } from '../config/operatorError.js';
+import { logBackgroundFault } from '../utils/logger.js';
 import { plainClient } from './client.js';
+import { endTransactionsOf } from './orphanedTransactions.js';
 
 export const OCCUPANCY = 'occupancy';
 
 const RESTORE = { _id: 'restore' };
-const BEAT_MS = 5000;
+const BEAT_MS = 2000;
+const GONE_BEFORE = { $subtract: ['$$NOW', 4 * BEAT_MS] };
 
 const occupancy = (db) => db.collection(OCCUPANCY);
 
@@ -23,16 +26,23 @@ export async function refuseUnfinishedRestore(db) {
 }
 
 export async function refuseRunningServers(db) {
-  const recent = { $expr: { $gt: ['$seenAt', { $subtract: ['$$NOW', 3 * BEAT_MS] }] } };
-  if (!(await occupancy(db).findOne(recent))) return;
+  if (!(await occupancy(db).findOne({ $expr: { $gt: ['$seenAt', GONE_BEFORE] } }))) return;
   throw new OperatorError('A server is using this database. Stop every server, then restore.');
 }
 
-/** Records that a server is using the database, until the returned function is called. */
-export async function occupyDatabase(uri) {
+async function clearUpAfterGoneServers(client) {
+  const gone = { seenAt: { $exists: true }, $expr: { $lte: ['$seenAt', GONE_BEFORE] } };
+  const serverIds = (await occupancy(client.db()).find(gone).toArray()).map(({ _id }) => _id);
+  if (serverIds.length === 0) return;
+  await endTransactionsOf(client, serverIds);
+  await occupancy(client.db()).deleteMany({ _id: { $in: serverIds }, ...gone });
+}
+
+/** Records that the server `serverId` is using the database, until the returned function is called. */
+export async function occupyDatabase(uri, serverId) {
   const client = await plainClient(uri);
   const servers = occupancy(client.db());
-  const self = { _id: randomUUID() };
+  const self = { _id: serverId };
   const beat = () => servers.updateOne(self, { $currentDate: { seenAt: true } }, { upsert: true });
   try {
     await refuseUnfinishedRestore(client.db());
@@ -41,11 +51,11 @@ export async function occupyDatabase(uri) {
     await client.close();
     throw error;
   }
-  // While the database is away these fail, and the record runs out by itself.
-  const timer = setInterval(() => beat().catch(() => {}), BEAT_MS);
+  const keepWatch = () => beat().then(() => clearUpAfterGoneServers(client));
+  const timer = setInterval(() => keepWatch().catch(logBackgroundFault), BEAT_MS);
   return async () => {
     clearInterval(timer);
-    await servers.deleteOne(self, { timeoutMS: 1000 }).catch(() => {});
+    await Promise.race([servers.deleteOne(self).catch(() => {}), sleep(1000)]);
     await client.close();
   };
 }

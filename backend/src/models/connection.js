@@ -1,9 +1,10 @@
 import mongoose from 'mongoose';
 import { migrate } from '../migrations/index.js';
+import { LONGEST_WAIT_MS } from '../utils/keyedMutex.js';
 import { isDatabaseOutage } from '../utils/outage.js';
 import { unavailable } from '../utils/HttpError.js';
 
-const TRANSACTION_MS = 6000;
+const WORTH_RETRYING = 'TransientTransactionError';
 
 // Majority both ways: what has been acknowledged or cached is never rolled back by a failover.
 const MAJORITY = { readConcernLevel: 'majority', w: 'majority', readPreference: 'primary' };
@@ -16,7 +17,8 @@ const SHORT_TIMEOUTS = {
   heartbeatFrequencyMS: 2000,
 };
 
-export async function openDatabase(uri) {
+/** `serverId` names this server's sessions, so that another can end them if it dies. */
+export async function openDatabase(uri, serverId) {
   // Building an index can take a while, so migrations get a connection with no short time-outs.
   const patient = new mongoose.mongo.MongoClient(uri, {
     ...MAJORITY,
@@ -27,21 +29,20 @@ export async function openDatabase(uri) {
   } finally {
     await patient.close();
   }
-  await mongoose.connect(uri, { ...MAJORITY, ...SHORT_TIMEOUTS });
+  await mongoose.connect(uri, { ...MAJORITY, ...SHORT_TIMEOUTS, appName: serverId });
 }
 
 export const closeDatabase = () => mongoose.disconnect();
 
 export const pingDatabase = () => mongoose.connection.db.command({ ping: 1 });
 
-/** Runs `work(session)` in a transaction, and again if it collides with another. */
-export function inTransaction(work, timeoutMS = TRANSACTION_MS) {
-  // The driver would keep retrying through an outage, while the caller waits for an answer.
+/** Runs `work(session)` in a transaction, and again until `deadline` if it collides with another. */
+export function inTransaction(work, deadline = performance.now() + LONGEST_WAIT_MS) {
+  // The driver ignores `timeoutMS`, and would retry for two minutes while the caller waits.
   const attempt = (session) =>
     work(session).catch((error) => {
-      throw isDatabaseOutage(error) ? unavailable() : error;
+      const isLate = error.hasErrorLabel?.(WORTH_RETRYING) && performance.now() > deadline;
+      throw isLate || isDatabaseOutage(error) ? unavailable() : error;
     });
-  return mongoose.connection
-    .getClient()
-    .withSession((session) => session.withTransaction(attempt, { timeoutMS }));
+  return mongoose.connection.getClient().withSession((session) => session.withTransaction(attempt));
 }

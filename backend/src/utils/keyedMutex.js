@@ -1,25 +1,27 @@
-import { Mutex } from 'async-mutex';
+import { Mutex, withTimeout } from 'async-mutex';
 import { unavailable } from './HttpError.js';
 
-const LONGEST_WAIT_MS = 8000;
+/** How long a request waits for others before it gets a 503, all its waits together. */
+export const LONGEST_WAIT_MS = 8000;
 
-/** Gives `withLock(key, work)`, which runs work with the same key one at a time, in order. */
+/**
+ * Gives `withLock(key, work)`, which runs `work(deadline)` with the same key one at a time, in
+ * order. `deadline` is when the caller's wait runs out, on the clock of `performance.now()`.
+ */
 export function keyedMutex() {
-  const queues = new Map();
+  const locks = new Map();
   return async function withLock(key, work) {
-    if (!queues.has(key)) queues.set(key, { mutex: new Mutex(), length: 0 });
-    const queue = queues.get(key);
-    const queuedAt = performance.now();
-    queue.length += 1;
+    if (!locks.has(key)) {
+      locks.set(key, { mutex: withTimeout(new Mutex(), LONGEST_WAIT_MS, unavailable()), users: 0 });
+    }
+    const lock = locks.get(key);
+    const deadline = performance.now() + LONGEST_WAIT_MS;
+    lock.users += 1;
     try {
-      return await queue.mutex.runExclusive(() => {
-        // While the database is away, a long queue must not wait out one time-out per request.
-        if (performance.now() - queuedAt > LONGEST_WAIT_MS) throw unavailable();
-        return work();
-      });
+      return await lock.mutex.runExclusive(() => work(deadline));
     } finally {
-      queue.length -= 1;
-      if (queue.length === 0) queues.delete(key);
+      lock.users -= 1;
+      if (lock.users === 0) locks.delete(key);
     }
   };
 }

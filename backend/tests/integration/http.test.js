@@ -1,3 +1,4 @@
+import { release } from '../../src/config/folders.js';
 import { serverForTests, verdictOf } from '../setup/harness.js';
 import { apiCaller } from '../../../scripts/lib/apiCaller.js';
 import { cameraPhoto, photoForm } from '../support/photos.js';
@@ -9,7 +10,7 @@ describe('on a club’s own network', () => {
     (await apiCaller(server.url, null, headers).attempt.get('/health')).headers;
 
   test('answers are never cached, and nothing forces HTTPS', async () => {
-    expect(await server.visitor.get('/health')).toEqual({ status: 'ok' });
+    expect(await server.visitor.get('/health')).toEqual({ status: 'ok', release });
     expect(await verdictOf(server.visitor.attempt.get('/nothing'))).toBe('404 NOT_FOUND');
     const headers = await headersFor();
     expect(headers.get('Cache-Control')).toBe('no-store');
@@ -49,6 +50,7 @@ describe('on a club’s own network', () => {
       /[^]*"route":"\/auth\/request-code","status":503.*\n/,
     );
     expect(log).toContain('"route":"/invites/:code"');
+    expect(log).toContain('"message":"connect ECONNREFUSED');
     for (const secret of [group.inviteCode, 'example.com', ann.token, photoUrl.slice(-36)]) {
       expect(log).not.toContain(secret);
     }

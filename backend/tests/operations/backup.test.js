@@ -1,7 +1,9 @@
 import { existsSync, mkdirSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { jest } from '@jest/globals';
-import { groupOfFour, ratingsByName, signIn } from '../../../scripts/lib/players.js';
+import mongoose from 'mongoose';
+import * as tar from 'tar';
+import { groupOfFour, newMatch, ratingsByName, signIn } from '../../../scripts/lib/players.js';
 import { temporaryFolders } from './folders.js';
 import { allMatches, keepSaving } from './play.js';
 import { expectStartupError, serverProcesses } from './processes.js';
@@ -9,6 +11,12 @@ import { expectStartupError, serverProcesses } from './processes.js';
 jest.setTimeout(120_000);
 const newFolder = temporaryFolders();
 const { start, run } = serverProcesses();
+
+function backedUpGroup(file) {
+  const cwd = newFolder();
+  tar.extract({ file, cwd, sync: true });
+  return mongoose.mongo.BSON.EJSON.parse(readFileSync(`${cwd}/database/groups.jsonl`, 'utf8'));
+}
 
 test('a backup taken during play restores into an empty folder with the same ratings', async () => {
   const [live, empty] = [{ DATA_DIR: newFolder() }, { DATA_DIR: newFolder() }];
@@ -38,10 +46,37 @@ test('a backup taken during play restores into an empty folder with the same rat
   );
 
   // Each save raises the group's revision, so a backup torn between collections would differ.
-  const { revision } = await player.get(server.group);
+  const { revision } = backedUpGroup(file);
   const liveGroup = await server.admin.get(server.group);
   expect(liveGroup.revision - revision).toBe(saves.acknowledged.length - restored.length);
   expect(readFileSync(path.join(empty.DATA_DIR, 'media/clips/serve.mp4'), 'utf8')).toBe('a serve');
+});
+
+test('no revision is used again after a restore, on this machine or another', async () => {
+  const first = { DATA_DIR: newFolder() };
+  const file = path.join(newFolder(), 'club.tar.gz');
+  let server = await start(first);
+  const { admin, players, group } = await groupOfFour(server);
+  await run(first, 'backup', file);
+  const revisions = [];
+  async function playOn(player) {
+    for (let played = 0; played < 2; played += 1) {
+      revisions.push((await player.get(group)).revision);
+      await player.post(`${group}/matches`, newMatch(players));
+    }
+    revisions.push((await player.get(group)).revision);
+    const { nextCursor } = await player.get(`${group}/matches?limit=1`);
+    expect((await player.get(`${group}/matches?cursor=${nextCursor}`)).items).toHaveLength(1);
+    await server.stop();
+  }
+  await playOn(admin);
+
+  for (const env of [first, { DATA_DIR: newFolder() }]) {
+    expect(await run(env, 'restore', file, '--force')).toMatchObject({ code: 0 });
+    server = await start(env);
+    await playOn(await signIn(server, admin.email));
+  }
+  expect(revisions).toEqual([...new Set(revisions)].sort((a, b) => a - b));
 });
 
 test('a stopped server is backed up under a dated name, and never over a file', async () => {

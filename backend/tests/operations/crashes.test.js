@@ -1,5 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { jest } from '@jest/globals';
+import { release } from '../../src/config/folders.js';
 import { groupOfFour, ratingsByName } from '../../../scripts/lib/players.js';
 import { readRunRecord } from '../../src/database/runRecord.js';
 import { verdictOf } from '../setup/harness.js';
@@ -90,7 +91,7 @@ test('while the database is away requests get 503, and they recover with no rest
   await saves.afterMore(20);
   await saves.stop();
 
-  expect(await scene.admin.get('/health')).toEqual({ status: 'ok' });
+  expect(await scene.admin.get('/health')).toEqual({ status: 'ok', release });
   expect(saves.failures.filter(({ status }) => status !== 503)).toEqual([]);
   await expectNothingLost(server);
 });

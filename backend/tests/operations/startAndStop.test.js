@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import path from 'node:path';
 import { jest } from '@jest/globals';
+import { release } from '../../src/config/folders.js';
 import { groupOfFour, newMatch, ratingsByName } from '../../../scripts/lib/players.js';
 import { plainClient } from '../../src/database/client.js';
 import { readRunRecord } from '../../src/database/runRecord.js';
@@ -67,7 +68,7 @@ test('a second server is refused on the same data folder, and runs on another', 
 
   expectStartupError(await run({ DATA_DIR }), /Another server is already using the data folder/);
   for (const { url } of [first, await start({ DATA_DIR: newFolder() })]) {
-    expect(await apiCaller(url).get('/health')).toEqual({ status: 'ok' });
+    expect(await apiCaller(url).get('/health')).toEqual({ status: 'ok', release });
   }
 });
 

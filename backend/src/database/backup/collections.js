@@ -63,6 +63,8 @@ async function stageOne(db, dir, { name, indexes }) {
   }
 }
 
+export const stagedCollection = (db, name) => db.collection(STAGED + name);
+
 export async function dropStaged(db) {
   for (const name of await allNames(db)) if (name.startsWith(STAGED)) await db.dropCollection(name);
 }

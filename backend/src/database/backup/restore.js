@@ -6,6 +6,7 @@ import { databasePart, listFiles, mediaPart, unpackArchive } from './archive.js'
 import { dropStaged, liveNames, stageCollections, swapInStaged } from './collections.js';
 import { createBackup, datedBackupName } from './create.js';
 import { copyMedia, removeMediaExcept } from './mediaFiles.js';
+import { skipUsedRevisions } from './revisions.js';
 
 // What a server writes just by starting, which is nobody's data.
 const BOOKKEEPING = ['migrations', 'leases'];
@@ -47,6 +48,7 @@ export async function restoreBackup(target, { file, force, onCopySaved }) {
   try {
     const manifest = await unpackArchive(file, dir);
     await stageCollections(db, databasePart(dir), manifest.collections);
+    await skipUsedRevisions(db);
     if (occupied) onCopySaved(await saveCopy(target));
     await swap(target, dir, manifest.collections);
     return manifest;

@@ -1,29 +1,25 @@
 import { FORMER_PLAYER } from '@doubles/rules';
 import { Membership } from '../../models/membership.model.js';
-import { CASCADE_DELETE_MS, deleteAccountFiles, deleteAccountRecords } from '../cascadeDelete.js';
+import { deleteAccountFiles, deleteAccountRecords } from '../cascadeDelete.js';
 import { withdrawFromGroup } from '../group/members.service.js';
 import { markSetupChanged } from '../scorebook/writes.js';
 import { changeAccount } from './lock.js';
 
 /** Erases an account that is active in no group and gives it, or gives null. */
 const eraseIfWithdrawn = (userId) =>
-  changeAccount(
-    userId,
-    async (user, session) => {
-      const memberships = await Membership.find({ playerId: userId }).session(session).lean();
-      if (memberships.some((membership) => membership.active)) return null;
-      const groupIds = memberships.map((membership) => membership.groupId);
-      await markSetupChanged(groupIds, session);
-      await Membership.updateMany(
-        { groupId: { $in: groupIds }, linkedTo: userId },
-        { guestName: FORMER_PLAYER },
-        { session },
-      );
-      await deleteAccountRecords(userId, session);
-      return user;
-    },
-    CASCADE_DELETE_MS,
-  );
+  changeAccount(userId, async (user, session) => {
+    const memberships = await Membership.find({ playerId: userId }).session(session).lean();
+    if (memberships.some((membership) => membership.active)) return null;
+    const groupIds = memberships.map((membership) => membership.groupId);
+    await markSetupChanged(groupIds, session);
+    await Membership.updateMany(
+      { groupId: { $in: groupIds }, linkedTo: userId },
+      { guestName: FORMER_PLAYER },
+      { session },
+    );
+    await deleteAccountRecords(userId, session);
+    return user;
+  });
 
 export async function deleteAccount(userId, mediaDir) {
   let erased = null;

@@ -13,10 +13,7 @@ export async function lockAccount(userId, session) {
 }
 
 /** Runs `change(user, session)` in a transaction that holds the account. */
-export const changeAccount = (userId, change, timeoutMS) =>
-  withWriteLock(userId, () =>
-    inTransaction(
-      async (session) => change(await lockAccount(userId, session), session),
-      timeoutMS,
-    ),
+export const changeAccount = (userId, change) =>
+  withWriteLock(userId, (deadline) =>
+    inTransaction(async (session) => change(await lockAccount(userId, session), session), deadline),
   );

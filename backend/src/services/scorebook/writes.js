@@ -34,7 +34,7 @@ async function scorebookAt(groupId, revision) {
 }
 
 // Raising the revision first locks the group against every process, so the scorebook is exact.
-const lockedChange = (groupId, raise, change, timeoutMS) =>
+const lockedChange = (groupId, raise, change, deadline) =>
   inTransaction(async (session) => {
     const before = await Group.findByIdAndUpdate(
       groupId,
@@ -46,7 +46,7 @@ const lockedChange = (groupId, raise, change, timeoutMS) =>
     const outcome = await change({ scorebook, revision: before.revision + 1, session });
     if (outcome === UNCHANGED) await session.abortTransaction();
     return { scorebook, outcome };
-  }, timeoutMS);
+  }, deadline);
 
 // The guard has checked the role already, but it may have changed since.
 const asCaller = (access, change) => (write) =>
@@ -56,16 +56,16 @@ const asCaller = (access, change) => (write) =>
  * Runs `change({ scorebook, revision, session })` on a group and gives its outcome. It is for those
  * who have no role there to check, such as someone who is joining.
  */
-export const changeGroupWithoutRoleCheck = (groupId, change, timeoutMS) =>
-  withWriteLock(groupId, async () => {
-    const { outcome } = await lockedChange(groupId, SETUP_CHANGE, change, timeoutMS);
+export const changeGroupWithoutRoleCheck = (groupId, change) =>
+  withWriteLock(groupId, async (deadline) => {
+    const { outcome } = await lockedChange(groupId, SETUP_CHANGE, change, deadline);
     return outcome;
   });
 
 /** A member's change to anything but one match. Gives the scorebook after it, unless `DELETED`. */
-export async function changeGroup(access, change, timeoutMS) {
+export async function changeGroup(access, change) {
   const { groupId } = access;
-  const outcome = await changeGroupWithoutRoleCheck(groupId, asCaller(access, change), timeoutMS);
+  const outcome = await changeGroupWithoutRoleCheck(groupId, asCaller(access, change));
   if (outcome === DELETED) return evictScorebook(groupId);
   const scorebook = await latestScorebook(groupId);
   access.onWrite?.(scorebook.group);
@@ -88,11 +88,12 @@ export async function createInGroup(access, Model, clientId, create) {
 
 /** A member's change to one match, which `change` returns. Gives it with the scorebook after it. */
 export const changeMatch = (access, change) =>
-  withWriteLock(access.groupId, async () => {
+  withWriteLock(access.groupId, async (deadline) => {
     const { scorebook: before, outcome } = await lockedChange(
       access.groupId,
       MATCH_CHANGE,
       asCaller(access, change),
+      deadline,
     );
     const match = outcome === UNCHANGED ? undefined : outcome;
     const scorebook = match ? scorebookAfter(before, match) : before;
