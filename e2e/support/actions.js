@@ -52,3 +52,38 @@ export async function enterWin(page, losingGames = [3, 4]) {
     await tapGames(page, index + 1, 'Cy & Di', games);
   }
 }
+
+/** Two taps on one spot, whatever is there by the second. */
+export async function doubleTap(locator, gapMs = 150) {
+  await locator.tap({ trial: true });
+  const { x, y, width, height } = await locator.boundingBox();
+  const page = locator.page();
+  const tapThere = () => page.touchscreen.tap(x + width / 2, y + height / 2);
+  // The page's timers wait, so that a busy machine cannot stretch the gap.
+  await page.evaluate(() => {
+    const { setTimeout } = window;
+    const held = [];
+    window.setTimeout = (run, ms, ...rest) =>
+      ms > 300 ? setTimeout(() => held.push(() => run(...rest)), ms) : setTimeout(run, ms, ...rest);
+    window.releaseTimers = () => {
+      window.setTimeout = setTimeout;
+      held.push = (run) => run();
+      held.forEach((run) => run());
+    };
+  });
+  await tapThere();
+  await page.waitForTimeout(gapMs);
+  await tapThere();
+  await page.evaluate('releaseTimers()');
+}
+
+/** The next `method` request to `url` reaches the server, and its reply is lost. */
+export async function loseNextReply(page, method, url) {
+  let isLost = false;
+  await page.route(url, async (route) => {
+    if (isLost || route.request().method() !== method) return route.fallback();
+    isLost = true;
+    await route.fetch();
+    return route.abort();
+  });
+}

@@ -34,10 +34,17 @@ function atRest(query) {
 
 function serialize(client) {
   let room = MAX_CHARACTERS;
+  // One that is too big is passed over, and leaves its room to the rest.
+  function takeRoom(query) {
+    const size = JSON.stringify(query).length;
+    const fits = size <= room;
+    if (fits) room -= size;
+    return fits;
+  }
   const queries = client.clientState.queries
     .map(atRest)
     .sort((a, b) => priority(b) - priority(a) || b.state.dataUpdatedAt - a.state.dataUpdatedAt)
-    .filter((query) => room > 0 && (room -= JSON.stringify(query).length) > 0);
+    .filter(takeRoom);
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
 }
 

@@ -1,3 +1,4 @@
+import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
 
 // One sheet at a time, in one modal: iOS drops a modal that opens while another is closing.
@@ -38,8 +39,17 @@ export const showAlert = (title, message) =>
 export const showActionSheet = (title, options) =>
   openSheet({ title, options: options.filter(Boolean) });
 
-/** A passing line at the foot of the screen, with an optional `{ label, onPress }`. */
-export const showToast = (text, action) =>
-  useOverlay.setState({ toast: { text, action, id: ++lastId } });
+let toastTimer;
 
-export const hideToast = () => useOverlay.setState({ toast: null });
+export function hideToast() {
+  clearTimeout(toastTimer);
+  useOverlay.setState({ toast: null });
+}
+
+/** A passing line at the foot of the screen, with an optional `{ label, onPress }`. */
+export function showToast(text, action) {
+  clearTimeout(toastTimer);
+  toastTimer = setTimeout(hideToast, action ? 8000 : 3500);
+  useOverlay.setState({ toast: { text, action } });
+  AccessibilityInfo.announceForAccessibility(text);
+}

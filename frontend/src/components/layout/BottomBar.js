@@ -1,27 +1,17 @@
 import { View } from 'react-native';
 import { useGroup } from '../../hooks/useGroup';
 import { themedStyles } from '../../styles/scheme';
-import { COLUMN, RADIUS, SPACE } from '../../styles/tokens';
+import { COLUMN, RADIUS, SPACE, TOUCH } from '../../styles/tokens';
 import { Icon, Touchable, Text } from '../ui';
 
+/** The tabs, and beside them the "+", where a thumb reaches it and it hides nothing. */
 export function BottomBar({ tabs, state, navigation, insets }) {
   const styles = useStyles();
   const hasGroup = Boolean(useGroup());
 
   return (
-    <View style={[styles.layer, hasGroup && styles.raised]}>
-      {hasGroup && (
-        <View style={styles.recordRow}>
-          <Touchable
-            label="Record match"
-            onPress={() => navigation.navigate('RecordMatch')}
-            style={styles.record}
-          >
-            <Icon name="add" size={28} tone="hero" />
-          </Touchable>
-        </View>
-      )}
-      <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <View style={styles.row}>
         <View role="tablist" style={styles.tabs}>
           {tabs.map(({ name, icon }, index) => {
             const isOn = index === state.index;
@@ -35,13 +25,14 @@ export function BottomBar({ tabs, state, navigation, insets }) {
                 onPress={() => navigation.navigate(name)}
                 style={styles.tab}
               >
-                <Icon name={icon} size={22} tone={tone} />
+                <View style={[styles.icon, isOn && styles.on]}>
+                  <Icon name={icon} size={21} tone={tone} />
+                </View>
                 <Text
                   kind="caption"
                   tone={tone}
-                  strong={isOn}
                   numberOfLines={1}
-                  maxFontSizeMultiplier={1.2}
+                  maxFontSizeMultiplier={1.1}
                   style={styles.name}
                 >
                   {name}
@@ -50,36 +41,38 @@ export function BottomBar({ tabs, state, navigation, insets }) {
             );
           })}
         </View>
+        {hasGroup && (
+          <Touchable
+            label="Record match"
+            onPress={() => navigation.navigate('RecordMatch')}
+            style={styles.record}
+          >
+            <Icon name="add" size={26} tone="hero" />
+          </Touchable>
+        )}
       </View>
     </View>
   );
 }
 
-const RECORD_SIZE = 56;
-const RECORD_ROW = RECORD_SIZE + SPACE.md;
+const RECORD_SIZE = 48;
 
 const useStyles = themedStyles((palette) => ({
-  layer: { pointerEvents: 'box-none' },
-  // Reaches up over the screen, so that the floating button is within its bounds.
-  raised: { marginTop: -RECORD_ROW },
-  recordRow: {
-    ...COLUMN,
-    height: RECORD_ROW,
-    paddingRight: SPACE.lg,
-    alignItems: 'flex-end',
-    pointerEvents: 'box-none',
-  },
+  bar: { backgroundColor: palette.card, borderTopWidth: 1, borderTopColor: palette.line },
+  row: { ...COLUMN, flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACE.xs },
+  tabs: { flex: 1, flexDirection: 'row' },
+  // Each is as wide as its name needs, so that all five fit beside the button on a small phone.
+  tab: { flexGrow: 1, flexShrink: 1, minHeight: 60, alignItems: 'center', gap: 2 },
+  icon: { width: TOUCH, paddingVertical: 3, alignItems: 'center', borderRadius: RADIUS.round },
+  on: { backgroundColor: palette.highlight },
+  name: { fontSize: 11, lineHeight: 15 },
   record: {
     width: RECORD_SIZE,
     height: RECORD_SIZE,
+    marginHorizontal: SPACE.xs,
     alignItems: 'center',
     borderRadius: RADIUS.round,
     backgroundColor: palette.ball,
-    boxShadow: '0 4px 12px rgba(0, 0, 0, 0.3)',
+    boxShadow: '0 1px 4px rgba(0, 0, 0, 0.35)',
   },
-  bar: { backgroundColor: palette.card, borderTopWidth: 1, borderTopColor: palette.line },
-  tabs: { ...COLUMN, flexDirection: 'row' },
-  tab: { flex: 1, minHeight: 60, alignItems: 'center', gap: 3 },
-  // Five names share one line, so they keep to the size that the systems' own tab bars use.
-  name: { fontSize: 12, lineHeight: 16 },
 }));

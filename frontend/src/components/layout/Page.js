@@ -1,16 +1,15 @@
 import { NavigationContext } from '@react-navigation/native';
 import { useContext } from 'react';
-import { FlatList, KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { FlatList, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRefresh } from '../../hooks/useRefresh';
 import { themedStyles } from '../../styles/scheme';
 import { COLUMN, SPACE } from '../../styles/tokens';
-import { Stack } from '../ui';
+import { KeyboardAvoider, Stack } from '../ui';
 import { PullToRefresh } from './PullToRefresh';
 import { StackHeader } from './StackHeader';
 import { TabHeader } from './TabHeader';
-
-const RECORD_BUTTON_CLEARANCE = 88;
+import { Toast } from './Toast';
 
 /**
  * The frame of every screen. A tab gets the group switcher; any other gets `title`, a back button
@@ -32,7 +31,7 @@ export function Page({
   const refresh = useRefresh();
   const isTab = useContext(NavigationContext).getState().type === 'tab';
   const homeBar = isTab ? 0 : insets.bottom;
-  const paddingBottom = footer ? SPACE.lg : isTab ? RECORD_BUTTON_CLEARANCE : SPACE.xl + homeBar;
+  const paddingBottom = footer ? SPACE.lg : SPACE.xl + homeBar;
 
   const scrolling = {
     ref: scrollRef,
@@ -43,7 +42,7 @@ export function Page({
   };
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.page, { paddingTop: insets.top }]}>
+    <KeyboardAvoider style={[styles.page, { paddingTop: insets.top }]}>
       {isTab ? <TabHeader /> : <StackHeader title={title} action={action} onBack={onBack} />}
       {list ? (
         <FlatList {...scrolling} ListHeaderComponent={<Stack>{children}</Stack>} {...list} />
@@ -52,6 +51,7 @@ export function Page({
           <Stack>{children}</Stack>
         </ScrollView>
       )}
+      <Toast bottomInset={footer ? 0 : homeBar} />
       {footer && (
         <View style={[styles.footer, { paddingBottom: homeBar }]}>
           <Stack gap="sm" style={styles.footerContent}>
@@ -59,7 +59,7 @@ export function Page({
           </Stack>
         </View>
       )}
-    </KeyboardAvoidingView>
+    </KeyboardAvoider>
   );
 }
 

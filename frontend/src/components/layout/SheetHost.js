@@ -1,11 +1,12 @@
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useGroup } from '../../hooks/useGroup';
 import { closeSheet, useOverlay } from '../../store/overlay';
 import { themedStyles } from '../../styles/scheme';
 import { COLUMN, RADIUS, SPACE } from '../../styles/tokens';
-import { Button, Icon, IconButton, ListItem, Row, Stack, Text } from '../ui';
+import { Button, Icon, IconButton, KeyboardAvoider, ListItem, Row, Stack, Text } from '../ui';
 import { GestureRoot, BottomSheet } from '../ui/motion';
+import { shieldTap, TapShield } from '../ui/TapShield';
 
 function Question({ message, confirmLabel, cancelLabel = 'Cancel', destructive, onConfirm }) {
   return (
@@ -37,13 +38,13 @@ function Options({ options }) {
   );
 }
 
-/** Draws the open sheet or dialog at the foot of the screen, in reach of a thumb. */
+/** The top layer: the open sheet or dialog, in reach of a thumb, and over that the tap shield. */
 export function SheetHost() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sheet = useOverlay((state) => state.sheet);
   const groupId = useGroup()?.id;
-  if (!sheet || (sheet.groupId && sheet.groupId !== groupId)) return null;
+  if (!sheet || (sheet.groupId && sheet.groupId !== groupId)) return <TapShield />;
 
   const handle = (
     <View collapsable={false}>
@@ -65,11 +66,14 @@ export function SheetHost() {
       onRequestClose={closeSheet}
     >
       <GestureRoot>
-        <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <KeyboardAvoider style={styles.scrim}>
           <Pressable
             aria-hidden
             tabIndex={-1}
-            onPress={closeSheet}
+            onPress={(event) => {
+              shieldTap(event);
+              closeSheet();
+            }}
             style={StyleSheet.absoluteFill}
           />
           <BottomSheet key={sheet.id} handle={handle} onDismiss={closeSheet} style={styles.panel}>
@@ -82,7 +86,8 @@ export function SheetHost() {
               {sheet.content}
             </ScrollView>
           </BottomSheet>
-        </KeyboardAvoidingView>
+        </KeyboardAvoider>
+        <TapShield />
       </GestureRoot>
     </Modal>
   );

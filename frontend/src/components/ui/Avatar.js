@@ -1,18 +1,19 @@
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
-import { mediaUrlOf } from '../../services/api/client';
 import { AVATAR_COLOURS, PALETTES, RADIUS } from '../../styles/tokens';
-import { Initial } from './Initial';
+import { initialsOf } from '../../utils/initials';
+import { mediaUrlOf } from '../../utils/mediaUrl';
+import { Initials } from './Initials';
 
-/** A player's photo over their initial. `previewUri` shows a picture that is not uploaded yet. */
+/** A player's photo over their initials. `previewUri` shows a picture that is not uploaded yet. */
 export function Avatar({ player, size = 28, previewUri, style }) {
   const uri = previewUri ?? (player.photoUrl && mediaUrlOf(player.photoUrl));
   const backgroundColor = AVATAR_COLOURS[(player.order ?? 0) % AVATAR_COLOURS.length];
   return (
     <View aria-hidden style={[styles.disc, { width: size, height: size, backgroundColor }, style]}>
-      <Initial
-        letter={[...(player.displayName || '?')][0].toUpperCase()}
-        style={[styles.initial, { fontSize: size * 0.44 }]}
+      <Initials
+        letters={initialsOf(player.displayName ?? '')}
+        style={[styles.initials, { fontSize: size * 0.39 }]}
       />
       {uri && <Image source={uri} accessibilityLabel="" style={StyleSheet.absoluteFill} />}
     </View>
@@ -26,5 +27,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     overflow: 'hidden',
   },
-  initial: { color: PALETTES.light.white, fontWeight: '600' },
+  initials: { color: PALETTES.light.white, fontWeight: '600' },
 });

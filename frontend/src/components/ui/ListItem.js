@@ -17,6 +17,7 @@ export function ListItem({
   children,
   ...rest
 }) {
+  const style = [styles.item, Boolean(detail) && styles.twoLines];
   const content = (
     <>
       {leading ?? (icon && <Icon name={icon} size={20} tone={tone ?? 'action'} />)}
@@ -31,13 +32,13 @@ export function ListItem({
       {children === undefined ? onPress && <Icon name="forward" tone="muted" /> : children}
     </>
   );
-  if (!onPress) return <View style={styles.item}>{content}</View>;
+  if (!onPress) return <View style={style}>{content}</View>;
   return (
     <Touchable
       label={accessibilityLabel ?? (detail ? `${title}, ${detail}` : title)}
       content="words"
       onPress={onPress}
-      style={styles.item}
+      style={style}
       {...rest}
     >
       {content}
@@ -53,4 +54,6 @@ const styles = StyleSheet.create({
     minHeight: 48,
     paddingVertical: 6,
   },
+  // More room between rows than between a row's own lines.
+  twoLines: { paddingVertical: 10 },
 });

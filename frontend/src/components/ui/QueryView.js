@@ -1,4 +1,4 @@
-import { errorMessageOf } from '../../services/api/client';
+import { errorMessageOf } from '../../utils/errors';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { Skeleton } from './Skeleton';

@@ -8,6 +8,7 @@ export { EmptyState } from './EmptyState';
 export { FieldFrame } from './FieldFrame';
 export { Hero } from './Hero';
 export { Icon } from './Icon';
+export { KeyboardAvoider } from './KeyboardAvoider';
 export { ListItem } from './ListItem';
 export { QueryView } from './QueryView';
 export { Notice } from './Notice';

@@ -1,7 +1,7 @@
 import { Text } from 'react-native';
 
-export const Initial = ({ letter, style }) => (
+export const Initials = ({ letters, style }) => (
   <Text allowFontScaling={false} style={style}>
-    {letter}
+    {letters}
   </Text>
 );

@@ -1,0 +1,3 @@
+import { SERVER_ORIGIN } from '../config/server';
+
+export const mediaUrlOf = (path) => SERVER_ORIGIN + path;
