@@ -23,6 +23,8 @@ export const drawInviteCode = (randomBelow) =>
 
 export const spacedCode = (code) => `${code.slice(0, 4)} ${code.slice(4)}`;
 
+export const playerCountText = (count) => `${count} ${count === 1 ? 'player' : 'players'}`;
+
 export const invitationMessage = ({ name, inviteUrl, inviteCode }) =>
   `Join ${name} on Doubles Tennis Tracker: ${inviteUrl}\nOr enter the code ${spacedCode(inviteCode)}`;
 

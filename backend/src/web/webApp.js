@@ -1,7 +1,10 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
+import compression from 'compression';
 import { Router } from 'express';
 import expressStaticGzip from 'express-static-gzip';
+import { requestRateLimit } from '../middleware/rateLimit.js';
+import { invitationPage } from './invitationPage.js';
 
 export const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
 const FILE_ADDRESS = /^\/(api|_expo|assets)(\/|$)|^\/[^/]+\.\w+$|\.(js|css|map|png|ico|json)$/;
@@ -19,7 +22,8 @@ function pagesToIndex(req, _res, next) {
   next();
 }
 
-export function webAppRouter({ webDir }) {
+export function webAppRouter(settings) {
+  const { webDir } = settings;
   const files = expressStaticGzip(webDir, {
     enableBrotli: true,
     orderPreference: ['br'],
@@ -35,5 +39,13 @@ export function webAppRouter({ webDir }) {
   };
   const readsOnly = (req, _res, next) =>
     next(['GET', 'HEAD'].includes(req.method) ? undefined : 'router');
-  return Router().use(readsOnly, pagesToIndex, files, missing);
+  const invitation = [
+    settings.rateLimits && requestRateLimit(),
+    compression(),
+    invitationPage(settings),
+  ].filter(Boolean);
+  return Router()
+    .use(readsOnly)
+    .get(/^\/join\/./, invitation)
+    .use(pagesToIndex, files, missing);
 }

@@ -84,8 +84,11 @@ export async function verifyCode({ email, code }, { keyring }) {
 const findLogin = batchLoader((ids) => Login.find({ _id: { $in: ids } }, '_id').lean());
 
 /** Refuses a token whose login has been revoked. */
-export async function confirmLogin({ loginId }) {
-  if (!(await findLogin(loginId))) throw signedOut();
+export async function confirmLogin({ loginId, userId }) {
+  if (await findLogin(loginId)) return;
+  // Lets a device that never heard back from "Delete account" learn that it happened.
+  const isDeleted = !(await User.exists({ _id: userId }));
+  throw Object.assign(signedOut(), isDeleted && { details: { accountDeleted: true } });
 }
 
 export async function endLogin({ loginId }) {

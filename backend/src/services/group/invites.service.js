@@ -1,5 +1,6 @@
 import { CODE_NOT_RECOGNISED_TEXT, readInviteCode } from '@doubles/rules';
 import { Group } from '../../models/group.model.js';
+import { Membership } from '../../models/membership.model.js';
 import { keyedMutex } from '../../utils/keyedMutex.js';
 import { HttpError } from '../../utils/HttpError.js';
 import { lockAccount } from '../account/lock.js';
@@ -42,6 +43,15 @@ export async function findInvitedGroup(text, asker, { keyring, config }) {
     : groupWithCode(text));
   if (!group) throw codeNotRecognised();
   return group;
+}
+
+/** What anyone with the code may know. Only a member, `userId`, is told which group it is. */
+export async function invitationView({ _id: groupId, name, memberCount }, userId) {
+  const [playerCount, isMember] = await Promise.all([
+    Membership.countDocuments({ groupId, active: true, linkedTo: null }),
+    userId && Membership.exists({ groupId, playerId: userId, active: true }),
+  ]);
+  return { name, memberCount, playerCount, ...(isMember && { groupId }) };
 }
 
 async function admit({ scorebook, revision, session }, userId, inviteCode) {
