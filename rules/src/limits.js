@@ -5,6 +5,8 @@ export const LIMITS = {
   seasonsPerGroup: 500,
   tournamentsPerGroup: 500,
   attendees: 1000,
+  courts: 125,
+  roundsPerDay: 50,
   matchesPerPage: 200,
   photoBytes: 10 * 1024 * 1024,
   setsPerMatch: 5,

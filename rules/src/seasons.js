@@ -3,11 +3,19 @@ export const SEASON_CLOSED_TEXT = 'Season closed';
 export const seasonCovers = (season, day) => season.startDate <= day && day <= season.endDate;
 
 const isOpen = (season) => season.status === 'open';
-const latestFirst = (seasons) =>
+
+export const latestSeasonsFirst = (seasons) =>
   [...seasons].sort((a, b) => b.startDate.localeCompare(a.startDate));
 
 export const seasonsCovering = (seasons, day) =>
-  latestFirst(seasons.filter((season) => seasonCovers(season, day)));
+  latestSeasonsFirst(seasons.filter((season) => seasonCovers(season, day)));
+
+/** "closed", or for one that still takes matches, "upcoming", "open" or "ended" on `day`. */
+export function seasonPhase(season, day) {
+  if (!isOpen(season)) return 'closed';
+  if (day < season.startDate) return 'upcoming';
+  return day > season.endDate ? 'ended' : 'open';
+}
 
 /** The season that a match on `day` goes into unless the recorder picks another. */
 export const openSeasonOn = (seasons, day) => seasonsCovering(seasons, day).find(isOpen) ?? null;
@@ -16,7 +24,7 @@ export const openSeasonOn = (seasons, day) => seasonsCovering(seasons, day).find
 export const seasonToShow = (seasons, day) =>
   openSeasonOn(seasons, day) ??
   seasonsCovering(seasons, day)[0] ??
-  latestFirst(seasons).find((season) => season.startDate <= day) ??
+  latestSeasonsFirst(seasons).find((season) => season.startDate <= day) ??
   null;
 
 /** A new match is refused if it names a closed season, or names none and only closed ones fit. */

@@ -8,6 +8,8 @@ export const Group = defineModel('Group', 'groups', {
   createdAt: { type: Date, default: Date.now },
   memberCount: { type: Number, default: 0 },
   attendanceSource: nullable(Object),
+  // The most courts that a round may use, or null for as many as the players fill.
+  courtLimit: nullable(Number),
   // Every write raises `revision`. All but writes to matches raise `setupRevision` too.
   revision: { type: Number, default: 1 },
   setupRevision: { type: Number, default: 1 },
