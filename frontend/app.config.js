@@ -35,6 +35,8 @@ const config = {
   },
   web: { output: 'single' },
   plugins: [
+    // An app built with the iOS 27 SDK stops at launch without scenes, which SDK 57 leaves off.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-splash-screen',
       { image: './assets/emblem.png', imageWidth: 220, backgroundColor: CLUB_GREEN },
@@ -48,7 +50,7 @@ const config = {
         microphonePermission: false,
       },
     ],
-    // On Android this adds WRITE_CALENDAR too: the library refuses to read without it.
+    // On Android this adds WRITE_CALENDAR too: the library asks for both permissions together.
     [
       'expo-calendar',
       {

@@ -1,4 +1,4 @@
-import { runExpo } from './lib/expo.js';
+import { phoneCommand, runExpo } from './lib/expo.js';
 import { afterInstall } from './lib/task.js';
 
 const isAnswering = (url) =>
@@ -26,10 +26,7 @@ async function ensureApi() {
 await afterInstall(async () => {
   const api = await ensureApi();
   try {
-    await runExpo(['start', ...process.argv.slice(2)], {
-      stdio: 'inherit',
-      env: { EXPO_PUBLIC_API_PORT: String(api.settings.port), PORT: undefined },
-    });
+    await runExpo(...phoneCommand(process.argv.slice(2), process.env, api.settings.port));
   } finally {
     await api.stop?.();
   }

@@ -1,23 +1,8 @@
-import { Platform } from 'react-native';
 import { signIn } from './support/api';
 import { launchApp, signInOnPhone } from './support/app';
+import { isIos } from './support/nativeModule';
 import { phone, setAppState, setConnected } from './support/phone';
 
-// iOS prompts once and remembers the answer. Android says "granted" without asking.
-jest.mock('expo-tracking-transparency', () => {
-  const { phone } = require('./support/phone');
-  const isIos = require('react-native').Platform.OS === 'ios';
-  const read = async () => ({ status: isIos ? phone.tracking.status : 'granted' });
-  return {
-    getTrackingPermissionsAsync: read,
-    requestTrackingPermissionsAsync() {
-      if (phone.tracking.status === 'undetermined') phone.tracking.status = phone.tracking.answer;
-      return read();
-    },
-  };
-});
-
-const isIos = Platform.OS === 'ios';
 const TOGGLE = 'Analytics and marketing measurement';
 const OFF = 'Off. Nothing is sent.';
 const ON = /^On\. /;
@@ -58,6 +43,14 @@ test('check 10: denying the prompt turns the toggle back off, and nothing is sen
   await waitFor(() => expect(screen.getByRole('switch', { checked: false })).toBeTruthy());
   await browse();
   await accountBecomes({ analyticsConsent: false, trackingStatus: 'denied' });
+  expect(eventCount()).toBe(0);
+});
+
+test('a prompt that iOS skips, or Android’s "Don’t allow", is no consent', async () => {
+  const { see, browse, accountBecomes } = await answerPrompt('undetermined');
+  await see(OFF);
+  await browse();
+  await accountBecomes({ analyticsConsent: false, trackingStatus: isIos ? 'notAsked' : 'denied' });
   expect(eventCount()).toBe(0);
 });
 

@@ -2,7 +2,7 @@ import { localDay } from '@doubles/rules';
 import { Mutex } from 'async-mutex';
 import { connectAttendance, putAttendance } from '../services/api/attendance';
 import { listGroups } from '../services/api/groups';
-import { mayReadCalendar, readSeries } from '../services/device/calendar';
+import { HAS_CALENDAR, mayReadCalendar, readSeries } from '../services/device/calendar';
 import { currentUserId, useMe } from './account';
 import { cacheGroup, refreshAfterWrite } from '../cache/groups';
 import { persistedStore } from './persisted';
@@ -13,9 +13,9 @@ export const CALENDAR_DAYS = 14;
  * The calendar series that were connected on this phone, by user and then by group. An event's id
  * means nothing on another phone, or worse, names another event. A link is:
  *
- *   series     `{ id, calendarId, title }`
+ *   series     as `followSeries` takes it
  *   sentDays   the days that have a list on the server, to be emptied if they are called off
- *   problem    "denied" or "missing" when the series could not be read, or null
+ *   problem    "denied", "hidden" or "missing" when the series could not be read, or null
  */
 const useLinks = persistedStore('calendarLinks', { byUser: {} });
 const uploading = new Mutex();
@@ -40,26 +40,27 @@ const isCurrent = (link, group, userId) =>
 export function useCalendarLink(group) {
   const userId = useMe()?.id;
   const link = useLinks((state) => state.byUser[userId]?.[group.id]);
-  return isCurrent(link, group, userId) ? link : null;
+  return HAS_CALENDAR && isCurrent(link, group, userId) ? link : null;
 }
 
-async function upload(userId, groupId, { series, sentDays }) {
+async function upload(userId, groupId, link) {
   // An account that was deleted meanwhile must leave nothing behind.
   const note = (changes) =>
-    currentUserId() === userId && setLink(userId, groupId, { series, sentDays, ...changes });
+    currentUserId() === userId &&
+    setLink(userId, groupId, { ...linksOf(userId)[groupId], ...changes });
   if (!(await mayReadCalendar())) return note({ problem: 'denied' });
   const today = localDay(new Date());
-  const records = await readSeries(series, today, CALENDAR_DAYS);
-  if (!records) return note({ problem: 'missing' });
+  const { problem, series, records } = await readSeries(link.series, today, CALENDAR_DAYS);
+  if (problem) return note({ problem });
 
   const days = records.map(({ date }) => date);
-  const calledOff = sentDays.filter((day) => day >= today && !days.includes(day));
-  note({ problem: null, sentDays: [...days, ...calledOff] });
+  const calledOff = link.sentDays.filter((day) => day >= today && !days.includes(day));
+  note({ problem: null, series, sentDays: [...days, ...calledOff] });
   for (const record of [...records, ...calledOff.map((date) => ({ date, emails: [] }))]) {
     if (currentUserId() !== userId) return undefined;
     await putAttendance(groupId, record);
   }
-  note({ problem: null, sentDays: days });
+  note({ sentDays: days });
   return refreshAfterWrite(groupId);
 }
 
@@ -68,7 +69,7 @@ export const uploadCalendars = () =>
   uploading.runExclusive(async () => {
     const userId = currentUserId();
     const links = Object.entries(linksOf(userId)).filter(([, link]) => link);
-    if (links.length === 0) return;
+    if (!HAS_CALENDAR || links.length === 0) return;
     // Not the cached list: another admin may have changed the source while the app was away.
     const groups = await listGroups();
     for (const [groupId, link] of links) {

@@ -1,48 +1,83 @@
-import { Platform } from 'react-native';
+import { isIos, nativeError, permissionResponse } from './nativeModule';
 import { phone } from './phone';
 
-function allowedEvents() {
-  if (!phone.calendar.isAllowed) throw new Error('CALENDAR permission is required');
-  return phone.calendar.events;
+/** `phone.calendar` on a new phone. An event is its native fields, and `attendees`. */
+export const newCalendar = () => ({
+  isAllowed: false,
+  willAllow: true,
+  calendars: [{ id: '1', isVisible: true }],
+  events: [],
+});
+
+const fieldsOf = new WeakMap();
+
+/** A native class. Its fields are getters on its prototype, so copying an object gives nothing. */
+function sharedObjectClass(names) {
+  class SharedObject {
+    constructor(fields) {
+      fieldsOf.set(this, fields);
+    }
+  }
+  for (const name of names) {
+    Object.defineProperty(SharedObject.prototype, name, {
+      get() {
+        return fieldsOf.get(this)[name] ?? null;
+      },
+    });
+  }
+  return SharedObject;
 }
 
-const withoutAttendees = ({ attendees, ...event }) => event;
+function requirePermission() {
+  if (phone.calendar.isAllowed) return;
+  throw isIos
+    ? nativeError('ERR_MISSION_PERMISSIONS', 'CALENDAR permission is required')
+    : nativeError('ERR_CALENDAR_PERMISSION', 'Read permission not found');
+}
 
-/** Stands in for `expo-calendar/legacy`, over `phone.calendar`: `{ isAllowed, willAllow, events }`. */
+const ExpoCalendar = sharedObjectClass(isIos ? ['id'] : ['id', 'isVisible']);
+const ExpoCalendarAttendee = sharedObjectClass(['name', 'status', isIos ? 'url' : 'email']);
+const ExpoCalendarEvent = sharedObjectClass([
+  ...['id', 'calendarId', 'title', 'startDate', 'allDay', 'recurrenceRule', 'status'],
+  ...(isIos ? ['isDetached', 'organizer'] : ['originalId']),
+]);
+ExpoCalendarEvent.prototype.getAttendees = async function getAttendees() {
+  requirePermission();
+  return fieldsOf.get(this).attendees.map((attendee) => new ExpoCalendarAttendee(attendee));
+};
+
+const permission = () => permissionResponse(phone.calendar.isAllowed ? 'granted' : 'denied');
+
+/** The native half of expo-calendar, after its `CalendarNextModule` in Swift and in Kotlin. */
 export const calendarModule = {
-  AttendeeStatus: { DECLINED: 'declined' },
-  EntityTypes: { EVENT: 'event' },
-  EventStatus: { CANCELED: 'canceled' },
+  ExpoCalendar,
+  ExpoCalendarAttendee,
+  ExpoCalendarEvent,
+  ExpoCalendarReminder: sharedObjectClass(['id']),
 
-  getCalendarPermissionsAsync: async () => ({ granted: Boolean(phone.calendar.isAllowed) }),
-  async requestCalendarPermissionsAsync() {
+  getCalendarPermissions: async () => permission(),
+  async requestCalendarPermissions() {
     phone.calendar.isAllowed ||= phone.calendar.willAllow;
-    return { granted: phone.calendar.isAllowed };
+    return permission();
   },
 
-  async getCalendarsAsync(entityType) {
-    allowedEvents();
-    if (Platform.OS === 'ios' && entityType !== 'event') {
-      throw new Error('REMINDERS permission is required');
+  async getCalendars(entityType) {
+    requirePermission();
+    if (isIos && entityType !== 'event') {
+      throw nativeError('ERR_MISSION_PERMISSIONS', 'REMINDERS permission is required');
     }
-    return [{ id: '1' }];
+    return phone.calendar.calendars.map((calendar) => new ExpoCalendar(calendar));
   },
 
-  getEventsAsync: async (_calendarIds, from, to) =>
-    allowedEvents()
-      .filter(({ startDate }) => from <= new Date(startDate) && new Date(startDate) <= to)
-      .map(withoutAttendees),
-
-  async getEventAsync(id) {
-    const event = allowedEvents().find((each) => each.id === id);
-    if (!event) throw new Error(`Event with id ${id} could not be found`);
-    return withoutAttendees(event);
-  },
-
-  // Without `instanceStartDate` iOS answers for a series' first occurrence. Android always does.
-  async getAttendeesForEventAsync(id, { instanceStartDate } = {}) {
-    const start = Platform.OS === 'ios' && instanceStartDate;
-    const isWanted = (event) => event.id === id && (!start || event.startDate === start);
-    return allowedEvents().find(isWanted)?.attendees ?? [];
+  async listEvents(calendarIds, from, to) {
+    requirePermission();
+    const listed = phone.calendar.calendars
+      .filter(({ id, isVisible }) => calendarIds.includes(id) && (isIos || isVisible))
+      .map(({ id }) => id);
+    return phone.calendar.events
+      .filter(({ calendarId }) => listed.includes(calendarId))
+      .filter(({ startDate }) => from <= startDate && startDate <= to)
+      .sort((first, second) => first.startDate.localeCompare(second.startDate))
+      .map((event) => new ExpoCalendarEvent(event));
   },
 };

@@ -1,10 +1,30 @@
 // Stand-ins for the native modules that every screen needs. Tests of other modules mock their own.
-import { resetPhone } from './phone';
+import { calendarModule, newCalendar } from './calendar';
+import { phone, resetPhone } from './phone';
+import { imageManipulatorModule, imagePickerModule } from './pickers';
+import { trackingModule } from './tracking';
 
 // The app runs by the clock against a real server, so tests wait for it instead of using act().
 globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 
-beforeEach(resetPhone);
+beforeEach(() => {
+  resetPhone();
+  Object.assign(phone, {
+    calendar: newCalendar(),
+    clipboard: null,
+    picked: null,
+    images: new Map(),
+    tracking: { status: 'undetermined', answer: 'denied' },
+  });
+});
+
+// These replace only the native half, so each library's own JavaScript runs.
+Object.assign(globalThis.expo.modules, {
+  CalendarNext: calendarModule,
+  ExponentImagePicker: imagePickerModule,
+  ExpoImageManipulator: imageManipulatorModule,
+  ExpoTrackingTransparency: trackingModule,
+});
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
@@ -44,6 +64,13 @@ jest.mock('expo-network', () => {
     addNetworkStateListener: (listener) => subscribe('networkListeners', listener),
   };
 });
+
+jest.mock('expo-clipboard', () => ({
+  async setStringAsync(text) {
+    require('./phone').phone.clipboard = text;
+    return true;
+  },
+}));
 
 jest.mock('expo-linking', () => ({ createURL: (path) => `doublestennis:/${path}` }));
 jest.mock('expo-crypto', () => ({

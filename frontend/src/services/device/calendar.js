@@ -1,21 +1,26 @@
 import { addDays, localDay, utcDay } from '@doubles/rules';
+import { isRunningInExpoGo } from 'expo';
+// Not `expo-calendar/legacy`, whose Android half throws on an invitee with no name.
 import {
   AttendeeStatus,
   EntityTypes,
   EventStatus,
-  getAttendeesForEventAsync,
-  getCalendarPermissionsAsync,
-  getCalendarsAsync,
-  getEventAsync,
-  getEventsAsync,
-  requestCalendarPermissionsAsync,
-} from 'expo-calendar/legacy';
+  getCalendarPermissions,
+  getCalendars,
+  listEvents,
+  requestCalendarPermissions,
+} from 'expo-calendar';
 import { Platform } from 'react-native';
+import { followSeries } from './calendarSeries';
 
-export const HAS_CALENDAR = true;
+// Long enough to tell a series that has ended from one on a winter break.
+const LOOK_AHEAD_DAYS = 120;
 
-export const mayReadCalendar = async () => (await getCalendarPermissionsAsync()).granted;
-export const askToReadCalendar = async () => (await requestCalendarPermissionsAsync()).granted;
+/** Expo Go has only a stub of the library. */
+export const HAS_CALENDAR = !isRunningInExpoGo();
+
+export const mayReadCalendar = async () => (await getCalendarPermissions()).granted;
+export const askToReadCalendar = async () => (await requestCalendarPermissions()).granted;
 
 // Android starts an all-day event at midnight UTC, wherever the phone is.
 const dayOf = ({ startDate, allDay }) =>
@@ -23,38 +28,40 @@ const dayOf = ({ startDate, allDay }) =>
     ? utcDay(Date.parse(startDate))
     : localDay(new Date(startDate));
 
-const seriesIdOf = (event) => event.originalId ?? event.id;
+// A native event's fields are getters, which a spread would not copy.
+const plainEvent = (native) => ({
+  native,
+  seriesId: native.originalId ?? native.id,
+  calendarId: native.calendarId,
+  title: native.title || 'Untitled',
+  day: dayOf(native),
+  repeats: Boolean(native.recurrenceRule) && !native.isDetached,
+  isDetached: Boolean(native.isDetached || native.originalId),
+});
 
-// iOS may give an occurrence that was changed an id of its own, with no link to its series.
-const belongsTo = (series) => (event) =>
-  seriesIdOf(event) === series.id ||
-  (event.isDetached && event.calendarId === series.calendarId && event.title === series.title);
-
-/** The events on `dayCount` days from `firstDay`, earliest first, each with its `day`. */
-async function eventsFrom(firstDay, dayCount) {
-  const ids = (await getCalendarsAsync(EntityTypes.EVENT)).map(({ id }) => id);
-  if (ids.length === 0) return [];
+/** The events on `dayCount` days from `firstDay`, earliest first. */
+async function eventsFrom(calendars, firstDay, dayCount) {
+  if (calendars.length === 0) return [];
   const end = addDays(firstDay, dayCount);
-  // With a margin, since Android leaves out an event that crosses either end.
-  const events = await getEventsAsync(
-    ids,
+  // With a margin, since these are midnights in UTC.
+  const events = await listEvents(
+    calendars,
     new Date(addDays(firstDay, -1)),
-    new Date(addDays(end, 2)),
+    new Date(addDays(end, 1)),
   );
   return events
-    .map((event) => ({ ...event, day: dayOf(event) }))
-    .filter(({ day, status }) => firstDay <= day && day < end && status !== EventStatus.CANCELED)
-    .sort((a, b) => Date.parse(a.startDate) - Date.parse(b.startDate));
+    .filter(({ status }) => status !== EventStatus.CANCELED)
+    .map(plainEvent)
+    .filter(({ day }) => firstDay <= day && day < end);
 }
 
 /** The repeating events that fall on these days, as `{ id, calendarId, title, nextDay }`. */
 export async function listSeries(firstDay, dayCount) {
-  const events = await eventsFrom(firstDay, dayCount);
+  const events = await eventsFrom(await getCalendars(EntityTypes.EVENT), firstDay, dayCount);
   const byId = new Map();
-  for (const event of events.filter((each) => each.recurrenceRule || each.originalId)) {
-    const id = seriesIdOf(event);
-    const { calendarId, title, day } = event;
-    if (!byId.has(id)) byId.set(id, { id, calendarId, title: title || 'Untitled', nextDay: day });
+  for (const { seriesId: id, calendarId, title, day, repeats, native } of events) {
+    const isOfSeries = repeats || native.originalId;
+    if (isOfSeries && !byId.has(id)) byId.set(id, { id, calendarId, title, nextDay: day });
   }
   return [...byId.values()];
 }
@@ -62,9 +69,10 @@ export async function listSeries(firstDay, dayCount) {
 // Android gives an address, and iOS a mailto: link.
 const emailOf = ({ email, url }) => email || url?.match(/^mailto:(.+)/i)?.[1];
 
-async function emailsAt({ id, startDate, organizer }) {
-  const invited = await getAttendeesForEventAsync(id, { instanceStartDate: startDate });
+async function emailsAt(native) {
+  const invited = await native.getAttendees();
   // iOS may keep the organiser apart from the attendees.
+  const { organizer } = native;
   const isApart = organizer && !invited.some((each) => emailOf(each) === emailOf(organizer));
   return (isApart ? [organizer, ...invited] : invited)
     .filter(({ status }) => status !== AttendeeStatus.DECLINED)
@@ -72,18 +80,23 @@ async function emailsAt({ id, startDate, organizer }) {
     .filter(Boolean);
 }
 
-/** `[{ date, emails }]` for the days on which a series meets, or null if this phone has lost it. */
-export async function readSeries(series, firstDay, dayCount) {
-  const events = (await eventsFrom(firstDay, dayCount)).filter(belongsTo(series));
-  if (events.length === 0)
-    return getEventAsync(series.id).then(
-      () => [],
-      () => null,
-    );
+/**
+ * Gives `records`, which is `[{ date, emails }]` for the days on which a series meets, and the
+ * `series` to read next time. Or gives a `problem`: "hidden", or "missing" once it has no more dates.
+ */
+export async function readSeries(known, firstDay, dayCount) {
+  const calendars = await getCalendars(EntityTypes.EVENT);
+  // Android lists no events from a calendar that is unticked in the calendar app.
+  if (calendars.find(({ id }) => id === known.calendarId)?.isVisible === false) {
+    return { problem: 'hidden' };
+  }
+  const coming = await eventsFrom(calendars, firstDay, LOOK_AHEAD_DAYS);
+  const { series, events } = followSeries(known, coming);
+  if (events.length === 0) return { problem: 'missing' };
 
   const byDay = new Map();
-  for (const event of events) {
-    byDay.set(event.day, [...(byDay.get(event.day) ?? []), ...(await emailsAt(event))]);
+  for (const { day, native } of events.filter(({ day }) => day < addDays(firstDay, dayCount))) {
+    byDay.set(day, [...(byDay.get(day) ?? []), ...(await emailsAt(native))]);
   }
-  return [...byDay].map(([date, emails]) => ({ date, emails }));
+  return { series, records: [...byDay].map(([date, emails]) => ({ date, emails })) };
 }
