@@ -12,6 +12,7 @@ export * from './replay.js';
 export * from './limits.js';
 export * from './matchups.js';
 export * from './membership.js';
+export * from './nameList.js';
 export * from './names.js';
 export * from './nearNames.js';
 export * from './records.js';

@@ -7,7 +7,7 @@ import {
   rotateInviteCode,
   updateGroup,
 } from '../services/group/groups.service.js';
-import { findInvitedGroup, joinGroup } from '../services/group/invites.service.js';
+import { findInvitedGroup, invitationView, joinGroup } from '../services/group/invites.service.js';
 import { leaveGroup } from '../services/group/members.service.js';
 import { groupView, groupViewFor } from '../services/group/views.js';
 import { sendCreated, sendData } from '../utils/sendData.js';
@@ -32,8 +32,8 @@ export async function create(req, res) {
 }
 
 export async function preview(req, res) {
-  const { name, memberCount } = await invitedGroup(req, req.params.code);
-  sendData(res, { name, memberCount });
+  const group = await invitedGroup(req, req.params.code);
+  sendData(res, await invitationView(group, req.caller?.userId));
 }
 
 export async function join(req, res) {

@@ -15,9 +15,13 @@ export const Membership = defineModel('Membership', 'memberships', {
   // The invite code at the time of a removal, which does not let them back in.
   barredCode: nullable(String),
   guestName: nullable(String),
-  // Of the request that added a guest.
+  // Of the request, or the import, that added a guest.
   clientId: String,
-  // The member that a guest turned out to be.
+  importId: String,
+  // The member, or the other guest, that a guest turned out to be.
   linkedTo: nullable(String),
+  // The guest that a member says they are, and one that they were refused and have yet to hear of.
+  claimedGuestId: nullable(String),
+  declinedGuestId: nullable(String),
   coachQuestions: { type: Number, default: 0 },
 });

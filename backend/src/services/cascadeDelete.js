@@ -17,9 +17,6 @@ import { removeClipsOf } from './video/clipFiles.js';
 const BY_GROUP_ID = [Attendance, CoachMessage, Match, Membership, Season, Tournament];
 const BY_USER_ID = [AnalyticsEvent, CoachMessage, Login, ExerciseLog, VideoReview];
 
-/** Erasing years of records takes longer than an ordinary transaction may. */
-export const CASCADE_DELETE_MS = 55_000;
-
 export async function deleteGroupRecords(groupId, session) {
   for (const Model of BY_GROUP_ID) await Model.deleteMany({ groupId }, { session });
   await Group.deleteOne({ _id: groupId }, { session });

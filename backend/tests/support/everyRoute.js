@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { EXERCISES } from '@doubles/rules';
 import { signIn } from './people.js';
 import { addGuests, editBody, groupOfFour, joinAll, matchBody } from './groups.js';
@@ -16,6 +17,7 @@ export async function populatedGroup(server) {
   const tournament = await ann.post(`${path}/tournaments`, { name: 'Cup', teams });
   const plate = await ann.post(`${path}/tournaments`, { name: 'Plate', teams });
   const [slot] = (await ann.post(`${path}/tournaments/${plate.id}/start`)).matches;
+  await di.put(`${path}/players/${di.id}/claim`, { guestId: guestIds[8] });
   const [season] = await ann.get(`${path}/seasons`);
   const match = await record();
   const params = {
@@ -57,6 +59,14 @@ export const validInputs = ({ ann, bo, four, group, match, teams, params }) => (
   [`POST ${G}/guests`]: { displayName: 'Gil' },
   [`PATCH ${G}/guests/:guestId`]: { displayName: 'Hal', active: true },
   [`POST ${G}/guests/:guestId/link`]: { userId: bo.id },
+  [`POST ${G}/guests/batch`]: {
+    guests: [{ displayName: 'Ivy', allowNamesake: true }],
+    clientId: randomUUID(),
+  },
+  [`PUT ${G}/players/:playerId/claim`]: { guestId: params.guestId },
+  [`POST ${G}/claims/approve`]: {
+    claims: [{ playerId: params.playerId, guestId: params.guestId }],
+  },
   [`POST ${G}/matches`]: matchBody(four, '6-4 3-6 [10-8]', {
     seasonId: params.seasonId,
     tournamentMatchId: null,

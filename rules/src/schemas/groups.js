@@ -1,10 +1,12 @@
 import { LIMITS } from '../limits.js';
+import { tidyName } from '../names.js';
 import {
   choiceField,
   clientIdField,
   dayField,
   flagField,
   idField,
+  listField,
   nameField,
   recordOf,
   textField,
@@ -33,11 +35,57 @@ export const roleInput = recordOf({
   role: choiceField(['member', 'admin'], 'A role is either “member” or “admin”.'),
 });
 
-export const guestInput = recordOf({ displayName: guestName, clientId: clientIdField.optional() });
+export const guestInput = recordOf({
+  displayName: guestName,
+  clientId: clientIdField.optional(),
+  askIfNamesake: flagField('Say true or false to being asked about a namesake.').optional(),
+});
+
+/** Whether a name has the length that a guest's needs, once it is tidied. */
+export const isGuestName = (text) => guestName.isValidSync(tidyName(text), { strict: true });
+
+export const GUEST_NAME_TEXT = `A name needs ${LIMITS.personName.min} to ${LIMITS.personName.max} characters.`;
+export const GUEST_LIST_TEXT = `A list can have 1 to ${LIMITS.playersPerGroup} names.`;
+
+const ONE_TO_A_GROUPFUL = { min: 1, max: LIMITS.playersPerGroup };
+
+export const guestListInput = recordOf({
+  guests: listField(
+    recordOf({
+      displayName: textField(GUEST_NAME_TEXT, isGuestName),
+      allowNamesake: flagField('Say true or false to adding a namesake.').optional(),
+    }),
+    ONE_TO_A_GROUPFUL,
+    GUEST_LIST_TEXT,
+  ),
+  clientId: clientIdField,
+});
 
 export const guestChangeInput = recordOf({
   displayName: guestName.optional(),
   active: flagField('A guest is either active or retired.').optional(),
 });
 
-export const guestLinkInput = recordOf({ userId: idField('Choose the member to link to.') });
+export const guestLinkInput = recordOf({
+  userId: idField('Choose the member, or the other guest, to link to.'),
+});
+
+const guestId = idField('Choose one of the group’s guests.');
+
+export const claimInput = recordOf({ guestId });
+
+export const approvalInput = recordOf({
+  claims: listField(
+    recordOf({ guestId, playerId: idField('Choose the member who made the claim.') }),
+    ONE_TO_A_GROUPFUL,
+    'Choose the claims to approve.',
+    (list) =>
+      list.test(
+        'one-each',
+        'Two members claim the same guest. Approve one of them.',
+        (claims) =>
+          !Array.isArray(claims) ||
+          new Set(claims.map((claim) => claim?.guestId)).size === claims.length,
+      ),
+  ),
+});

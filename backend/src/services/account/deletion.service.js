@@ -1,6 +1,6 @@
-import { FORMER_PLAYER } from '@doubles/rules';
 import { Membership } from '../../models/membership.model.js';
 import { deleteAccountFiles, deleteAccountRecords } from '../cascadeDelete.js';
+import { eraseLinkedNames } from '../group/links.service.js';
 import { withdrawFromGroup } from '../group/members.service.js';
 import { markSetupChanged } from '../scorebook/writes.js';
 import { changeAccount } from './lock.js';
@@ -12,11 +12,7 @@ const eraseIfWithdrawn = (userId) =>
     if (memberships.some((membership) => membership.active)) return null;
     const groupIds = memberships.map((membership) => membership.groupId);
     await markSetupChanged(groupIds, session);
-    await Membership.updateMany(
-      { groupId: { $in: groupIds }, linkedTo: userId },
-      { guestName: FORMER_PLAYER },
-      { session },
-    );
+    await eraseLinkedNames(groupIds, userId, session);
     await deleteAccountRecords(userId, session);
     return user;
   });

@@ -6,7 +6,7 @@ import { Season } from '../../models/season.model.js';
 import { conflict } from '../../utils/HttpError.js';
 import { batchLoader } from '../../utils/batchLoader.js';
 import { changeAccount } from '../account/lock.js';
-import { CASCADE_DELETE_MS, deleteGroupRecords } from '../cascadeDelete.js';
+import { deleteGroupRecords } from '../cascadeDelete.js';
 import { createOnce } from '../createOnce.js';
 import { roleIn } from '../scorebook/access.js';
 import { latestScorebook } from '../scorebook/cache.js';
@@ -78,5 +78,5 @@ export async function deleteGroup(access) {
     await deleteGroupRecords(access.groupId, session);
     return DELETED;
   };
-  await changeGroup(access, erase, CASCADE_DELETE_MS);
+  await changeGroup(access, erase);
 }

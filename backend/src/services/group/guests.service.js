@@ -1,73 +1,116 @@
-import { sideOf } from '@doubles/rules';
+import { nameKey, sideOf, tidyName } from '@doubles/rules';
+import { Match } from '../../models/match.model.js';
 import { Membership } from '../../models/membership.model.js';
-import { conflict, invalid, notFound } from '../../utils/HttpError.js';
-import { UNCHANGED, changeGroup, createInGroup } from '../scorebook/writes.js';
-import { checkRoomInGroup, deactivate, insertGuests, updatePlayer } from './memberships.js';
+import { conflict, notFound } from '../../utils/HttpError.js';
+import { UNCHANGED, changeGroup, changesNothing, createInGroup } from '../scorebook/writes.js';
+import {
+  checkRoomInGroup,
+  deactivate,
+  deleteGuests,
+  insertGuests,
+  listedPlayer,
+  updatePlayer,
+} from './memberships.js';
 import { playerView } from './views.js';
 
-function guestIn(scorebook, guestId) {
-  const guest = scorebook.roster.entry(guestId);
-  if (!guest?.guest) throw notFound();
+function listedGuest(scorebook, guestId) {
+  const guest = listedPlayer(scorebook, guestId);
+  if (!guest.guest) throw notFound();
   return guest;
 }
 
-/** Changes a guest, and gives the player that their id then stands for. */
-async function changeGuest(access, guestId, change) {
-  const scorebook = await changeGroup(access, (write) =>
-    change(write, guestIn(write.scorebook, guestId)),
-  );
-  return playerView(scorebook, guestId);
+// The name that someone had as a guest is still theirs.
+const everyoneIn = ({ roster }) => [...roster.players, ...roster.linkedGuests];
+
+function checkNameIsNew(scorebook, displayName) {
+  const key = nameKey(displayName);
+  const namesakes = everyoneIn(scorebook)
+    .filter((player) => nameKey(player.displayName) === key)
+    .map(({ id }) => scorebook.roster.find(id));
+  if (namesakes.length === 0) return;
+  const { id } = namesakes.find(({ active }) => active) ?? namesakes[0];
+  throw conflict('NAME_IN_USE', `This group has someone called ${displayName} already.`, {
+    player: playerView(scorebook, id),
+  });
 }
 
 /** Gives `{ player, created }`. */
-export async function addGuest(access, { displayName, clientId }) {
-  const insert = async (write) =>
-    (await insertGuests(write, [{ guestName: displayName, clientId }]))[0];
+export async function addGuest(access, { displayName, clientId, askIfNamesake }) {
+  const insert = async (write) => {
+    if (askIfNamesake) checkNameIsNew(write.scorebook, displayName);
+    const [guest] = await insertGuests(write, [{ guestName: displayName, clientId }]);
+    return guest;
+  };
   const { scorebook, record, created } = await createInGroup(access, Membership, clientId, insert);
   return { player: playerView(scorebook, record.playerId), created };
 }
 
-export const editGuest = (access, guestId, { displayName, active }) =>
-  changeGuest(access, guestId, async (write, guest) => {
-    if (guest.linkedTo) throw notFound();
-    if (displayName) await updatePlayer(write, guestId, { guestName: displayName });
-    if (active === false && guest.active) await deactivate(write, guest);
-    if (active && !guest.active) {
-      checkRoomInGroup(write.scorebook);
-      await updatePlayer(write, guestId, { active: true, leftOn: null });
-    }
-  });
-
-function checkNeverTogether({ results, tournaments, roster }, guestId, userId) {
-  const refuse = (where) =>
-    conflict(
-      'PLAYED_TOGETHER',
-      `These two are in the same ${where}, so they can’t be one person. Choose another member, or correct that ${where} first.`,
-    );
-  if (results.some((result) => sideOf(result, guestId) && sideOf(result, userId))) {
-    throw refuse('match');
+/** Leaves out names that are in use, so two people who paste one list add it once. */
+function newNamesAmong(scorebook, guests) {
+  const taken = new Set(everyoneIn(scorebook).map((player) => nameKey(player.displayName)));
+  const names = [];
+  for (const { displayName, allowNamesake } of guests) {
+    const key = nameKey(displayName);
+    if (allowNamesake || !taken.has(key)) names.push(tidyName(displayName));
+    taken.add(key);
   }
-  for (const { teams } of tournaments) {
-    const entered = teams.flat().map(roster.resolve);
-    if (entered.includes(guestId) && entered.includes(userId)) throw refuse('tournament');
-  }
+  return names;
 }
 
-export const linkGuest = (access, guestId, { userId }) =>
-  changeGuest(access, guestId, (write, guest) => {
-    if (guest.linkedTo === userId) return UNCHANGED;
-    if (guest.linkedTo) throw notFound();
-    const member = write.scorebook.roster.entry(userId);
-    if (!member?.active || member.guest) {
-      throw invalid('userId', 'Choose a current member of this group.');
-    }
-    checkNeverTogether(write.scorebook, guestId, userId);
-    return updatePlayer(write, guestId, { linkedTo: userId });
+/** Adds a list of guests, all or none. Gives `{ players, created }`. */
+export async function addGuestList(access, { guests, clientId }) {
+  const addedTo = (scorebook) =>
+    everyoneIn(scorebook).filter((player) => player.clientId === clientId);
+  let created;
+  const scorebook = await changeGroup(access, (write) => {
+    const names = newNamesAmong(write.scorebook, guests);
+    created = names.length > 0 && addedTo(write.scorebook).length === 0;
+    const memberships = names.map((guestName) => ({ guestName, clientId }));
+    return created ? insertGuests(write, memberships) : UNCHANGED;
   });
+  return { players: addedTo(scorebook).map(({ id }) => playerView(scorebook, id)), created };
+}
 
-export const unlinkGuest = (access, guestId) =>
-  changeGuest(access, guestId, (write, guest) => {
-    if (!guest.linkedTo) return UNCHANGED;
-    if (guest.active) checkRoomInGroup(write.scorebook);
-    return updatePlayer(write, guestId, { linkedTo: null });
+export async function editGuest(access, guestId, changes) {
+  const scorebook = await changeGroup(access, async (write) => {
+    const guest = listedGuest(write.scorebook, guestId);
+    if (changesNothing(guest, changes)) return UNCHANGED;
+    const { displayName = guest.displayName, active = guest.active } = changes;
+    if (guest.active && !active) await deactivate(write, guest);
+    if (!guest.active && active) checkRoomInGroup(write.scorebook);
+    return updatePlayer(write, guestId, {
+      guestName: displayName,
+      ...(active && { active, leftOn: null }),
+    });
+  });
+  return playerView(scorebook, guestId);
+}
+
+/** Where the scorebook names a guest, if it does anywhere. */
+async function pastOf({ scorebook, session }, guestId) {
+  const { group, roster, results, tournaments } = scorebook;
+  if (results.some((result) => sideOf(result, guestId))) return 'a match';
+  const ids = [guestId, ...roster.linkedTo(guestId).map(({ id }) => id)];
+  if (tournaments.some(({ teams }) => teams.flat().some((id) => ids.includes(id)))) {
+    return 'a tournament';
+  }
+  const deleted = await Match.exists({
+    groupId: group._id,
+    deletedAt: { $type: 'date' },
+    $or: [{ teamA: { $in: ids } }, { teamB: { $in: ids } }],
+  }).session(session);
+  return deleted && 'a deleted match, which could be restored';
+}
+
+export const deleteGuest = (access, guestId) =>
+  changeGroup(access, async (write) => {
+    const { displayName } = listedGuest(write.scorebook, guestId);
+    const past = await pastOf(write, guestId);
+    if (past) {
+      throw conflict(
+        'GUEST_HAS_MATCHES',
+        `${displayName} is in ${past}. Retire this guest instead, or merge them with another.`,
+      );
+    }
+    return deleteGuests(write, [guestId]);
   });

@@ -1,7 +1,7 @@
-import { conflict, invalid, notFound } from '../../utils/HttpError.js';
-import { CASCADE_DELETE_MS, deleteGroupRecords } from '../cascadeDelete.js';
+import { conflict, invalid } from '../../utils/HttpError.js';
+import { deleteGroupRecords } from '../cascadeDelete.js';
 import { UNCHANGED, changeGroupWithoutRoleCheck, changeGroup } from '../scorebook/writes.js';
-import { activeMembers, deactivate, updatePlayer } from './memberships.js';
+import { activeMembers, deactivate, listedPlayer, updatePlayer } from './memberships.js';
 
 const othersThan = (scorebook, playerId) =>
   activeMembers(scorebook).filter(({ id }) => id !== playerId);
@@ -16,13 +16,6 @@ function checkAnAdminRemains(scorebook, playerId) {
       ? 'A group needs an admin. Make another member an admin first.'
       : 'You are this group’s only member. Invite someone and make them an admin, or delete the group.',
   );
-}
-
-// A linked guest's id is not followed here, so a stale screen can't act on the member by mistake.
-function listedPlayer(scorebook, playerId) {
-  const player = scorebook.roster.entry(playerId);
-  if (!player || player.linkedTo) throw notFound();
-  return player;
 }
 
 export const setRole = (access, playerId, role) =>
@@ -41,10 +34,11 @@ export const removePlayer = (access, playerId) =>
     const { scorebook } = write;
     const player = listedPlayer(scorebook, playerId);
     checkAnAdminRemains(scorebook, playerId);
+    const barredCode = scorebook.group.inviteCode;
+    const mustBar = !player.guest && playerId !== access.userId && player.barredCode !== barredCode;
+    if (!player.active && !mustBar) return UNCHANGED;
     if (player.active) await deactivate(write, player);
-    if (!player.guest && playerId !== access.userId) {
-      await updatePlayer(write, playerId, { barredCode: scorebook.group.inviteCode });
-    }
+    return mustBar && updatePlayer(write, playerId, { barredCode });
   });
 
 export const leaveGroup = (access) => removePlayer(access, access.userId);
@@ -62,5 +56,5 @@ export async function withdrawFromGroup(groupId, userId) {
     }
     return deactivate(write, player);
   };
-  await changeGroupWithoutRoleCheck(groupId, withdraw, CASCADE_DELETE_MS);
+  await changeGroupWithoutRoleCheck(groupId, withdraw);
 }

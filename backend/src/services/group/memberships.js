@@ -2,10 +2,19 @@ import { LIMITS, utcDay } from '@doubles/rules';
 import { newId } from '../../models/define.js';
 import { Group } from '../../models/group.model.js';
 import { Membership } from '../../models/membership.model.js';
-import { conflict } from '../../utils/HttpError.js';
+import { conflict, notFound } from '../../utils/HttpError.js';
+
+export const NO_CLAIM = { claimedGuestId: null, declinedGuestId: null };
 
 export const activeMembers = (scorebook) =>
   scorebook.roster.players.filter((player) => player.active && !player.guest);
+
+// A linked guest's id is not followed here, so a stale screen can't act on the member by mistake.
+export function listedPlayer({ roster }, playerId) {
+  const player = roster.entry(playerId);
+  if (!player || player.linkedTo) throw notFound();
+  return player;
+}
 
 export const updatePlayer = ({ scorebook, session }, playerId, changes) =>
   Membership.updateOne({ groupId: scorebook.group._id, playerId }, changes, { session });
@@ -72,6 +81,7 @@ export async function deactivate(write, player) {
     active: false,
     role: 'member',
     leftOn: utcDay(Date.now()),
+    ...NO_CLAIM,
   });
   if (!player.guest) await countMembers(write.scorebook.group._id, -1, write.session);
 }
@@ -86,4 +96,23 @@ export async function insertGuests({ scorebook, revision, session }, guests) {
   const common = { groupId: scorebook.group._id, order: revision };
   const memberships = guests.map((guest) => ({ ...common, playerId: newId(), ...guest }));
   return Membership.insertMany(memberships, { session });
+}
+
+/** Declines every claim on these guests, who are about to leave the list of players. */
+export const declineClaimsOn = ({ scorebook, session }, guestIds) =>
+  Membership.updateMany(
+    { groupId: scorebook.group._id, claimedGuestId: { $in: guestIds } },
+    [{ $set: { declinedGuestId: '$claimedGuestId', claimedGuestId: null } }],
+    { session, updatePipeline: true },
+  );
+
+/** Erases listed guests whom no match or tournament names, with any who were merged into them. */
+export async function deleteGuests(write, guestIds) {
+  const { group, roster } = write.scorebook;
+  const mergedIds = guestIds.flatMap((id) => roster.linkedTo(id)).map(({ id }) => id);
+  await declineClaimsOn(write, guestIds);
+  await Membership.deleteMany(
+    { groupId: group._id, playerId: { $in: [...guestIds, ...mergedIds] } },
+    { session: write.session },
+  );
 }

@@ -36,12 +36,18 @@ export function playerView({ roster, results }, playerId) {
     active: player.active,
     guest: player.guest,
     joinedAt: player.joinedAt,
+    activeSince: player.activeSince,
     leftOn: player.leftOn,
     lastPlayedOn: appearances?.lastPlayedOn ?? null,
     matchCount: appearances?.matchCount ?? 0,
-    linkedGuests: roster.linkedGuests
-      .filter((guest) => guest.linkedTo === player.id)
-      .map(({ id, displayName }) => ({ id, displayName })),
+    ratedCount: appearances?.ratedCount ?? 0,
+    linkedGuests: roster.linkedTo(player.id).map(({ id, displayName, linkedTo }) => ({
+      id,
+      displayName,
+      ...(linkedTo !== player.id && { via: linkedTo }),
+    })),
+    claimedGuestId: player.claimedGuestId ?? null,
+    declinedGuestId: player.declinedGuestId ?? null,
   };
 }
 

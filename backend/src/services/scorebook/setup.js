@@ -1,4 +1,5 @@
 import { FORMER_PLAYER } from '@doubles/rules';
+import groupBy from 'lodash/groupBy.js';
 import { Membership } from '../../models/membership.model.js';
 import { Season } from '../../models/season.model.js';
 import { Tournament } from '../../models/tournament.model.js';
@@ -22,22 +23,40 @@ async function loadPlayers(groupId) {
   }));
 }
 
+/** A Map from each id to the player at the end of its chain of links. No link is walked twice. */
+function chainEnds(byId) {
+  const ends = new Map();
+  for (let player of byId.values()) {
+    const chain = [];
+    while (player.linkedTo && !ends.has(player.id)) {
+      chain.push(player);
+      player = byId.get(player.linkedTo);
+    }
+    const end = ends.get(player.id) ?? player;
+    for (const { id } of [...chain, player]) ends.set(id, end);
+  }
+  return ends;
+}
+
 function rosterOf(everyone) {
   const byId = new Map(everyone.map((player) => [player.id, player]));
+  const ends = chainEnds(byId);
+  const resolve = (id) => ends.get(id)?.id ?? id;
   const linkedGuests = everyone.filter((player) => player.linkedTo);
-  const entry = (id) => byId.get(id);
-  const find = (id) => entry(entry(id)?.linkedTo ?? id);
+  const guestsBehind = groupBy(linkedGuests, ({ id }) => resolve(id));
   return {
     /** Those who are listed, in first-join order. A linked guest is not among them. */
     players: everyone.filter((player) => !player.linkedTo),
     linkedGuests,
+    /** The guests whose links end at a listed player. */
+    linkedTo: (id) => guestsBehind[id] ?? [],
     /** Equal for two rosters that resolve every id alike. */
-    links: linkedGuests.map((guest) => guest.id + guest.linkedTo).join(),
+    links: linkedGuests.map(({ id }) => id + resolve(id)).join(),
     /** The member or guest with exactly this id. */
-    entry,
-    /** The player that an id stands for, following a guest's link. */
-    find,
-    resolve: (id) => find(id)?.id ?? id,
+    entry: (id) => byId.get(id),
+    /** The player that an id stands for, following guests' links. */
+    find: (id) => ends.get(id),
+    resolve,
   };
 }
 
