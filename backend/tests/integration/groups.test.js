@@ -50,7 +50,8 @@ describe('creating and joining', () => {
     const answers = [];
     for (const text of [typed, group.inviteUrl, invitationMessage(group)]) {
       const preview = await server.visitor.get(`/invites/${encodeURIComponent(text)}`);
-      expect(preview).toEqual({ name: 'Monday Group', memberCount: answers.length > 0 ? 2 : 1 });
+      const count = answers.length > 0 ? 2 : 1;
+      expect(preview).toEqual({ name: 'Monday Group', memberCount: count, playerCount: count });
       answers.push((await join(bo, text)).data);
     }
     expect(answers.map(({ alreadyMember }) => alreadyMember)).toEqual([false, true, true]);
