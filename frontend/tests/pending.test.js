@@ -107,7 +107,7 @@ describe('when the reply is lost after the server has saved', () => {
     loseRepliesTo('post');
     await queueAndSettle(app, first);
     loseRepliesTo('delete');
-    await app.discardMatch(first.clientId);
+    await app.discardPending(first.clientId);
     await app.sendPending();
 
     await regainSignal(app);
@@ -128,7 +128,7 @@ describe('when the reply is lost after the server has saved', () => {
     expect(app.pending()).toMatchObject([{ refusal: { code: 'MATCH_CHANGED' } }]);
     expect(await saved()).toEqual([4]);
 
-    await app.resendMatch(first.clientId);
+    await app.resendPending(first.clientId);
     await app.sendPending();
     expect(await saved()).toEqual([2]);
   });

@@ -2,6 +2,7 @@ export * from './analytics.js';
 export * from './brackets.js';
 export * from './clips.js';
 export * from './coach.js';
+export * from './corrections.js';
 export * from './dates.js';
 export * from './days.js';
 export * from './duplicates.js';

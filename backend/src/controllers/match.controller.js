@@ -30,5 +30,5 @@ export async function remove(req, res) {
 }
 
 export async function restore(req, res) {
-  sendData(res, await restoreMatch(req.access, req.params.matchId));
+  sendData(res, await restoreMatch(req.access, req.params.matchId, req.input));
 }

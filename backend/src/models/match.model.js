@@ -15,6 +15,9 @@ export const Match = defineModel('Match', 'matches', {
   sets: [Object],
   seasonId: nullable(String),
   tournamentMatchId: nullable(String),
+  // The suggested court, or the import, that the match came from. Absent from most.
+  courtId: String,
+  importId: String,
   recordedBy: required(String),
   createdAt: required(Date),
   updatedAt: required(Date),

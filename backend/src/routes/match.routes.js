@@ -1,4 +1,4 @@
-import { matchEditInput, matchListInput, newMatchInput } from '@doubles/rules';
+import { matchEditInput, matchListInput, matchRestoreInput, newMatchInput } from '@doubles/rules';
 import * as match from '../controllers/match.controller.js';
 import { groupMember } from '../middleware/guards.js';
 import { route } from './route.js';
@@ -14,5 +14,5 @@ export default [
   // The service narrows these to the match's recorder and admins.
   route(`PUT ${GROUP}/matches/:matchId`, groupMember, match.edit, { body: matchEditInput }),
   route(`DELETE ${GROUP}/matches/:matchId`, groupMember, match.remove),
-  route(`POST ${GROUP}/matches/:matchId/restore`, groupMember, match.restore),
+  route(`POST ${GROUP}/matches/:matchId/restore`, groupMember, match.restore, { body: matchRestoreInput }),
 ];

@@ -186,8 +186,30 @@ describe('reading', () => {
       ],
     });
     expect(await cy.get(`${path}/head-to-head?playerA=${bo.id}&playerB=${ann.id}`)).toEqual({
-      opponents: { played: 1, won: 1, lost: 0, matches: [lost] },
-      partners: { played: 2, won: 1, lost: 0, matches: [split, won] },
+      opponents: {
+        matchCount: 1,
+        played: 1,
+        won: 1,
+        lost: 0,
+        setsWon: 1,
+        setsLost: 0,
+        gamesWon: 6,
+        gamesLost: 2,
+        matches: [lost],
+        nextCursor: null,
+      },
+      partners: {
+        matchCount: 2,
+        played: 2,
+        won: 1,
+        lost: 0,
+        setsWon: 2,
+        setsLost: 1,
+        gamesWon: 15,
+        gamesLost: 12,
+        matches: [split, won],
+        nextCursor: null,
+      },
     });
     const self = cy.attempt.get(`${path}/head-to-head?playerA=${bo.id}&playerB=${bo.id}`);
     expect(await verdictOf(self)).toBe('400 INVALID_INPUT');

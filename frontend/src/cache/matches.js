@@ -1,3 +1,4 @@
+import { newestFirst } from '../utils/pendingMatches';
 import { refreshAfterWrite } from './groups';
 import { cacheKeys, queryClient } from './queryClient';
 
@@ -5,9 +6,6 @@ export const matchListKey = (groupId, { playerId, seasonId } = {}) =>
   cacheKeys.group(groupId, 'matches', playerId ?? null, seasonId ?? null);
 
 export const matchKey = (groupId, matchId) => cacheKeys.group(groupId, 'match', matchId);
-
-const newestFirst = (a, b) =>
-  b.playedOn.localeCompare(a.playedOn) || b.createdAt.localeCompare(a.createdAt);
 
 /** A match as some cached list has it, so that its own screen opens at once and offline. */
 export function findListedMatch(groupId, matchId) {
@@ -32,10 +30,15 @@ function withMatch(list, match) {
   return { ...list, pages };
 }
 
-/** Shows the server's answer to a write at once, then refetches all that it may have moved. */
-export function cacheSavedMatch(match) {
+/** Shows a match as the server has just given it. */
+export function cacheMatch(match) {
   const { groupId } = match;
   if (!match.deleted) queryClient.setQueryData(matchKey(groupId, match.id), match);
   queryClient.setQueryData(matchListKey(groupId), (list) => list && withMatch(list, match));
-  refreshAfterWrite(groupId);
+}
+
+/** Shows the server's answer to a write at once, then refetches all that it may have moved. */
+export function cacheSavedMatch(match) {
+  cacheMatch(match);
+  refreshAfterWrite(match.groupId);
 }

@@ -1,26 +1,41 @@
-import { matchWinner, seasonCovers } from '@doubles/rules';
+import { matchWinner } from '@doubles/rules';
+import { guestsAwaitedBy, withSavedGuests } from './pendingGuests';
 
-/** A queue item in the shape of a match, with `waiting` set to "pending" or "held". */
-export const asMatch = (item) => ({
-  ...item.entry,
+export const newestFirst = (a, b) =>
+  b.playedOn.localeCompare(a.playedOn) || b.createdAt.localeCompare(a.createdAt);
+
+/**
+ * A pending item in the shape of a match. `waiting` is "held" if it, or one of its guests among
+ * `items`, needs the recorder's attention, and otherwise "pending".
+ */
+export const asMatch = (item, items = []) => ({
+  ...withSavedGuests(item.entry, items),
   id: item.clientId,
   clientId: item.clientId,
   winner: matchWinner(item.entry.sets),
   recordedBy: item.userId,
   ratingChanges: [],
-  waiting: item.refusal ? 'held' : 'pending',
+  waiting: [item, ...guestsAwaitedBy(item, items)].some(({ refusal }) => refusal)
+    ? 'held'
+    : 'pending',
 });
 
-/** Puts this device's waiting matches above the saved ones, and hides any saved copy of them. */
-export function mergePending(saved, items, { groupId, playerId, season }) {
-  const pending = items.filter((item) => item.groupId === groupId && !item.deliveredAt);
+/**
+ * Puts each of a group's pending matches that `fits` at the head of its day among the saved ones,
+ * and hides any saved copy of it.
+ */
+export function mergePending(saved, items, groupId, fits) {
+  const pending = items.filter(
+    (item) => item.kind === 'match' && item.groupId === groupId && !item.deliveredAt,
+  );
   if (pending.length === 0) return saved;
 
-  const waiting = pending
-    .filter((item) => !item.discarded)
-    .map(asMatch)
-    .filter((match) => !playerId || [...match.teamA, ...match.teamB].includes(playerId))
-    .filter((match) => !season || seasonCovers(season, match.playedOn));
+  const shown = pending
+    .filter((item) => !item.discarded && !item.sameAs)
+    .map((item) => asMatch(item, items))
+    .filter(fits);
   const clientIds = new Set(pending.map((item) => item.clientId));
-  return [...waiting.reverse(), ...saved.filter((match) => !clientIds.has(match.clientId))];
+  return [...shown.reverse(), ...saved.filter((match) => !clientIds.has(match.clientId))].sort(
+    (a, b) => b.playedOn.localeCompare(a.playedOn),
+  );
 }

@@ -55,6 +55,8 @@ const playedOn = dayField('The date').test(
 export const lineUpProblem = (teamA, teamB) =>
   new Set([...teamA, ...teamB]).size === 4 ? null : FOUR_PLAYERS;
 
+const allowDuplicate = flagField('The allowDuplicate flag is true or false.').optional();
+
 const matchRecord = (fields) =>
   recordOf({
     playedOn,
@@ -66,6 +68,8 @@ const matchRecord = (fields) =>
       `A match has 1 to ${LIMITS.setsPerMatch} sets.`,
     ),
     seasonId: idField('Choose one of this group’s seasons.').notRequired(),
+    tournamentMatchId: idField('Choose one of this group’s tournament rounds.').notRequired(),
+    allowDuplicate,
     ...fields,
   }).test('four-players', (match, { createError }) => {
     const isPair = (value) => Array.isArray(value) && value.length === 2;
@@ -76,10 +80,11 @@ const matchRecord = (fields) =>
 
 export const newMatchInput = matchRecord({
   clientId: clientIdField,
-  tournamentMatchId: idField('Choose one of this group’s tournament rounds.').notRequired(),
-  allowDuplicate: flagField('The allowDuplicate flag is true or false.').optional(),
+  courtId: idField('Choose one of the day’s courts.').notRequired(),
 });
 
 export const matchEditInput = matchRecord({
   version: wholeNumberField(0, Number.MAX_SAFE_INTEGER, 'An edit needs the match’s version.'),
 });
+
+export const matchRestoreInput = recordOf({ allowDuplicate }).optional();

@@ -1,9 +1,9 @@
-import { SEASON_CLOSED_TEXT, couldHavePlayed, lineUpProblem, seasonCovers } from '@doubles/rules';
-import { conflict, invalid } from '../../utils/HttpError.js';
+import { couldHavePlayed, lineUpProblem, seasonCovers } from '@doubles/rules';
+import { newId } from '../../models/define.js';
+import { invalid } from '../../utils/HttpError.js';
+import { entrantIds } from '../tournament/slotChecks.js';
 
 // A match's "content" is what an edit replaces: its date, teams, sets and season.
-
-export const seasonClosed = () => conflict('SEASON_CLOSED', SEASON_CLOSED_TEXT);
 
 export const playerIdsOf = ({ teamA, teamB }) => [...teamA, ...teamB];
 
@@ -27,6 +27,40 @@ export function contentOf(input, { resolve }, storedIds = []) {
   };
 }
 
+/** The document that stores a new match, as accepted at `revision`. */
+export function newMatch({ scorebook, revision, userId }, input) {
+  const { clientId, tournamentMatchId = null, courtId, importId } = input;
+  const now = new Date();
+  return {
+    _id: newId(),
+    groupId: scorebook.group._id,
+    clientId,
+    order: revision,
+    revision,
+    version: 1,
+    ...contentOf(input, scorebook.roster, entrantIds(scorebook, tournamentMatchId)),
+    tournamentMatchId,
+    ...(courtId && { courtId }),
+    ...(importId && { importId }),
+    recordedBy: userId,
+    createdAt: now,
+    updatedAt: now,
+    deletedAt: null,
+    deletedBy: null,
+    history: [],
+  };
+}
+
+/** Names the link that has made one person of two of these players, if there is one. */
+function linkProblem({ entry, find, resolve }, ids) {
+  const isTwice = (id) => ids.some((other) => other !== id && resolve(other) === resolve(id));
+  const guestId = ids.find((id) => resolve(id) !== id && isTwice(id));
+  if (!guestId) return null;
+  const player = find(guestId);
+  const link = player.guest ? 'merged with the guest' : 'linked to the member';
+  return `The guest ${entry(guestId).displayName} has been ${link} ${player.displayName}, so this match has one person in it twice. If they are two people, an admin can undo that in Group settings.`;
+}
+
 /** Those in `alreadyIn` need not still be in the group, so old matches stay editable. */
 export function checkPlayers({ roster }, content, alreadyIn = []) {
   for (const field of ['teamA', 'teamB']) {
@@ -41,10 +75,8 @@ export function checkPlayers({ roster }, content, alreadyIn = []) {
       }
     }
   }
-  const problem = lineUpProblem(
-    content.teamA.map(roster.resolve),
-    content.teamB.map(roster.resolve),
-  );
+  const problem =
+    linkProblem(roster, playerIdsOf(content)) ?? lineUpProblem(content.teamA, content.teamB);
   if (problem) throw invalid('teamB', problem);
 }
 

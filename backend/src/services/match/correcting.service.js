@@ -1,58 +1,59 @@
-import { isInClosedSeason, mayCorrectMatch } from '@doubles/rules';
+import { correctionRefusal } from '@doubles/rules';
 import { Match } from '../../models/match.model.js';
 import { conflict, notAllowed, notFound } from '../../utils/HttpError.js';
 import { resultOf } from '../scorebook/results.js';
-import { UNCHANGED, changeMatch } from '../scorebook/writes.js';
-import { checkSlotChange } from '../tournament/slotChecks.js';
-import { checkPlayers, checkSeasonFits, contentOf, playerIdsOf, seasonClosed } from './content.js';
-import { matchView } from './views.js';
+import { UNCHANGED, changeMatch, changesNothing } from '../scorebook/writes.js';
+import { checkSlotChange, entrantIds, slotOnRestore } from '../tournament/slotChecks.js';
+import { checkPlayers, checkSeasonFits, contentOf, playerIdsOf } from './content.js';
+import { checkNotDuplicate, fingerprintIn } from './duplicates.js';
+import { matchView, ownershipOf } from './views.js';
 
 const HISTORY_KEPT = 200;
 
-function checkCorrection({ scorebook, role }, before, after) {
-  if (
-    role !== 'admin' &&
-    [before, after].some((match) => isInClosedSeason(scorebook.seasons, match))
-  ) {
-    throw seasonClosed();
-  }
+function checkMayCorrect(write, match) {
+  const refusal = correctionRefusal(ownershipOf(write.scorebook, match), write);
+  if (!refusal) return;
+  const { code, message } = refusal;
+  throw code === 'NOT_ALLOWED' ? notAllowed(message) : conflict(code, message);
+}
+
+/** Whether the correction brings in a date, teams and score that were not counted before it. */
+const countsAnew = (scorebook, before, after) =>
+  !after.deletedAt &&
+  (before.deletedAt || fingerprintIn(scorebook, before) !== fingerprintIn(scorebook, after));
+
+async function checkCorrection(write, before, after, { allowDuplicate }) {
+  const { scorebook } = write;
+  checkMayCorrect(write, after);
   if (!after.deletedAt) checkPlayers(scorebook, after, playerIdsOf(before));
   // A season's dates may have moved since, which must not block a correction to the score.
   if (after.seasonId !== before.seasonId || after.playedOn !== before.playedOn) {
     checkSeasonFits(scorebook, after);
   }
-  if (before.tournamentMatchId) {
-    const live = (match) => (match.deletedAt ? null : resultOf(match, scorebook.roster));
-    checkSlotChange(scorebook, live(before), live(after));
+  if (!allowDuplicate && countsAnew(scorebook, before, after)) {
+    await checkNotDuplicate(scorebook, after);
   }
-}
-
-async function storedMatch({ scorebook, session, userId, role }, matchId) {
-  const match = await Match.findOne({ _id: matchId, groupId: scorebook.group._id })
-    .session(session)
-    .lean();
-  if (!match) throw notFound();
-  if (!mayCorrectMatch(match, { userId, role })) {
-    throw notAllowed(
-      'Only an admin or whoever recorded this match can change it. Ask one of them.',
-    );
-  }
-  return match;
+  const live = (match) => (match.deletedAt ? null : resultOf(match, scorebook.roster));
+  checkSlotChange(scorebook, live(before), live(after));
 }
 
 /** `plan(stored, { scorebook, now })` gives `{ changes, entry }`, or null if nothing is to be done. */
-async function correctMatch(access, matchId, plan) {
+async function correctMatch(access, matchId, input, plan) {
   let stored;
   const { scorebook, match } = await changeMatch(access, async (write) => {
     const now = new Date();
-    stored = await storedMatch(write, matchId);
+    stored = await Match.findOne({ _id: matchId, groupId: access.groupId })
+      .session(write.session)
+      .lean();
+    if (!stored) throw notFound();
+    checkMayCorrect(write, stored);
     const correction = plan(stored, { scorebook: write.scorebook, now });
     if (!correction) return UNCHANGED;
 
     const entry = { ...correction.entry, by: access.userId, at: now };
     const $set = { ...correction.changes, revision: write.revision, updatedAt: now };
     const corrected = { ...stored, ...$set };
-    checkCorrection(write, stored, corrected);
+    await checkCorrection(write, stored, corrected, input);
     await Match.updateOne(
       { _id: matchId },
       { $set, $push: { history: { $each: [entry], $slice: -HISTORY_KEPT } } },
@@ -64,33 +65,42 @@ async function correctMatch(access, matchId, plan) {
 }
 
 export const editMatch = (access, matchId, input) =>
-  correctMatch(access, matchId, (stored, { scorebook }) => {
+  correctMatch(access, matchId, input, (stored, { scorebook }) => {
     if (stored.deletedAt) throw notFound();
     if (stored.version !== input.version) {
       throw conflict(
         'MATCH_CHANGED',
-        'Someone changed this match while you were editing it. Check their version, then try again.',
+        'This match has changed since you began editing it. Check the new version, then try again.',
         { match: matchView(scorebook, stored) },
       );
     }
+    const { tournamentMatchId = stored.tournamentMatchId } = input;
+    const movesRound = tournamentMatchId !== stored.tournamentMatchId;
+    const entrants = movesRound ? entrantIds(scorebook, tournamentMatchId) : [];
     const before = contentOf(stored, scorebook.roster);
-    const after = contentOf(input, scorebook.roster, playerIdsOf(stored));
+    const after = contentOf(input, scorebook.roster, [...entrants, ...playerIdsOf(stored)]);
+    if (!movesRound && changesNothing(before, after)) return null;
+
+    const round = movesRound && { round: { from: stored.tournamentMatchId, to: tournamentMatchId } };
     return {
-      changes: { ...after, version: stored.version + 1 },
-      entry: { action: 'edited', before, after },
+      changes: { ...after, tournamentMatchId, version: stored.version + 1 },
+      entry: { action: 'edited', before, after, ...round },
     };
   });
 
 export const deleteMatch = (access, matchId) =>
-  correctMatch(access, matchId, (stored, { now }) =>
+  correctMatch(access, matchId, {}, (stored, { now }) =>
     stored.deletedAt
       ? null
       : { changes: { deletedAt: now, deletedBy: access.userId }, entry: { action: 'deleted' } },
   );
 
-export const restoreMatch = (access, matchId) =>
-  correctMatch(access, matchId, (stored) =>
-    stored.deletedAt
-      ? { changes: { deletedAt: null, deletedBy: null }, entry: { action: 'restored' } }
-      : null,
-  );
+export const restoreMatch = (access, matchId, input = {}) =>
+  correctMatch(access, matchId, input, (stored, { scorebook }) => {
+    if (!stored.deletedAt) return null;
+    const tournamentMatchId = slotOnRestore(scorebook, stored);
+    return {
+      changes: { deletedAt: null, deletedBy: null, tournamentMatchId },
+      entry: { action: 'restored' },
+    };
+  });

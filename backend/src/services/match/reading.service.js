@@ -1,10 +1,10 @@
-import { cursorAt, positionOf, readCursor, seasonCounts, sideOf } from '@doubles/rules';
+import { correctionRefusal, cursorAt, positionOf, readCursor, seasonCounts, sideOf } from '@doubles/rules';
 import { Match } from '../../models/match.model.js';
 import { notFound, unavailable } from '../../utils/HttpError.js';
 import { playerIn, seasonIn } from '../scorebook/access.js';
 import { cachedQuery } from '../scorebook/queryCache.js';
 import { latestScorebook } from '../scorebook/cache.js';
-import { historyView, matchView } from './views.js';
+import { historyView, matchView, ownershipOf } from './views.js';
 
 const PAGE_SIZE = 30;
 const DELETED_SHOWN = 30;
@@ -75,25 +75,21 @@ export async function readMatch(firstScorebook, matchId) {
   return { ...matchView(scorebook, match), history: historyView(scorebook, match) };
 }
 
-/** A member restores only their own matches, and none that a closed season would count. */
-function restorableByMember({ seasons }, userId) {
-  const counted = seasons
-    .filter((season) => season.status === 'closed')
-    .map(({ startDate, endDate, closedAtOrder }) => ({
-      playedOn: { $gte: startDate, $lte: endDate },
-      order: { $lte: closedAtOrder },
-    }));
-  return { recordedBy: userId, ...(counted.length > 0 && { $nor: counted }) };
-}
-
-export async function listDeletedMatches({ scorebook, groupId, userId, role }) {
-  const restorable = role === 'admin' ? {} : restorableByMember(scorebook, userId);
-  const matches = await Match.find(
-    { groupId, deletedAt: { $type: 'date' }, ...restorable },
+/** The latest deleted matches that the caller may restore. */
+export async function listDeletedMatches(access) {
+  const { scorebook, groupId } = access;
+  const deleted = Match.find(
+    { groupId, deletedAt: { $type: 'date' } },
     '-history',
   )
     .sort({ deletedAt: -1 })
-    .limit(DELETED_SHOWN)
-    .lean();
-  return matches.map((match) => matchView(scorebook, match));
+    .lean()
+    .cursor();
+  const restorable = [];
+  for await (const match of deleted) {
+    if (correctionRefusal(ownershipOf(scorebook, match), access)) continue;
+    if (restorable.push(matchView(scorebook, match)) === DELETED_SHOWN) break;
+  }
+  await deleted.close();
+  return restorable;
 }

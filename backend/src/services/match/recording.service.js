@@ -1,72 +1,26 @@
-import { isBetween, isClosedToNewMatch, matchFingerprint, positionOf } from '@doubles/rules';
-import { newId } from '../../models/define.js';
+import { SEASON_CLOSED_TEXT, isClosedToNewMatch } from '@doubles/rules';
 import { Match } from '../../models/match.model.js';
 import { conflict } from '../../utils/HttpError.js';
 import { resultOf } from '../scorebook/results.js';
 import { changeMatch } from '../scorebook/writes.js';
-import { checkSlotChange, tournamentWithSlot } from '../tournament/slotChecks.js';
-import { checkPlayers, checkSeasonFits, contentOf, seasonClosed } from './content.js';
-import { findMatch, matchesOf } from './reading.service.js';
-import { contentView, matchView } from './views.js';
+import { checkSlotChange } from '../tournament/slotChecks.js';
+import { checkPlayers, checkSeasonFits, newMatch } from './content.js';
+import { checkNotDuplicate } from './duplicates.js';
+import { findMatch } from './reading.service.js';
+import { matchView } from './views.js';
 
 const DUPLICATE_KEY = 11000;
-
-async function checkNotDuplicate(scorebook, match, result) {
-  const { results } = scorebook;
-  const dayStart = positionOf(results, { playedOn: match.playedOn, order: 0 });
-  const games = ({ tally }) => tally.gamesA + tally.gamesB;
-  // The scorebook narrows it down, so most saves need no look-up.
-  const alike = results
-    .slice(dayStart, positionOf(results, result))
-    .filter((other) => games(other) === games(result))
-    .filter((other) => isBetween(other, [result.a1, result.a2], [result.b1, result.b2]));
-  if (alike.length === 0) return;
-
-  const fingerprint = matchFingerprint(contentView(scorebook, match));
-  const twin = (await matchesOf(scorebook, alike)).find(
-    (other) => matchFingerprint(contentView(scorebook, other)) === fingerprint,
-  );
-  if (!twin) return;
-  throw conflict(
-    'POSSIBLE_DUPLICATE',
-    'This match seems to be in the scorebook already. Save it only if it is a different one.',
-    { matchId: twin._id, match: matchView(scorebook, twin) },
-  );
-}
-
-function newMatch({ scorebook, revision, userId }, input) {
-  const tournamentMatchId = input.tournamentMatchId ?? null;
-  const entered = tournamentMatchId
-    ? tournamentWithSlot(scorebook, tournamentMatchId).teams.flat()
-    : [];
-  const now = new Date();
-  return {
-    _id: newId(),
-    groupId: scorebook.group._id,
-    clientId: input.clientId,
-    order: revision,
-    revision,
-    version: 1,
-    ...contentOf(input, scorebook.roster, entered),
-    tournamentMatchId,
-    recordedBy: userId,
-    createdAt: now,
-    updatedAt: now,
-    deletedAt: null,
-    deletedBy: null,
-    history: [],
-  };
-}
 
 async function insertMatch(write, input) {
   const { scorebook, session } = write;
   const match = newMatch(write, input);
   checkPlayers(scorebook, match);
-  if (isClosedToNewMatch(scorebook.seasons, match)) throw seasonClosed();
+  if (isClosedToNewMatch(scorebook.seasons, match)) {
+    throw conflict('SEASON_CLOSED', SEASON_CLOSED_TEXT);
+  }
   checkSeasonFits(scorebook, match);
-  const result = resultOf(match, scorebook.roster);
-  if (!input.allowDuplicate) await checkNotDuplicate(scorebook, match, result);
-  if (result.slot) checkSlotChange(scorebook, null, result);
+  if (!input.allowDuplicate) await checkNotDuplicate(scorebook, match);
+  checkSlotChange(scorebook, null, resultOf(match, scorebook.roster));
   // Not insertMany, whose bulk error would hide a lost connection behind a 500.
   await Match.collection.insertOne(match, { session });
   return match;

@@ -1,4 +1,4 @@
-import { matchWinner, positionOf } from '@doubles/rules';
+import { isInClosedSeason, matchWinner, positionOf } from '@doubles/rules';
 import { foldOf } from '../scorebook/results.js';
 
 /** The fields that an edit replaces, with guests' links resolved. */
@@ -8,6 +8,12 @@ export const contentView = ({ roster }, { playedOn, teamA, teamB, sets, seasonId
   teamB: teamB.map(roster.resolve),
   sets: sets.map((set, index) => ({ index, ...set })),
   seasonId,
+});
+
+/** What decides who may correct a match. */
+export const ownershipOf = ({ seasons }, match) => ({
+  recordedBy: match.recordedBy,
+  ...(isInClosedSeason(seasons, match) && { inClosedSeason: true }),
 });
 
 const ratingChangesOf = ({ results }, match) =>
@@ -21,7 +27,8 @@ export const matchView = (scorebook, match) => ({
   ...contentView(scorebook, match),
   winner: matchWinner(match.sets),
   tournamentMatchId: match.tournamentMatchId,
-  recordedBy: match.recordedBy,
+  ...ownershipOf(scorebook, match),
+  ...(match.importId && { importId: match.importId }),
   createdAt: match.createdAt,
   updatedAt: match.updatedAt,
   version: match.version,

@@ -81,6 +81,7 @@ export function SheetHost() {
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={[styles.content, { paddingBottom: SPACE.lg + insets.bottom }]}
             >
+              {sheet.message && <Text tone="muted">{sheet.message}</Text>}
               {sheet.question && <Question {...sheet.question} />}
               {sheet.options && <Options options={sheet.options} />}
               {sheet.content}

@@ -1,56 +1,32 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRoster } from '../../hooks/useGroup';
-import { discardMatch, resendMatch } from '../../store/pending/actions';
+import { usePendingItems } from '../../hooks/matches/usePending';
+import { guestsAwaitedBy } from '../../utils/pendingGuests';
 import { asMatch } from '../../utils/pendingMatches';
 import { Button, Notice, Row } from '../ui';
 import { confirmDiscard } from './confirmDiscard';
+import { HeldGuest } from './HeldGuest';
+import { HeldMatch } from './HeldMatch';
 import { MatchHero } from './MatchHero';
 import { NextMatchButton } from './NextMatchButton';
-import { ResultCard } from './ResultCard';
 
-function Duplicate({ item }) {
-  const navigation = useNavigation();
-  const theirs = item.refusal.details.match;
-
-  function keepTheirs() {
-    navigation.setParams({ matchId: theirs.id });
-    discardMatch(item.clientId);
+function pendingText(item, guests) {
+  if (item.sameAs) {
+    return 'Yours will be discarded as soon as there is a signal, unless the other entry has been deleted.';
   }
-
-  return (
-    <>
-      <Notice
-        title="Is this a different match?"
-        text={`${useRoster().get(theirs.recordedBy).label} has already entered this one, with the same date, teams and score.`}
-      />
-      <ResultCard match={theirs} />
-      <Button label="Same match, discard mine" onPress={keepTheirs} />
-      <Button
-        kind="secondary"
-        label="Different match, save it too"
-        onPress={() => resendMatch(item.clientId, { allowDuplicate: true })}
-      />
-    </>
-  );
+  const postponed = [item, ...guests].find((each) => each.postponed)?.postponed;
+  return postponed
+    ? `${postponed} This match is saved on your device, and sends itself then.`
+    : 'Saved on this device. It sends itself as soon as there is a signal, and ratings move then.';
 }
 
-function Refused({ item }) {
-  const { code, message, details } = item.refusal;
-  const isStale = code === 'MATCH_CHANGED';
+function Status({ item, match, guests }) {
+  const heldGuest = guests.find(({ refusal }) => refusal);
+  if (heldGuest) return <HeldGuest item={heldGuest} />;
+  if (item.refusal) return <HeldMatch item={item} />;
   return (
     <>
-      <Notice
-        isProblem
-        title={message}
-        text="Your entry is kept on this device. Edit it, send it again or discard it."
-      />
-      {isStale && <ResultCard match={details.match} />}
-      <Button
-        kind="secondary"
-        icon="renew"
-        label={isStale ? 'Replace theirs with mine' : 'Send again'}
-        onPress={() => resendMatch(item.clientId)}
-      />
+      <Notice icon="pending" text={pendingText(item, guests)} />
+      <NextMatchButton match={match} />
     </>
   );
 }
@@ -58,23 +34,13 @@ function Refused({ item }) {
 /** A match that is on this device only: on its way, or held with the server's reason. */
 export function PendingMatch({ item }) {
   const navigation = useNavigation();
-  const match = asMatch(item);
-  const Reason = item.refusal?.code === 'POSSIBLE_DUPLICATE' ? Duplicate : Refused;
+  const items = usePendingItems();
+  const match = asMatch(item, items);
 
   return (
     <>
       <MatchHero match={match} />
-      {item.refusal ? (
-        <Reason item={item} />
-      ) : (
-        <>
-          <Notice
-            icon="pending"
-            text="Saved on this device. It sends itself as soon as there is a signal, and ratings move then."
-          />
-          <NextMatchButton match={match} />
-        </>
-      )}
+      <Status item={item} match={match} guests={guestsAwaitedBy(item, items)} />
       <Row wrap>
         <Button
           grow

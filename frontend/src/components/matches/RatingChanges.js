@@ -1,4 +1,4 @@
-import { explainResult, K_FACTOR, ratingText, signedText } from '@doubles/rules';
+import { explainResult, ratingText, signedText, workingText } from '@doubles/rules';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useRoster } from '../../hooks/useGroup';
@@ -47,22 +47,16 @@ function Working({ match }) {
   const { winners, losers } = sidesOf(match);
   const ratingsOf = (team) =>
     team.map((id) => match.ratingChanges.find(({ userId }) => userId === id).before);
-  const { winnerAverage, loserAverage, chance, points } = explainResult(
-    ratingsOf(winners),
-    ratingsOf(losers),
-  );
-  const percent = Math.round(chance * 1000) / 10;
+  const working = explainResult(ratingsOf(winners), ratingsOf(losers));
 
   return (
     <Card>
-      <Text strong>Why {points}?</Text>
+      <Text strong>Why {working.points}?</Text>
       <View style={styles.track}>
-        <View style={[styles.chance, { width: `${percent}%` }]} />
+        <View style={[styles.chance, { width: `${working.percent}%` }]} />
       </View>
       <Text kind="small" tone="muted">
-        {useRoster().teamName(winners)} averaged {ratingText(winnerAverage)} against{' '}
-        {ratingText(loserAverage)}, so their chance was {percent}%. A win earns {K_FACTOR} × the
-        other {ratingText(100 - percent)}%, and the losers give up the same.
+        {workingText(working, useRoster().teamName(winners))}
       </Text>
     </Card>
   );

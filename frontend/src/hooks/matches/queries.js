@@ -1,9 +1,10 @@
+import { seasonCovers } from '@doubles/rules';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { getMatch, listDeletedMatches, listMatches } from '../../services/api/matches';
 import { findListedMatch, matchKey, matchListKey } from '../../cache/matches';
-import { mergePending } from '../../utils/pendingMatches';
-import { useGroup } from '../useGroup';
+import { mergePending, newestFirst } from '../../utils/pendingMatches';
+import { useGroup, useRoster } from '../useGroup';
 import { usePendingItems } from './usePending';
 import { groupQuery, groupQueryHook } from '../groupHooks';
 import { useSeasons } from '../seasons/queries';
@@ -21,19 +22,39 @@ export const matchListQuery = (groupId, filters) => ({
 
 export const useDeletedMatches = groupQueryHook(groupQuery('deletedMatches', listDeletedMatches));
 
-/** The group's matches, newest first, with those still waiting on this device among them. */
+const itemsOf = (list) => list?.pages.flatMap((page) => page.items) ?? [];
+
+/** What the unfiltered list holds that `fits`, and then any older matches of a filtered one. */
+function fromCache(unfiltered, filtered, fits) {
+  const newest = itemsOf(unfiltered);
+  const isComplete = unfiltered && !unfiltered.pages.at(-1).nextCursor;
+  const isOlder = (match) => !newest.length || newestFirst(newest.at(-1), match) < 0;
+  return [...newest.filter(fits), ...(isComplete ? [] : itemsOf(filtered).filter(isOlder))];
+}
+
+/**
+ * The group's matches, newest first, with this device's pending ones among them. Until the server
+ * answers a filter, it is applied to what is cached. `isPartial` means that it could not answer.
+ */
 export function useMatchList({ playerId, seasonId } = {}) {
   const groupId = useGroup().id;
+  const roster = useRoster();
   const query = useInfiniteQuery(matchListQuery(groupId, { playerId, seasonId }));
+  const unfiltered = useInfiniteQuery({ ...matchListQuery(groupId), enabled: false }).data;
   const season = useSeasons().data?.find(({ id }) => id === seasonId);
   const items = usePendingItems();
+  const isPartial = Boolean(playerId || seasonId) && query.isError && !query.isFetchNextPageError;
 
   const matches = useMemo(() => {
-    const saved = query.data?.pages.flatMap((page) => page.items) ?? [];
-    return mergePending(saved, items, { groupId, playerId, season });
-  }, [query.data, items, groupId, playerId, season]);
+    const fits = ({ teamA, teamB, playedOn }) =>
+      (!playerId || [...teamA, ...teamB].some((id) => roster.get(id).id === playerId)) &&
+      (!season || seasonCovers(season, playedOn));
+    const saved =
+      query.data && !isPartial ? itemsOf(query.data) : fromCache(unfiltered, query.data, fits);
+    return mergePending(saved, items, groupId, fits);
+  }, [query.data, unfiltered, isPartial, items, groupId, roster, playerId, season]);
 
-  return { query, matches };
+  return { query, matches, isPartial };
 }
 
 export function useMatch(matchId) {

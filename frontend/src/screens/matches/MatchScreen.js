@@ -1,3 +1,4 @@
+import { isId } from '@doubles/rules';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { Page } from '../../components/layout/Page';
@@ -7,7 +8,6 @@ import { PendingMatch } from '../../components/matches/PendingMatch';
 import { QueryView } from '../../components/ui';
 import { useMatch } from '../../hooks/matches/queries';
 import { usePendingItem } from '../../hooks/matches/usePending';
-import { isId } from '@doubles/rules';
 
 function FromServer({ matchId }) {
   return (
@@ -20,7 +20,7 @@ function FromServer({ matchId }) {
 /** `matchId` is the server's id, or the `clientId` of a match that is still on this device. */
 export function MatchScreen({ navigation, route }) {
   const item = usePendingItem(route.params.matchId);
-  const deliveredId = item?.deliveredAt ? item.matchId : null;
+  const deliveredId = item?.deliveredAt ? (item.sameAs ?? item.savedId) : null;
   const matchId = deliveredId ?? route.params.matchId;
   const isFocused = useIsFocused();
 
@@ -30,7 +30,8 @@ export function MatchScreen({ navigation, route }) {
 
   function body() {
     if (isId(matchId)) return <FromServer matchId={matchId} />;
-    return item && !item.discarded ? <PendingMatch item={item} /> : <MissingMatch />;
+    const isShown = item && (!item.discarded || item.sameAs);
+    return isShown ? <PendingMatch item={item} /> : <MissingMatch />;
   }
 
   return <Page title="Match">{body()}</Page>;

@@ -2,6 +2,7 @@ import { TodaysCourts } from '../../components/attendance/TodaysCourts';
 import { FirstSteps } from '../../components/clubhouse/FirstSteps';
 import { Greeting } from '../../components/clubhouse/Greeting';
 import { Page } from '../../components/layout/Page';
+import { HeldNotice } from '../../components/matches/HeldNotice';
 import { ResultCard } from '../../components/matches/ResultCard';
 import { NoSeasonNotice } from '../../components/seasons/NoSeasonNotice';
 import { WINS_AND_LOSSES } from '../../components/standings/columns';
@@ -27,6 +28,7 @@ export function ClubhouseTab({ navigation }) {
   return (
     <Page>
       <Greeting season={season} rows={rows} />
+      <HeldNotice />
       <NoSeasonNotice />
       {isNewGroup && <FirstSteps />}
       <TodaysCourts />

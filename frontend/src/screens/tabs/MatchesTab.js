@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { Page } from '../../components/layout/Page';
+import { HeldNotice } from '../../components/matches/HeldNotice';
 import { ResultCard } from '../../components/matches/ResultCard';
 import { pickPlayer } from '../../components/players/pickPlayer';
 import { pickSeason } from '../../components/standings/pickSeason';
@@ -18,9 +19,9 @@ import { useSeasons } from '../../hooks/seasons/queries';
 import { useMatchList } from '../../hooks/matches/queries';
 import { useGroup, useRoster } from '../../hooks/useGroup';
 import { useToday } from '../../hooks/useToday';
-import { errorMessageOf } from '../../services/api/client';
 import { SPACE } from '../../styles/tokens';
 import { dayText } from '../../utils/dayText';
+import { errorMessageOf } from '../../utils/errors';
 import { byLabel } from '../../utils/roster';
 
 function ListEnd({ query }) {
@@ -47,7 +48,10 @@ export function MatchesTab({ navigation, route }) {
   // Looked up, so that a filter left over from another group falls away.
   const player = players.find(({ id }) => id === route.params?.playerId);
   const season = seasons.find(({ id }) => id === route.params?.seasonId);
-  const { query, matches } = useMatchList({ playerId: player?.id, seasonId: season?.id });
+  const { query, matches, isPartial } = useMatchList({
+    playerId: player?.id,
+    seasonId: season?.id,
+  });
 
   const choosePlayer = () =>
     pickPlayer({
@@ -120,6 +124,10 @@ export function MatchesTab({ navigation, route }) {
           onPress={chooseSeason}
         />
       </Row>
+      <HeldNotice />
+      {isPartial && (
+        <Notice text="The server can’t be reached, so these are only the matches stored on this device. There may be more." />
+      )}
     </Page>
   );
 }

@@ -9,20 +9,35 @@ export const listDeletedMatches = (groupId) => groupRequest('get', groupId, '/de
 export const getMatch = (groupId, matchId, options) =>
   groupRequest('get', groupId, matchPath(matchId), options);
 
+/** The match, or null if it has been deleted. */
+export const findMatch = (groupId, matchId, options) =>
+  getMatch(groupId, matchId, options).catch((error) => {
+    if (error.status !== 404) throw error;
+    return null;
+  });
+
 export const postMatch = (groupId, data, options) =>
   groupRequest('post', groupId, '/matches', { data, ...options });
 
-export function putMatch(
-  groupId,
-  { id, version, playedOn, teamA, teamB, sets, seasonId },
-  options,
-) {
-  const data = { version, playedOn, teamA, teamB, sets, seasonId };
-  return groupRequest('put', groupId, matchPath(id), { data, ...options });
+/** Replaces `match`, as it was at its `version`, with `entry`. */
+export function putMatch(match, entry, options) {
+  const { playedOn, teamA, teamB, sets, seasonId, tournamentMatchId, allowDuplicate } = entry;
+  const data = {
+    version: match.version,
+    playedOn,
+    teamA,
+    teamB,
+    sets,
+    seasonId,
+    // Left out unless they matter, so that an ordinary edit suits a server that predates them.
+    ...(tournamentMatchId !== match.tournamentMatchId && { tournamentMatchId }),
+    ...(allowDuplicate && { allowDuplicate }),
+  };
+  return groupRequest('put', match.groupId, matchPath(match.id), { data, ...options });
 }
 
-export const deleteMatch = (groupId, matchId, options) =>
-  groupRequest('delete', groupId, matchPath(matchId), options);
+export const deleteMatch = ({ groupId, id }, options) =>
+  groupRequest('delete', groupId, matchPath(id), options);
 
-export const restoreMatch = (groupId, matchId) =>
-  groupRequest('post', groupId, `${matchPath(matchId)}/restore`);
+export const restoreMatch = ({ groupId, id }, data) =>
+  groupRequest('post', groupId, `${matchPath(id)}/restore`, { data });

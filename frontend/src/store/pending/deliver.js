@@ -1,88 +1,59 @@
-import { matchFingerprint, scoreText } from '@doubles/rules';
 import { replaceEqualDeep } from '@tanstack/react-query';
-import { isRefusal } from '../../services/api/client';
-import { deleteMatch, getMatch, postMatch, putMatch } from '../../services/api/matches';
+import { isRefusal } from '../../utils/errors';
 import { changeItem } from './items';
+import { KINDS } from './kinds';
 
 const isSame = (a, b) => replaceEqualDeep(a, b) === a;
 
-/** Whether the recorder has asked for nothing new since `earlier` was read. */
+/** Whether its maker has asked for nothing new since `earlier` was read. */
 const isUntouched = (latest, earlier) =>
-  isSame(latest.entry, earlier.entry) && latest.discarded === earlier.discarded;
+  ['entry', 'award', 'discarded'].every((name) => isSame(latest[name], earlier[name]));
 
-const refusalOf = ({ code, message, details }) => ({ code, message, details });
-
-const says = (match, entry) =>
-  matchFingerprint(match) === matchFingerprint(entry) &&
-  scoreText(match.sets) === scoreText(entry.sets) &&
-  (match.seasonId ?? null) === (entry.seasonId ?? null);
-
-/** Carries an edit or a discard, made after the original went out, to the saved match. */
-async function followUp(item, match, auth) {
-  if (match.deleted) return match;
-  if (item.discarded) {
-    await deleteMatch(item.groupId, match.id, auth);
-    return { ...match, deleted: true };
-  }
-  if (!item.revised || says(match, item.entry)) return match;
-
-  const { history, ...current } = await getMatch(item.groupId, match.id, auth);
-  if (current.version !== item.seenVersion && history.some(({ by }) => by !== item.userId)) {
-    const message = 'Someone corrected this match before your change arrived.';
-    throw Object.assign(new Error(message), {
-      status: 409,
-      code: 'MATCH_CHANGED',
-      details: { match: current },
-    });
-  }
-  return putMatch(item.groupId, { ...item.entry, id: match.id, version: current.version }, auth);
+/** What a refusal does to an item. Any other failure is thrown on, for the attempt to be repeated. */
+function outcomeOf(error) {
+  if (error.code === 'SERVER_OUTDATED') return { postponed: error.message };
+  if (!isRefusal(error)) throw error;
+  const { code, message, details } = error;
+  return { refusal: { code, message, details }, postponed: null, discarded: false, sameAs: null };
 }
 
 /** A refused original was never saved, so a later edit can go out in its place. */
-function afterRefusal(latest, refusedEntry, error) {
+function afterRefusal(latest, refusedEntry, outcome) {
   if (!latest || latest.discarded) return null;
-  return {
-    ...latest,
-    sent: null,
-    refusal: isSame(latest.entry, refusedEntry) ? refusalOf(error) : null,
-  };
+  return { ...latest, sent: null, ...(isSame(latest.entry, refusedEntry) && outcome) };
 }
 
 /**
  * Takes one item a step further and resolves to it, or rejects when the attempt should be repeated.
- * `auth` pins the token, so it is never sent as anyone else. `onSaved` hears of the server's match.
+ * `auth` pins the token, so it is never sent as anyone else. `onSaved` hears of the server's record.
  */
-export async function deliver(identity, auth, onSaved) {
-  const outgoing = await changeItem(
-    identity,
-    (item) => item && { ...item, sent: item.sent ?? item.entry },
+export async function deliver(due, auth, onSaved) {
+  const { prepare, post, followUp } = KINDS[due.kind];
+  await prepare?.(due, auth);
+  const outgoing = await changeItem(due, (item) =>
+    item && !item.deliveredAt ? { ...item, sent: item.sent ?? item.entry } : item,
   );
-  if (!outgoing) return null;
+  if (!outgoing || outgoing.deliveredAt) return outgoing;
 
-  let match;
+  let record;
   try {
-    match = await postMatch(
-      outgoing.groupId,
-      { ...outgoing.sent, clientId: outgoing.clientId },
-      auth,
-    );
+    record = await post(due.groupId, { ...outgoing.sent, clientId: due.clientId }, auth);
   } catch (error) {
-    if (!isRefusal(error)) throw error;
-    return changeItem(identity, (latest) => afterRefusal(latest, outgoing.sent, error));
+    const outcome = outcomeOf(error);
+    return changeItem(due, (latest) => afterRefusal(latest, outgoing.sent, outcome));
   }
 
-  const item = await changeItem(identity, (latest) => latest && { ...latest, matchId: match.id });
+  const item = await changeItem(due, (latest) => latest && { ...latest, savedId: record.id });
   if (!item) return null;
 
   let outcome;
   try {
-    onSaved(await followUp(item, match, auth));
-    outcome = { deliveredAt: Date.now() };
+    onSaved(followUp ? await followUp(item, record, auth) : record);
+    outcome = { deliveredAt: Date.now(), postponed: null };
   } catch (error) {
-    if (!isRefusal(error)) throw error;
-    outcome = { refusal: refusalOf(error), discarded: false };
+    outcome = outcomeOf(error);
   }
-  return changeItem(identity, (latest) =>
+  return changeItem(due, (latest) =>
     latest && isUntouched(latest, item) ? { ...latest, ...outcome } : latest,
   );
 }

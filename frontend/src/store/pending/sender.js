@@ -1,38 +1,59 @@
+import { refreshAfterWrite } from '../../cache/groups';
 import { onForeground } from '../../services/device/lifecycle';
+import { guestsAwaitedBy } from '../../utils/pendingGuests';
 import { useAccount } from '../account';
 import { hasNoNetwork, onReconnect } from '../connection';
-import { cacheSavedMatch } from '../../cache/matches';
 import { showToast } from '../overlay';
 import { deliver } from './deliver';
 import { dropOldReceipts, loadPending } from './items';
+import { KINDS } from './kinds';
 
 const FIRST_WAIT_MS = 2000;
 const LONGEST_WAIT_MS = 30_000;
-
-const isDue = (item) => !item.refusal && !item.deliveredAt;
 
 let running = null;
 let failures = 0;
 let timer;
 
-async function sendInOrder() {
+/** The oldest item that can go now. A group's go first, so that no exercise log holds up a match. */
+function nextDue(items, passedOver) {
+  const due = items
+    .filter((item) => !item.refusal && !item.deliveredAt && !passedOver.has(item.clientId))
+    .filter((item) => guestsAwaitedBy(item, items).length === 0);
+  return due.find((item) => item.groupId) ?? due[0];
+}
+
+async function sendInOrder(changedGroups) {
+  // A postponed item is tried once in each pass, and lets the others by.
+  const postponed = new Set();
   // Read again each time round, since the queue and the account may change while a request is out.
   for (;;) {
     const { token, user } = useAccount.getState();
     // An item that never left the device can be edited or discarded without a follow-up.
     if (!user || hasNoNetwork()) return;
-    const next = (await loadPending(user.id)).find(isDue);
+    const next = nextDue(await loadPending(user.id), postponed);
     if (!next) return;
 
+    const { cache, heldText } = KINDS[next.kind];
     const isOwnerHere = () => useAccount.getState().token === token;
-    const result = await deliver(
-      next,
-      { token },
-      (match) => isOwnerHere() && cacheSavedMatch(match),
-    );
-    if (result?.refusal && isOwnerHere())
-      showToast('A match needs your attention before it counts.');
+    const result = await deliver(next, { token }, (record) => {
+      if (!isOwnerHere()) return;
+      cache(record, next.groupId);
+      if (next.groupId) changedGroups.add(next.groupId);
+    });
+    if (result?.postponed) postponed.add(next.clientId);
+    if (result?.refusal && isOwnerHere()) showToast(heldText);
     failures = 0;
+  }
+}
+
+/** A group is refetched once, however many of its items went. */
+async function sendAndRefresh() {
+  const changedGroups = new Set();
+  try {
+    await sendInOrder(changedGroups);
+  } finally {
+    changedGroups.forEach((groupId) => refreshAfterWrite(groupId));
   }
 }
 
@@ -50,7 +71,7 @@ export function sendPending() {
   clearTimeout(timer);
   const pass = { again: false };
   running = pass;
-  pass.done = sendInOrder().then(
+  pass.done = sendAndRefresh().then(
     () => {
       running = null;
       failures = 0;
