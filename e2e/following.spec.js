@@ -63,10 +63,11 @@ test('a profile reads by touch, and leads to the record with and against a partn
   await see(page, '3 Mar 2025');
   await see(page, '1516');
 
-  await tap(page, 'Bo Won 1, lost 0 together');
+  await tap(page, 'Bo Won 1, lost 0');
   await page.reload();
-  await see(page, 'Played 1. Ann won 0, Bo won 1.');
-  await see(page, 'Played 1. They won 1 and lost 0.');
+  await see(page, '1 match: they won 1 and lost 0.');
+  await tap(page, 'As opponents', 'radio');
+  await see(page, '1 match: Ann won 0 and Bo won 1.');
   await expect(text(page, 'Unfinished')).toHaveCount(1);
 });
 

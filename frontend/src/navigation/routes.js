@@ -51,6 +51,7 @@ export const ROUTES = {
       'Pending matches',
       lazyScreen('PendingMatchesScreen'),
     ),
+    route('Day', 'days/:date', 'The day', withGroup(lazyScreen('DayScreen'))),
     route('Player', 'players/:playerId', 'Player', withGroup(lazyScreen('PlayerScreen'))),
     route('HeadToHead', 'head-to-head', 'Head-to-head', withGroup(lazyScreen('HeadToHeadScreen'))),
     route(

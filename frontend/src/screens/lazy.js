@@ -2,6 +2,7 @@
 export { AttendanceScreen } from './attendance/AttendanceScreen';
 export { MatchupsScreen } from './attendance/MatchupsScreen';
 export { CoachChatScreen } from './coach/CoachChatScreen';
+export { DayScreen } from './days/DayScreen';
 export { ExercisesScreen } from './exercises/ExercisesScreen';
 export { ExerciseScreen } from './exercises/ExerciseScreen';
 export { GroupSettingsScreen } from './groups/GroupSettingsScreen';

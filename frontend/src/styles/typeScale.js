@@ -19,13 +19,15 @@ const scaled = (points) => (isWeb ? textRoom(points) : points);
 
 const sized = (size, line, rest) => ({ fontSize: scaled(size), lineHeight: scaled(line), ...rest });
 
-const serif = { fontFamily: Platform.select({ web: `${TITLE_FONT}, serif`, default: TITLE_FONT }) };
+export const SERIF = {
+  fontFamily: Platform.select({ web: `${TITLE_FONT}, serif`, default: TITLE_FONT }),
+};
 const figures = { fontVariant: ['tabular-nums'] };
 
 export const TYPE_SCALE = {
-  display: sized(28, 34, serif),
-  title: sized(22, 28, serif),
-  heading: sized(18, 24, serif),
+  display: sized(28, 34, SERIF),
+  title: sized(22, 28, SERIF),
+  heading: sized(18, 24, SERIF),
   code: sized(28, 34, { fontWeight: '600', letterSpacing: 4, ...figures }),
   score: sized(18, 24, figures),
   body: sized(16, 22),

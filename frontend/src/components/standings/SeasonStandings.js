@@ -1,62 +1,81 @@
-import { SEASON_CLOSED_TEXT, seasonToShow } from '@doubles/rules';
+import { SEASON_CLOSED_TEXT, leadersOf } from '@doubles/rules';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useStandings } from '../../hooks/stats/queries';
 import { useRoster } from '../../hooks/useGroup';
-import { useToday } from '../../hooks/useToday';
 import { spanText } from '../../utils/dayText';
-import { firstName } from '../../utils/roster';
-import { Button, EmptyState, Hero, QueryView, Pill, Row } from '../ui';
+import { winnerOf } from '../../utils/figureText';
+import { fittedName } from '../../utils/nameFit';
+import { shareAction } from '../share/ShareButtons';
+import { TableShare } from '../share/TableShare';
+import { Button, EmptyState, Hero, QueryView, Pill, Row, Section, Text } from '../ui';
 import { RECORD_COLUMNS } from './columns';
 import { pickSeason } from './pickSeason';
 import { StandingsTable } from './StandingsTable';
+import { UndecidedNote } from './UndecidedNote';
 
-function leaderText(rows, roster) {
-  const leaders = rows.filter((row) => row.rank === 1);
+const TILE_EMS = 4.6;
+
+function leaderText(leaders, roster) {
   if (leaders.length === 0) return '–';
   return leaders.length === 1
-    ? firstName(roster.get(leaders[0].playerId))
+    ? fittedName(roster, leaders[0], TILE_EMS)[0]
     : `${leaders.length} level`;
 }
 
-export function SeasonStandings({ seasons }) {
-  const navigation = useNavigation();
+function SeasonHero({ season, table, onPress }) {
   const roster = useRoster();
-  const today = useToday();
-  const [pickedId, setPickedId] = useState(undefined);
-  const season =
-    pickedId === undefined
-      ? seasonToShow(seasons, today)
-      : seasons.find(({ id }) => id === pickedId);
-  const standings = useStandings(season?.id ?? null);
-  const { rows = [], matchCount = '–' } = standings.data ?? {};
   const title = season?.name ?? 'All time';
+  const isClosed = season?.status === 'closed';
+  const rows = table?.rows ?? [];
+  const winner = winnerOf(season, rows, roster);
+  return (
+    <Hero
+      art={winner ? 'season' : undefined}
+      eyebrow={season ? spanText(season) : 'Every match'}
+      title={title}
+      picker={{ label: `Season: ${title}`, onPress }}
+      stats={[
+        !isClosed && { label: 'Leader', value: leaderText(leadersOf(rows), roster) },
+        { label: 'Matches', value: table?.matchCount ?? '–' },
+        { label: 'Players', value: table?.rows.length ?? '–' },
+      ].filter(Boolean)}
+    >
+      {isClosed && (
+        <Row spread wrap>
+          {winner && (
+            <Text kind="heading" tone="ball">
+              {winner.title}: {winner.names}
+            </Text>
+          )}
+          <Pill label={SEASON_CLOSED_TEXT} />
+        </Row>
+      )}
+    </Hero>
+  );
+}
+
+/** The table of `season`, or of all time when it is null. `onPick` is as for `pickSeason`. */
+export function SeasonStandings({ seasons, season, onPick }) {
+  const navigation = useNavigation();
+  const standings = useStandings(season?.id ?? null);
 
   return (
     <>
-      <Hero
-        eyebrow={season ? spanText(season) : 'Every match'}
-        title={title}
-        picker={{
-          label: `Season: ${title}`,
-          onPress: () => pickSeason(seasons, season?.id, setPickedId),
-        }}
-        stats={[
-          { label: 'Leader', value: leaderText(rows, roster) },
-          { label: 'Matches', value: matchCount },
-          { label: 'Players', value: standings.data ? rows.length : '–' },
-        ]}
-      >
-        {season?.status === 'closed' && (
-          <Row>
-            <Pill label={SEASON_CLOSED_TEXT} />
-          </Row>
-        )}
-      </Hero>
+      <SeasonHero
+        season={season}
+        table={standings.data}
+        onPress={() => pickSeason(seasons, season?.id, onPick)}
+      />
       <QueryView query={standings} blocks={2}>
-        {() =>
-          rows.length > 0 ? (
-            <StandingsTable rows={rows} columns={RECORD_COLUMNS} />
+        {(table) =>
+          table.rows.length > 0 ? (
+            <Section
+              title="Table"
+              action={shareAction('the table', <TableShare season={season} table={table} />)}
+            >
+              <StandingsTable rows={table.rows} columns={RECORD_COLUMNS} />
+              <UndecidedNote {...table} />
+            </Section>
           ) : (
             <EmptyState
               title="No standings yet"

@@ -1,106 +1,119 @@
 import { useNavigation } from '@react-navigation/native';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, View, useWindowDimensions } from 'react-native';
 import { useRoster } from '../../hooks/useGroup';
 import { useMe } from '../../store/account';
 import { showAlert } from '../../store/overlay';
 import { themedStyles } from '../../styles/scheme';
 import { SPACE } from '../../styles/tokens';
-import { textRoom, useIsRoomy } from '../../styles/typeScale';
-import { ratingColumn } from '../../utils/numberText';
-import { Avatar, Card, Row, Touchable, Text, useFirstRows } from '../ui';
+import { fittedName } from '../../utils/nameFit';
+import { Avatar, Card, Row, Stack, Touchable, Text, useFirstRows } from '../ui';
 import { RANK, RATING } from './columns';
+import { FACE, tableLayout } from './tableLayout';
 
-const CHARACTER = 8.5;
-
-/** Ranked players, with `columns` between name and rating. A tap on a heading explains it. */
-export function StandingsTable({ rows, rankColumn = RANK, columns }) {
-  const styles = useStyles();
-  const navigation = useNavigation();
-  const roster = useRoster();
-  const myId = useMe().id;
-  // Years of results need the width that faces would take.
-  const isRoomy = useIsRoomy() && !rows.some((row) => row.played >= 100);
-  const [shown, showAll] = useFirstRows(rows);
-  const formatRating = ratingColumn(rows.map((row) => row.rating));
-
-  const [rank, ...figures] = [rankColumn, ...columns, RATING].map((column) => {
-    const text = (row) => String(column.read(row, formatRating));
-    const longest = Math.max(2, column.heading.length - 1, ...shown.map((row) => text(row).length));
-    return {
-      ...column,
-      text,
-      box: {
-        width: textRoom(longest * CHARACTER + (isRoomy && column !== rankColumn ? 14 : 6)),
-        minWidth: 0,
-      },
-    };
-  });
-
-  const heading = (column) => (
+function Heading({ column: { heading, name, help }, width, style }) {
+  return (
     <Touchable
-      key={column.name}
-      label={
-        column.heading === column.name
-          ? `About ${column.name}`
-          : `About ${column.heading}, ${column.name}`
-      }
-      onPress={() => showAlert(column.name, column.help)}
-      style={column.box}
+      label={heading === name ? `About ${name}` : `About ${heading}, ${name}`}
+      onPress={() => showAlert(name, help)}
+      style={{ width, minWidth: 0 }}
     >
-      <Text kind="caption" tone="muted" strong style={column !== rank && styles.figure}>
-        {column.heading}
+      <Text kind="caption" tone="muted" strong style={style}>
+        {heading}
       </Text>
     </Touchable>
   );
+}
 
-  function line(row) {
-    const player = roster.get(row.playerId);
-    const accessibilityLabel = [rank, ...figures]
-      .map((column) => `${column.name} ${column.text(row)}`)
-      .join(', ');
-    return (
-      <Touchable
-        key={row.playerId}
-        label={`${player.label}: ${accessibilityLabel}`}
-        content="figures"
-        onPress={() => navigation.navigate('Player', { playerId: row.playerId })}
-        style={[styles.row, styles.ruled, row.playerId === myId && styles.mine]}
-      >
-        <Text kind="small" tone="muted" style={rank.box}>
-          {rank.text(row)}
+function PlayerRow({ row, index, rank, columns, layout }) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const roster = useRoster();
+  const player = roster.get(row.playerId);
+  const isMine = row.playerId === useMe().id;
+  const { rankWidth, widths, hasFaces, nameEms, isStacked } = layout;
+  const said = [rank, ...columns]
+    .filter(Boolean)
+    .map(({ name, texts }) => `${name} ${texts[index]}`);
+
+  return (
+    <Touchable
+      label={`${player.label}: ${said.join(', ')}`}
+      content="figures"
+      onPress={() => navigation.push('Player', { playerId: row.playerId })}
+      style={[styles.row, styles.ruled, isMine && styles.mine]}
+    >
+      {rank && (
+        <Text kind="small" tone="muted" style={[styles.fixed, { width: rankWidth }]}>
+          {rank.texts[index]}
         </Text>
-        <Row style={styles.player}>
-          {isRoomy && <Avatar player={player} size={26} />}
-          <Text kind="small" strong={row.playerId === myId} numberOfLines={2}>
-            {player.label}
-          </Text>
+      )}
+      <View style={isStacked ? styles.stacked : styles.inline}>
+        <Row style={!isStacked && styles.player}>
+          {hasFaces && <Avatar player={player} size={FACE} />}
+          <Stack gap="none" grow>
+            {fittedName(roster, row.playerId, nameEms, 2).map((line, at) => (
+              <Text key={at} kind="small" strong={isMine} numberOfLines={1}>
+                {line}
+              </Text>
+            ))}
+          </Stack>
         </Row>
-        {figures.map((column) => (
-          <Text
-            key={column.name}
-            kind="small"
-            strong={column.name === RATING.name}
-            style={[column.box, styles.figure]}
-          >
-            {column.text(row)}
-          </Text>
-        ))}
-      </Touchable>
-    );
+        <Row gap="none" style={styles.figures}>
+          {columns.map(({ name, texts, toneOf }, at) => (
+            <Text
+              key={name}
+              kind="small"
+              tone={toneOf?.(row)}
+              strong={at === columns.length - 1}
+              style={[styles.fixed, styles.figure, { width: widths[at] }]}
+            >
+              {texts[index]}
+            </Text>
+          ))}
+        </Row>
+      </View>
+    </Touchable>
+  );
+}
+
+/** Players with `columns` of figures, and then `lastColumn`. A tap on a heading explains it. */
+export function StandingsTable({ rows, rankColumn = RANK, columns, lastColumn = RATING }) {
+  const styles = useStyles();
+  const roster = useRoster();
+  const [shown, showAll] = useFirstRows(rows);
+
+  function filled(column) {
+    const format = column.formatFor?.(rows);
+    return { ...column, texts: shown.map((row) => String(column.read(row, format))) };
   }
+  const table = {
+    rank: rankColumn && filled(rankColumn),
+    columns: [...columns, lastColumn].map(filled),
+  };
+  const labels = shown.map(({ playerId }) => roster.get(playerId).label);
+  const layout = tableLayout(useWindowDimensions().width, { ...table, labels });
 
   return (
     <Card flush>
       <ScrollView horizontal contentContainerStyle={styles.sheet}>
         <View style={styles.sheet}>
           <View style={styles.row}>
-            {heading(rank)}
-            <Text kind="caption" tone="muted" strong style={styles.player}>
-              Player
+            {table.rank && <Heading column={table.rank} width={layout.rankWidth} />}
+            <Text kind="caption" tone="muted" strong numberOfLines={1} style={styles.player}>
+              {layout.isStacked ? '' : 'Player'}
             </Text>
-            {figures.map(heading)}
+            {table.columns.map((column, at) => (
+              <Heading
+                key={column.name}
+                column={column}
+                width={layout.widths[at]}
+                style={styles.figure}
+              />
+            ))}
           </View>
-          {shown.map(line)}
+          {shown.map((row, index) => (
+            <PlayerRow key={row.playerId} row={row} index={index} layout={layout} {...table} />
+          ))}
         </View>
       </ScrollView>
       {showAll}
@@ -109,11 +122,15 @@ export function StandingsTable({ rows, rankColumn = RANK, columns }) {
 }
 
 const useStyles = themedStyles((palette) => ({
-  // With large text the table outgrows the card and scrolls sideways.
+  // With large text the figures alone outgrow the card, and it scrolls sideways.
   sheet: { flexGrow: 1 },
   row: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACE.md },
-  ruled: { minHeight: 48, borderTopWidth: 1, borderTopColor: palette.line },
+  ruled: { minHeight: 48, paddingVertical: 3, borderTopWidth: 1, borderTopColor: palette.line },
   mine: { backgroundColor: palette.highlight },
-  player: { flexGrow: 1, flexShrink: 0, width: textRoom(46) },
-  figure: { flexShrink: 0, textAlign: 'right', fontVariant: ['tabular-nums'] },
+  inline: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
+  stacked: { flexGrow: 1 },
+  player: { flexGrow: 1, width: 0 },
+  figures: { justifyContent: 'flex-end' },
+  fixed: { flexShrink: 0 },
+  figure: { textAlign: 'right', fontVariant: ['tabular-nums'] },
 }));

@@ -1,6 +1,8 @@
 import { signedText } from '@doubles/rules';
+import { changeColumn, changeTone, ratingColumn } from '../../utils/numberText';
 
-const column = (heading, name, help, read) => ({ heading, name, help, read });
+// A column may also have `formatFor(rows)`, whose result `read` is given, and `toneOf(row)`.
+const column = (heading, name, help, read, extras) => ({ heading, name, help, read, ...extras });
 
 export const RANK = column(
   '#',
@@ -40,7 +42,19 @@ export const RATING = column(
   'Rating',
   'Rating',
   'Everyone starts at 1500. A win is worth up to 32 points: more against a stronger pair, fewer against a weaker one. A season’s table shows ratings as they stood after its last match.',
-  (row, formatRating) => formatRating(row.rating),
+  (row, format) => format(row.rating),
+  { formatFor: (rows) => ratingColumn(rows.map((row) => row.rating)) },
+);
+
+export const RATING_CHANGE = column(
+  'Change',
+  'Rating change',
+  'How far this day’s matches moved the player’s rating.',
+  (row, format) => format(row.change),
+  {
+    formatFor: (rows) => changeColumn(rows.map((row) => row.change)),
+    toneOf: (row) => changeTone(row.change),
+  },
 );
 
 export const RATING_RANK = {
@@ -51,7 +65,7 @@ export const RATING_RANK = {
 export const MATCH_COUNT = column(
   'Matches',
   'Matches',
-  'Every match in the scorebook with this player in it. The more there are, the more a rating means.',
+  'Every match in the scorebook with this player in it, level and unfinished ones too. The more there are, the more a rating means.',
   (row) => row.matchCount,
 );
 

@@ -1,100 +1,116 @@
 import { Page } from '../../components/layout/Page';
-import { ResultCard } from '../../components/matches/ResultCard';
-import { pickPlayer } from '../../components/players/pickPlayer';
-import { Avatar, Chip, EmptyState, Hero, QueryView, Row, Section, Text } from '../../components/ui';
-import { useHeadToHead } from '../../hooks/stats/queries';
-import { useGroup, useRoster } from '../../hooks/useGroup';
+import { resultList } from '../../components/matches/resultList';
+import { HeadToHeadFilters } from '../../components/players/HeadToHeadFilters';
+import { MeetingRecord } from '../../components/players/MeetingRecord';
+import { HeadToHeadShare } from '../../components/share/HeadToHeadShare';
+import { shareAction } from '../../components/share/ShareButtons';
+import { EmptyState, Hero, QueryView, Segmented } from '../../components/ui';
+import { useSeasons } from '../../hooks/seasons/queries';
+import { useHeadToHead, useMeetings } from '../../hooks/stats/queries';
+import { useRoster } from '../../hooks/useGroup';
 import { useMe } from '../../store/account';
 import { recordText } from '../../utils/numberText';
-import { byLabel } from '../../utils/roster';
 
-function Meetings({ title, summary, none, record: { played, matches } }) {
-  const partial = played > matches.length ? ` These are the latest ${matches.length}.` : '';
-  return (
-    <Section title={title}>
-      <Text kind="small" tone="muted">
-        {matches.length > 0 ? `Played ${played}. ${summary}${partial}` : none}
-      </Text>
-      {matches.map((match) => (
-        <ResultCard key={match.id} match={match} />
-      ))}
-    </Section>
-  );
-}
+const TITLE = 'Head-to-head';
+const KINDS = [
+  { value: 'opponents', label: 'As opponents', none: 'They haven’t played against each other' },
+  { value: 'partners', label: 'As partners', none: 'They haven’t played together' },
+];
 
-function Comparison({ a, b }) {
+/** The kind asked for, or else the first that has any matches. */
+const kindToShow = (as, records) =>
+  KINDS.find(({ value }) => value === as) ??
+  KINDS.find(({ value }) => records?.[value].matchCount > 0) ??
+  KINDS[0];
+
+function Comparison({ a, b, season, as, onKind, children }) {
+  const filters = { playerA: a.id, playerB: b.id, seasonId: season?.id };
+  const query = useHeadToHead(filters);
+  const records = query.data;
+  const kind = kindToShow(as, records);
+  const record = records?.[kind.value];
+  const meetings = useMeetings(filters, kind.value, query);
+
   return (
-    <QueryView query={useHeadToHead({ playerA: a.id, playerB: b.id })}>
-      {({ opponents, partners }) => (
-        <>
-          <Hero
-            eyebrow={`Won–lost for ${a.label}`}
-            title={`${a.label} and ${b.label}`}
-            stats={[
-              { label: 'Against', value: recordText(opponents) },
-              { label: 'Together', value: recordText(partners) },
-            ]}
-          />
-          <Meetings
-            title="As opponents"
-            record={opponents}
-            summary={`${a.label} won ${opponents.won}, ${b.label} won ${opponents.lost}.`}
-            none="They haven’t played against each other yet."
-          />
-          <Meetings
-            title="As partners"
-            record={partners}
-            summary={`They won ${partners.won} and lost ${partners.lost}.`}
-            none="They haven’t played together yet."
-          />
-        </>
-      )}
-    </QueryView>
+    <Page
+      title={TITLE}
+      action={
+        record?.matchCount > 0 &&
+        shareAction(
+          'this head-to-head',
+          <HeadToHeadShare a={a} b={b} season={season} as={kind.value} {...records} />,
+        )
+      }
+      list={resultList(meetings)}
+    >
+      {children}
+      <QueryView query={query}>
+        {({ opponents, partners }) => (
+          <>
+            <Hero
+              art="rivals"
+              eyebrow={`Won–lost for ${a.label}`}
+              title={`${a.label} and ${b.label}`}
+              stats={[
+                { label: 'Against', value: recordText(opponents) },
+                { label: 'Together', value: recordText(partners) },
+              ]}
+            />
+            <Segmented label="Meetings" options={KINDS} value={kind.value} onChange={onKind} />
+            {record.matchCount > 0 ? (
+              <MeetingRecord a={a} b={b} as={kind.value} record={record} />
+            ) : (
+              <EmptyState
+                title="No matches here"
+                text={`${kind.none} ${season ? `in ${season.name}` : 'yet'}.`}
+              />
+            )}
+          </>
+        )}
+      </QueryView>
+    </Page>
   );
 }
 
 export function HeadToHeadScreen({ navigation, route }) {
-  const groupId = useGroup().id;
-  const { players } = useRoster();
-  const ids = { playerA: useMe().id, ...route.params };
-  const [a, b] = [ids.playerA, ids.playerB].map((wanted) =>
-    players.find(({ id }) => id === wanted),
+  const roster = useRoster();
+  const seasons = useSeasons().data ?? [];
+  const { playerA, playerB, seasonId, as } = { playerA: useMe().id, ...route.params };
+  // Through `get`, since a shared link may name a guest who has since become a member.
+  const [a, b] = [playerA, playerB].map((id) =>
+    roster.players.find((player) => player === roster.get(id)),
+  );
+  const season = seasons.find(({ id }) => id === seasonId);
+  const filters = (
+    <HeadToHeadFilters
+      a={a}
+      b={b}
+      seasons={seasons}
+      season={season}
+      onChange={navigation.setParams}
+    />
   );
 
-  function chip(param, player, other, name) {
-    const choose = () =>
-      pickPlayer({
-        title: name,
-        groupId,
-        players: players.filter((each) => each !== other).sort(byLabel),
-        onPick: ({ id }) => navigation.setParams({ [param]: id }),
-      });
-    const label = player?.label ?? 'Choose a player';
+  if (!a || !b || a === b) {
     return (
-      <Chip
-        opens
-        label={label}
-        accessibilityLabel={`${name}: ${label}`}
-        leading={player && <Avatar player={player} size={22} />}
-        onPress={choose}
-      />
-    );
-  }
-
-  return (
-    <Page title="Head-to-head">
-      <Row wrap>
-        {chip('playerA', a, b, 'First player')}
-        {chip('playerB', b, a, 'Second player')}
-      </Row>
-      {a && b && a !== b ? (
-        <Comparison a={a} b={b} />
-      ) : (
+      <Page title={TITLE}>
+        {filters}
         <EmptyState
           title="Choose two players"
           text="See how they do against each other, and together."
         />
-      )}
-    </Page>
+      </Page>
+    );
+  }
+  return (
+    <Comparison
+      a={a}
+      b={b}
+      season={season}
+      as={as}
+      onKind={(kind) => navigation.setParams({ as: kind })}
+    >
+      {filters}
+    </Comparison>
   );
 }

@@ -1,26 +1,12 @@
-import { fromTenths, ratingText, STARTING_TENTHS } from '@doubles/rules';
+import { ratingText } from '@doubles/rules';
 import { Page } from '../../components/layout/Page';
-import { PlayerList } from '../../components/players/PlayerList';
-import { RatingChart } from '../../components/players/RatingChart';
-import { RecentForm } from '../../components/players/RecentForm';
-import {
-  Avatar,
-  Button,
-  Card,
-  EmptyState,
-  Hero,
-  ListItem,
-  QueryView,
-  Row,
-  Section,
-  Text,
-} from '../../components/ui';
+import { ProfileFigures } from '../../components/players/ProfileFigures';
+import { Avatar, Button, EmptyState, Hero, QueryView, Row } from '../../components/ui';
 import { usePlayerProfile } from '../../hooks/stats/queries';
 import { useRoster } from '../../hooks/useGroup';
 import { useMe } from '../../store/account';
+import { useIsRoomy } from '../../styles/typeScale';
 import { recordText } from '../../utils/numberText';
-
-const START = { playedOn: null, rating: fromTenths(STARTING_TENTHS) };
 
 function standingText({ active, guest, role }) {
   if (!active) return 'No longer playing';
@@ -28,57 +14,17 @@ function standingText({ active, guest, role }) {
   return role === 'admin' ? 'Admin' : 'Member';
 }
 
-function Figures({ profile: { stats, history, form, partners }, onPartner }) {
-  const roster = useRoster();
-  if (stats.played === 0)
-    return (
-      <EmptyState title="No results yet" text="Figures appear after the first completed set." />
-    );
-
-  const totals = {
-    'Matches played': stats.played,
-    'Sets won–lost': recordText({ won: stats.setsWon, lost: stats.setsLost }),
-    'Games won–lost': recordText({ won: stats.gamesWon, lost: stats.gamesLost }),
-  };
-  return (
-    <>
-      {history.length > 0 && (
-        <Section title="Rating history">
-          <RatingChart points={[START, ...history]} />
-        </Section>
-      )}
-      <Section title="Recent form">
-        <RecentForm form={form} />
-      </Section>
-      <Section title="Completed sets">
-        <Card list>
-          {Object.entries(totals).map(([title, value]) => (
-            <ListItem key={title} title={title}>
-              <Text strong>{value}</Text>
-            </ListItem>
-          ))}
-        </Card>
-      </Section>
-      <Section title="Partners">
-        <PlayerList
-          players={partners.map((record) => ({ ...roster.get(record.playerId), record }))}
-          detail={({ record }) => `Won ${record.won}, lost ${record.lost} together`}
-          onPick={onPartner}
-        />
-      </Section>
-    </>
-  );
-}
-
 export function PlayerScreen({ navigation, route }) {
   const myId = useMe().id;
   const player = useRoster().get(route.params.playerId);
   const query = usePlayerProfile(player.id);
+  const isRoomy = useIsRoomy();
   const stats = query.data?.stats;
-  const compare = (playerB) =>
+  const compare = (playerB, as) =>
     navigation.push('HeadToHead', {
       playerA: player.id,
       ...(playerB !== player.id && { playerB }),
+      ...(as && { as }),
     });
 
   if (query.error?.status === 404) {
@@ -101,7 +47,7 @@ export function PlayerScreen({ navigation, route }) {
     >
       <Hero
         leading={<Avatar player={player} size={52} />}
-        eyebrow={standingText(player)}
+        eyebrow={standingText(player) + (player.ratedCount === 0 ? ' · Unranked' : '')}
         title={player.label}
         stats={[
           { label: 'Rating', value: ratingText(player.rating) },
@@ -113,14 +59,14 @@ export function PlayerScreen({ navigation, route }) {
         <Button
           grow
           kind="secondary"
-          icon="people"
+          icon={isRoomy && 'people'}
           label="Head-to-head"
           onPress={() => compare(myId)}
         />
         <Button
           grow
           kind="secondary"
-          icon="matches"
+          icon={isRoomy && 'matches'}
           label="Matches"
           onPress={() =>
             navigation.popTo('Home', { screen: 'Matches', params: { playerId: player.id } })
@@ -128,7 +74,7 @@ export function PlayerScreen({ navigation, route }) {
         />
       </Row>
       <QueryView query={query}>
-        {(profile) => <Figures profile={profile} onPartner={({ id }) => compare(id)} />}
+        {(profile) => <ProfileFigures profile={profile} onCompare={compare} />}
       </QueryView>
     </Page>
   );

@@ -1,6 +1,7 @@
 import { TodaysCourts } from '../../components/attendance/TodaysCourts';
 import { FirstSteps } from '../../components/clubhouse/FirstSteps';
 import { Greeting } from '../../components/clubhouse/Greeting';
+import { LatestDay } from '../../components/days/LatestDay';
 import { Page } from '../../components/layout/Page';
 import { HeldNotice } from '../../components/matches/HeldNotice';
 import { ResultCard } from '../../components/matches/ResultCard';
@@ -32,6 +33,7 @@ export function ClubhouseTab({ navigation }) {
       <NoSeasonNotice />
       {isNewGroup && <FirstSteps />}
       <TodaysCourts />
+      <LatestDay />
       {!isNewGroup && (
         <Section title="Recent results" action={seeAll('Matches')}>
           {matches.length === 0 && <QueryView query={query} blocks={2} />}

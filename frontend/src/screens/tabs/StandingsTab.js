@@ -1,13 +1,33 @@
+import { seasonToShow } from '@doubles/rules';
 import { Page } from '../../components/layout/Page';
+import { ALL_TIME } from '../../components/standings/pickSeason';
 import { RatingsList } from '../../components/standings/RatingsList';
 import { SeasonStandings } from '../../components/standings/SeasonStandings';
 import { TournamentList } from '../../components/tournaments/TournamentList';
 import { QueryView, Segmented } from '../../components/ui';
 import { useSeasons } from '../../hooks/seasons/queries';
+import { useToday } from '../../hooks/useToday';
 
-const SeasonView = () => (
-  <QueryView query={useSeasons()}>{(seasons) => <SeasonStandings seasons={seasons} />}</QueryView>
-);
+function SeasonView({ navigation, route }) {
+  const today = useToday();
+  const seasonId = route.params?.seasonId;
+  // A link may name a season that has since been deleted.
+  const chosenOf = (seasons) =>
+    seasonId === ALL_TIME
+      ? null
+      : (seasons.find(({ id }) => id === seasonId) ?? seasonToShow(seasons, today));
+  return (
+    <QueryView query={useSeasons()}>
+      {(seasons) => (
+        <SeasonStandings
+          seasons={seasons}
+          season={chosenOf(seasons)}
+          onPick={(id) => navigation.setParams({ seasonId: id ?? ALL_TIME })}
+        />
+      )}
+    </QueryView>
+  );
+}
 
 const VIEWS = [
   { value: 'season', label: 'Season', Body: SeasonView },
@@ -25,7 +45,7 @@ export function StandingsTab({ navigation, route }) {
         value={value}
         onChange={(view) => navigation.setParams({ view })}
       />
-      <Body />
+      <Body navigation={navigation} route={route} />
     </Page>
   );
 }

@@ -8,3 +8,8 @@ export const getStandings = (groupId, seasonId) =>
 
 export const getHeadToHead = (groupId, params) =>
   groupRequest('get', groupId, '/head-to-head', { params });
+
+export const listMeetings = (groupId, params) =>
+  groupRequest('get', groupId, '/meetings', { params });
+
+export const getDay = (groupId, date) => groupRequest('get', groupId, `/days/${date}`);
