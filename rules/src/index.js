@@ -17,6 +17,7 @@ export * from './nameList.js';
 export * from './names.js';
 export * from './nearNames.js';
 export * from './records.js';
+export * from './rounds.js';
 export * from './seasons.js';
 export * from './sets.js';
 export * from './standings.js';

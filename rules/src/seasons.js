@@ -1,3 +1,6 @@
+import { addDays } from './dates.js';
+import { positionOf } from './replay.js';
+
 export const SEASON_CLOSED_TEXT = 'Season closed';
 
 export const seasonCovers = (season, day) => season.startDate <= day && day <= season.endDate;
@@ -44,3 +47,38 @@ export const seasonCounts = (season, match) =>
 
 export const isInClosedSeason = (seasons, match) =>
   seasons.some((season) => !isOpen(season) && seasonCounts(season, match));
+
+const resultsBetween = (results, firstDay, lastDay) =>
+  results.slice(
+    positionOf(results, { playedOn: firstDay, order: 0 }),
+    positionOf(results, { playedOn: lastDay, order: Infinity }),
+  );
+
+/**
+ * What a season on these dates would hold. For each season that shares days with it, `matchCount` is
+ * what that one counts on those days, and `matchesFromStart` what it would lose by ending before them.
+ */
+export function previewSeason(seasons, results, { startDate, endDate }) {
+  const overlaps = latestSeasonsFirst(seasons)
+    .filter((season) => season.startDate <= endDate && startDate <= season.endDate)
+    .map((season) => {
+      const fromStart = resultsBetween(results, startDate, season.endDate).filter((result) =>
+        seasonCounts(season, result),
+      );
+      return {
+        seasonId: season.id,
+        matchCount: positionOf(fromStart, { playedOn: endDate, order: Infinity }),
+        matchesFromStart: fromStart.length,
+        lastPlayedOn: fromStart.at(-1)?.playedOn ?? null,
+      };
+    });
+  return { matchCount: resultsBetween(results, startDate, endDate).length, overlaps };
+}
+
+/** The first day from `today` that takes no match from another season, given a preview from today. */
+export const firstFreeDay = ({ overlaps }, today) =>
+  overlaps.reduce(
+    (day, { lastPlayedOn }) =>
+      lastPlayedOn && lastPlayedOn >= day ? addDays(lastPlayedOn, 1) : day,
+    today,
+  );

@@ -2,17 +2,20 @@ import fc from 'fast-check';
 import {
   addDays,
   couldHavePlayed,
+  firstFreeDay,
   isClosedToNewMatch,
   isDay,
   isInClosedSeason,
   latestDayOnEarth,
   localDay,
   openSeasonOn,
+  previewSeason,
   seasonCounts,
+  seasonPhase,
   seasonToShow,
   yearEndFrom,
 } from '../src/index.js';
-import { anyDay, forAll } from './generators.js';
+import { anyDay, anyMatches, forAll, resultsOf } from './generators.js';
 
 describe('days', () => {
   test.each([
@@ -95,6 +98,33 @@ describe('seasons', () => {
     expect(
       [9, 11].map((order) => isInClosedSeason(seasons, { playedOn: '2025-07-01', order })),
     ).toEqual([true, false]);
+  });
+
+  test('a season is "open" only on its own dates', () => {
+    const days = ['2025-05-31', '2025-06-01', '2025-08-31', '2025-09-01'];
+    expect(days.map((day) => seasonPhase(summer, day))).toEqual([
+      'upcoming',
+      'open',
+      'open',
+      'ended',
+    ]);
+    expect(seasonPhase(year, '2025-07-01')).toBe('closed');
+  });
+
+  test('a new season’s first free day is the earliest that takes no match from another', () => {
+    forAll(anyMatches, fc.nat(25), (matches, offset) => {
+      const results = resultsOf(matches);
+      const today = addDays('2025-03-01', offset);
+      const from = (startDate) =>
+        previewSeason(seasons, results, { startDate, endDate: yearEndFrom(today) });
+      const countedFrom = (day) =>
+        results.filter((result) => result.playedOn >= day && seasonCounts(year, result));
+
+      const start = firstFreeDay(from(today), today);
+      expect(countedFrom(start)).toEqual([]);
+      expect(start === today || countedFrom(addDays(start, -1)).length > 0).toBe(true);
+      expect(from(today).overlaps.at(-1).matchCount).toBe(countedFrom(today).length);
+    });
   });
 
   test('the season to show is an open one, a covering one, or the last to have started', () => {

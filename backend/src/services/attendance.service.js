@@ -1,16 +1,11 @@
-import { suggestMatchups, tidyEmail } from '@doubles/rules';
+import { isDeepStrictEqual } from 'node:util';
+import { tidyEmail, utcDay } from '@doubles/rules';
 import { Attendance } from '../models/attendance.model.js';
 import { Group } from '../models/group.model.js';
 import { User } from '../models/user.model.js';
 import { updateGroup } from './group/groups.service.js';
-import { foldOf } from './scorebook/results.js';
-import { changeGroup } from './scorebook/writes.js';
-
-/** The active players that these ids stand for, once each, in first-join order. */
-function activeAmong({ roster }, ids) {
-  const named = new Set(ids.map(roster.resolve));
-  return roster.players.filter(({ id, active }) => active && named.has(id)).map(({ id }) => id);
-}
+import { UNCHANGED, changeGroup } from './scorebook/writes.js';
+import { activeAmong, findDay, matchesOn, redrawnIfUnplayed, storeDay } from './matchups/day.js';
 
 export const connectSource = (access, { type, calendarEventSeriesId }) =>
   updateGroup(access, {
@@ -22,38 +17,54 @@ export const connectSource = (access, { type, calendarEventSeriesId }) =>
   });
 
 export const disconnectSource = (access) =>
-  changeGroup(access, async ({ session }) => {
+  changeGroup(access, async ({ scorebook, session }) => {
     await Group.updateOne({ _id: access.groupId }, { attendanceSource: null }, { session });
     // Otherwise the old source's coming days would be suggested under the next one.
-    await Attendance.deleteMany({ groupId: access.groupId }, { session });
+    const { deletedCount } = await Attendance.deleteMany({ groupId: access.groupId }, { session });
+    return !scorebook.group.attendanceSource && deletedCount === 0 ? UNCHANGED : undefined;
   });
 
-export async function readAttendance(scorebook, date) {
-  const list = await Attendance.findOne({ groupId: scorebook.group._id, date }).lean();
-  return {
-    date,
-    attendees: activeAmong(scorebook, list?.attendees ?? []),
-    updatedAt: list?.updatedAt ?? null,
-  };
+const listView = (scorebook, { date, attendees, updatedAt }) => ({
+  date,
+  attendees: activeAmong(scorebook, attendees),
+  updatedAt,
+});
+
+export const readAttendance = async (scorebook, date) =>
+  listView(scorebook, await findDay(scorebook.group._id, date));
+
+/** Replaces a day's list with `edit(storedIds, roster)`. */
+async function changeList(access, date, edit) {
+  let day;
+  const after = await changeGroup(access, async ({ scorebook, revision, session }) => {
+    const { roster, group } = scorebook;
+    day = await findDay(access.groupId, date, session);
+    const attendees = [...new Set(edit(day.attendees, roster))].filter(
+      (id) => roster.find(id)?.active,
+    );
+    const [was, is] = [day.attendees, attendees].map((ids) => activeAmong(scorebook, ids));
+    if (day.updatedAt && isDeepStrictEqual(was, is)) return UNCHANGED;
+
+    day = { ...day, attendees, updatedAt: new Date() };
+    // A day that is still to come is drawn when it is first seen, by the ratings of that time.
+    const isAhead = date > utcDay(Date.now()) && day.rounds.length === 0;
+    if (!isAhead) {
+      const draw = { afterOrder: revision, courtLimit: group.courtLimit };
+      day = redrawnIfUnplayed(scorebook, day, await matchesOn(scorebook, date), draw);
+    }
+    return storeDay(day, session);
+  });
+  return listView(after, day);
 }
 
 export async function saveAttendance(access, date, { attendees = [], emails = [] }) {
   const userIds = await User.distinct('_id', { email: { $in: emails.map(tidyEmail) } });
-  const updatedAt = new Date();
-  const named = [...new Set([...attendees, ...userIds])];
-  const after = await changeGroup(access, ({ scorebook, session }) =>
-    Attendance.updateOne(
-      { groupId: access.groupId, date },
-      { attendees: named.filter((id) => scorebook.roster.find(id)?.active), updatedAt },
-      { upsert: true, session },
-    ),
-  );
-  return { date, attendees: activeAmong(after, named), updatedAt };
+  return changeList(access, date, () => [...attendees, ...userIds]);
 }
 
-export async function readMatchups(scorebook, date) {
-  if (!scorebook.group.attendanceSource) return { courts: [], sittingOut: [], updatedAt: null };
-  const { attendees, updatedAt } = await readAttendance(scorebook, date);
-  const { ratingOf } = foldOf(scorebook.results);
-  return { ...suggestMatchups(attendees.map((id) => ({ id, rating: ratingOf(id) }))), updatedAt };
-}
+/** Applies one admin's ticks, and leaves everyone else on the list as they are. */
+export const changeAttendance = (access, date, { add = [], remove = [] }) =>
+  changeList(access, date, (stored, { resolve }) => {
+    const removed = new Set(remove.map(resolve));
+    return [...stored, ...add].filter((id) => !removed.has(resolve(id)));
+  });

@@ -1,10 +1,11 @@
-import { isLateFor, seasonDatesProblem } from '@doubles/rules';
+import { LIMITS, isLateFor, seasonDatesProblem } from '@doubles/rules';
 import { newId } from '../models/define.js';
+import { Match } from '../models/match.model.js';
 import { Season } from '../models/season.model.js';
 import { memoize } from '../utils/memoize.js';
-import { invalid } from '../utils/HttpError.js';
+import { conflict, invalid } from '../utils/HttpError.js';
 import { seasonIn } from './scorebook/access.js';
-import { UNCHANGED, changeGroup } from './scorebook/writes.js';
+import { UNCHANGED, changeGroup, changesNothing } from './scorebook/writes.js';
 
 function seasonView({ results }, season) {
   const { id, groupId, name, startDate, endDate, status, closedAt } = season;
@@ -16,16 +17,20 @@ export const listSeasons = memoize((scorebook) =>
   scorebook.seasons.map((season) => seasonView(scorebook, season)),
 );
 
-/** A repeat of an open season gives that one, since a retry must not leave two that can't be deleted. */
+/** A repeat of an open season gives that one, so that a retry does not leave two. */
 export async function addSeason(access, fields) {
-  const isRepeat = (season) =>
-    season.status === 'open' &&
-    Object.entries(fields).every(([name, value]) => season[name] === value);
+  const isRepeat = (season) => changesNothing(season, { ...fields, status: 'open' });
   let id;
   const after = await changeGroup(access, ({ scorebook, revision, session }) => {
     const repeated = scorebook.seasons.find(isRepeat);
     id = repeated?.id ?? newId();
     if (repeated) return UNCHANGED;
+    if (scorebook.seasons.length >= LIMITS.seasonsPerGroup) {
+      throw conflict(
+        'LIMIT_REACHED',
+        `A group can have ${LIMITS.seasonsPerGroup} seasons. Delete one that you no longer need.`,
+      );
+    }
     return Season.insertOne(
       { _id: id, groupId: access.groupId, order: revision, ...fields },
       { session },
@@ -44,10 +49,20 @@ function closingFields(season, status, revision) {
 export async function editSeason(access, seasonId, changes) {
   const after = await changeGroup(access, ({ scorebook, revision, session }) => {
     const season = seasonIn(scorebook, seasonId);
+    if (changesNothing(season, changes)) return UNCHANGED;
     const problem = seasonDatesProblem({ ...season, ...changes });
     if (problem) throw invalid(changes.endDate ? 'endDate' : 'startDate', problem);
     const $set = { ...changes, ...closingFields(season, changes.status, revision) };
     return Season.updateOne({ _id: seasonId }, { $set }, { session });
   });
   return seasonView(after, seasonIn(after, seasonId));
+}
+
+/** Its matches stay, and those that named it now name none. No rating depends on that. */
+export async function deleteSeason(access, seasonId) {
+  await changeGroup(access, async ({ scorebook, session }) => {
+    seasonIn(scorebook, seasonId);
+    await Season.deleteOne({ _id: seasonId }, { session });
+    await Match.updateMany({ groupId: access.groupId, seasonId }, { seasonId: null }, { session });
+  });
 }

@@ -5,7 +5,7 @@ import { addGuests, groupOfFour } from '../support/groups.js';
 const server = serverForTests({ RATE_LIMITS: 'off' });
 
 const DAY = '2025-03-10';
-const NOTHING = { courts: [], sittingOut: [], updatedAt: null };
+const NOTHING = { round: 1, courtLimit: null, courts: [], sittingOut: [], updatedAt: null };
 
 test('six attendees make one court, 1st and 4th against 2nd and 3rd, and two sit out', async () => {
   const { ann, bo, cy, di, four, group, path, record } = await groupOfFour(server);
@@ -19,7 +19,20 @@ test('six attendees make one court, 1st and 4th against 2nd and 3rd, and two sit
   const connected = await ann.put(`${path}/attendance-source`, { type: 'list' });
   expect(connected.attendanceSource).toEqual({ type: 'list', connectedBy: ann.id });
   expect(await matchups()).toEqual({
-    courts: [{ teamA: [ann.id, hal.id], teamB: [bo.id, gil.id], ratingA: 1508, ratingB: 1508 }],
+    round: 1,
+    courtLimit: null,
+    courts: [
+      {
+        id: expect.any(String),
+        teamA: [ann.id, hal.id],
+        teamB: [bo.id, gil.id],
+        ratingA: 1508,
+        ratingB: 1508,
+        matchId: null,
+        match: null,
+        missing: [],
+      },
+    ],
     sittingOut: [cy.id, di.id],
     updatedAt,
   });
@@ -48,4 +61,36 @@ test('a calendar’s emails become member ids, and everything else is dropped', 
   expect(await verdictOf(bo.attempt.get(`${path}/attendance/2025-02-31`))).toBe(
     '400 INVALID_INPUT',
   );
+});
+
+test('two admins who save their ticks together keep both sets', async () => {
+  const { ann, bo, cy, di, path } = await groupOfFour(server);
+  await ann.patch(`${path}/players/${bo.id}`, { role: 'admin' });
+  const list = `${path}/attendance/${DAY}`;
+  await ann.put(list, { attendees: [ann.id, di.id] });
+
+  await Promise.all([
+    ann.patch(list, { add: [cy.id] }),
+    bo.patch(list, { add: [bo.id], remove: [di.id] }),
+  ]);
+  expect((await di.get(list)).attendees).toEqual([ann.id, bo.id, cy.id]);
+});
+
+test('a write that changes nothing raises no revision', async () => {
+  const { ann, bo, cy, path } = await groupOfFour(server);
+  const list = `${path}/attendance/${DAY}`;
+  const source = { type: 'calendar', calendarEventSeriesId: 'weekly' };
+  await ann.put(`${path}/attendance-source`, source);
+  const saved = await ann.put(list, { emails: [bo.email, ann.email] });
+  const { revision } = await ann.get(path);
+
+  await ann.put(`${path}/attendance-source`, source);
+  expect(await ann.put(list, { emails: [ann.email, bo.email, 'new@example.org'] })).toEqual(saved);
+  expect(await ann.patch(list, { add: [bo.id], remove: [cy.id] })).toEqual(saved);
+  await ann.put(`${list}/round`, { round: 1, courts: null });
+  expect((await ann.get(path)).revision).toBe(revision);
+
+  await ann.delete(`${path}/attendance-source`);
+  await ann.delete(`${path}/attendance-source`);
+  expect((await ann.get(path)).revision).toBe(revision + 1);
 });

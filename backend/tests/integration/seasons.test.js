@@ -1,3 +1,4 @@
+import { LIMITS } from '@doubles/rules';
 import { serverForTests, verdictOf } from '../setup/harness.js';
 import { editBody, groupOfFour, matchBody, setsFrom } from '../support/groups.js';
 
@@ -97,4 +98,71 @@ test('sending a new season twice makes one', async () => {
 
   expect(second.id).toBe(first.id);
   expect(await ann.get(`${path}/seasons`)).toHaveLength(2);
+});
+
+test('an edit that changes nothing raises no revision', async () => {
+  const { ann, path, season, change } = await groupWithSeason();
+  const { revision } = await ann.get(path);
+  expect(await change({ name: season.name, status: 'open' })).toEqual(season);
+  expect((await ann.get(path)).revision).toBe(revision);
+});
+
+test('deleting a season keeps its matches and ratings, and frees its dates', async () => {
+  const { ann, path, season, record, change, edit, ratingOf } = await groupWithSeason();
+  const { id } = await record('6-3', { seasonId: season.id });
+  await change({ status: 'closed' });
+  expect(await ann.delete(`${path}/seasons/${season.id}`)).toEqual({});
+
+  expect(await ann.get(`${path}/seasons`)).toEqual([]);
+  expect(await ratingOf(ann)).toBe(1516);
+  const match = await ann.get(`${path}/matches/${id}`);
+  expect(match.seasonId).toBeNull();
+  expect((await edit(match, { sets: setsFrom('3-6') })).winner).toBe('B');
+  expect((await record('6-1')).seasonId).toBeNull();
+  expect(await verdictOf(ann.attempt.delete(`${path}/seasons/${season.id}`))).toBe('404 NOT_FOUND');
+});
+
+test('a preview counts the matches that other seasons have on those dates', async () => {
+  const { ann, path, season, record, change, addMarch } = await groupWithSeason();
+  for (const playedOn of ['2025-03-09', '2025-03-10', '2025-04-20'])
+    await record('6-1', { playedOn });
+  await change({ status: 'closed' });
+  const march = await addMarch();
+  await record('6-2', { playedOn: '2025-03-11' });
+
+  expect(await ann.get(`${path}/seasons/preview?startDate=2025-03-10&endDate=2025-04-10`)).toEqual({
+    matchCount: 2,
+    overlaps: [
+      { seasonId: march.id, matchCount: 2, matchesFromStart: 2, lastPlayedOn: '2025-03-11' },
+      { seasonId: season.id, matchCount: 1, matchesFromStart: 2, lastPlayedOn: '2025-04-20' },
+    ],
+  });
+});
+
+test('a group has a limit of seasons, and one that is past it still opens', async () => {
+  const { ann, group, path, season, change, addMarch } = await groupWithSeason();
+  const seasons = server.db.collection('seasons');
+  const stored = await seasons.findOne({ groupId: group.id });
+  const addCopies = async (from, to) => {
+    const numbers = Array.from({ length: to - from }, (_, index) => from + index);
+    await seasons.insertMany(
+      numbers.map((number) => ({ ...stored, _id: `${number}`.padStart(24, '0') })),
+    );
+    await change({ name: `Up to ${to}` });
+  };
+  const addApril = () =>
+    ann.attempt.post(`${path}/seasons`, {
+      name: 'April',
+      startDate: '2025-04-01',
+      endDate: '2025-04-30',
+    });
+
+  await addCopies(1, LIMITS.seasonsPerGroup - 1);
+  const last = await addMarch();
+  expect(await verdictOf(addApril())).toBe('409 LIMIT_REACHED');
+  expect((await addMarch()).id).toBe(last.id);
+
+  await addCopies(LIMITS.seasonsPerGroup, LIMITS.seasonsPerGroup + 5);
+  expect(await ann.get(`${path}/seasons`)).toHaveLength(LIMITS.seasonsPerGroup + 5);
+  expect(await verdictOf(ann.attempt.delete(`${path}/seasons/${season.id}`))).toBe('200');
 });

@@ -92,6 +92,7 @@ export const validInputs = ({ ann, bo, four, group, match, teams, params }) => (
     as: 'partners',
     cursor: '2025-12-31_1',
   },
+  [`GET ${G}/seasons/preview`]: { startDate: '2025-03-01', endDate: '2026-02-28' },
   [`POST ${G}/seasons`]: { name: 'Next', startDate: '2026-01-01', endDate: '2026-12-31' },
   [`PATCH ${G}/seasons/:seasonId`]: {
     name: 'This',
@@ -104,6 +105,8 @@ export const validInputs = ({ ann, bo, four, group, match, teams, params }) => (
   [`PUT ${G}/tournaments/:tournamentId/slots/:slotId`]: { awardedTo: 0 },
   [`PUT ${G}/attendance-source`]: { type: 'calendar', calendarEventSeriesId: 'weekly' },
   [`PUT ${G}/attendance/:date`]: { attendees: [ann.id], emails: [bo.email] },
+  [`PATCH ${G}/attendance/:date`]: { add: [ann.id], remove: [bo.id] },
+  [`PUT ${G}/attendance/:date/round`]: { round: 2, from: 1, courts: 3 },
   [`GET ${G}/matchups`]: { date: params.date },
 });
 

@@ -17,6 +17,8 @@ const endDate = dayField('The last day').test('after-start', (_day, { parent, cr
 
 export const newSeasonInput = recordOf({ name, startDate, endDate });
 
+export const seasonDatesInput = recordOf({ startDate, endDate });
+
 export const seasonChangeInput = recordOf({
   name: name.optional(),
   startDate: startDate.optional(),
