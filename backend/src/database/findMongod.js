@@ -21,8 +21,14 @@ const condaProgram =
 
 async function firstUsable(programs) {
   for (const program of programs) {
-    const { stdout } = await execute(program, ['--version']).catch(() => ({ stdout: '' }));
-    if (stdout.includes(`db version v${SERIES}.`)) return program;
+    const { stdout, signal } = await execute(program, ['--version']).catch((error) => error);
+    // Fetching another copy would not help.
+    if (signal === 'SIGILL') {
+      throw new OperatorError(
+        `${program} cannot run on this processor: MongoDB needs AVX on x86, or ARMv8.2 on Arm. Use another machine, or set MONGODB_URI to a replica set.`,
+      );
+    }
+    if (stdout?.includes(`db version v${SERIES}.`)) return program;
   }
 }
 
@@ -59,14 +65,17 @@ async function fetchMongod() {
   const release = await lockfile.lock(fetchedDir, { retries: { retries: 900, factor: 1 } });
   try {
     for (const source of [fetchedEarlier, fromCondaForge, fromMongoDb]) {
-      const program = await source().catch((error) => console.error(error.message));
+      const program = await source().catch((error) => {
+        if (error instanceof OperatorError) throw error;
+        console.error(error.message);
+      });
       if (program) return program;
     }
   } finally {
     await release();
   }
   throw new OperatorError(
-    `MongoDB ${SERIES} was not found and could not be fetched. Install MongoDB Community Server ${SERIES} and put mongod on the PATH or in MONGOD_BIN, or set MONGODB_URI to a replica set.`,
+    `MongoDB ${SERIES} was not found and could not be fetched. (MongoDB has no download for Debian or Windows on Arm.) Install MongoDB Community Server ${SERIES} and put mongod on the PATH or in MONGOD_BIN, or set MONGODB_URI to a replica set.`,
   );
 }
 

@@ -1,10 +1,11 @@
 import { MongoDBStorage, Umzug } from 'umzug';
 import * as scorebook from './001-scorebook.js';
 import * as coaching from './002-coaching.js';
+import * as history from './003-history.js';
 import { withLease } from './lease.js';
 
 // Add to the end, and never change one that has been released.
-const MIGRATIONS = [scorebook, coaching];
+const MIGRATIONS = [scorebook, coaching, history];
 
 /** Brings a database up to this release's format. */
 export async function migrate(db) {

@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { writeFileSync } from 'node:fs';
 import { createServer } from 'node:http';
 import path from 'node:path';
 import { jest } from '@jest/globals';
@@ -92,7 +93,15 @@ test('a busy port gets a sentence', async () => {
   expectStartupError(outcome, `Port ${PORT} is already in use.`);
 });
 
+/** Dies as mongod does on a processor that lacks its instructions. */
+function mongodForAnotherProcessor() {
+  const program = path.join(newFolder(), 'mongod');
+  writeFileSync(program, '#!/bin/sh\nulimit -c 0\nkill -ILL $$\n', { mode: 0o755 });
+  return program;
+}
+
 test.each([
+  ['too old a processor', { MONGOD_BIN: mongodForAnotherProcessor() }, /needs AVX on x86/],
   ['a missing mongod', { MONGOD_BIN: path.join(newFolder(), 'mongod') }, /MONGOD_BIN must name/],
   ['a program that is not mongod', { MONGOD_BIN: process.execPath }, /MONGOD_BIN must name/],
   ['a malformed database address', { MONGODB_URI: 'mongodb://127.0.0.1:x' }, /Check MONGODB_URI/],

@@ -1,3 +1,4 @@
+import { Agent } from 'node:http';
 import { phone, subscribe } from './phone';
 
 let stopApp = () => {};
@@ -18,6 +19,8 @@ function connectToPhone(isAlive) {
   const axios = require('axios');
   const send = axios.getAdapter('http');
   axios.defaults.proxy = false;
+  // Each start loads a new axios, whose listeners would pile up on the default agent's sockets.
+  axios.defaults.httpAgent = new Agent();
   axios.defaults.adapter = async (config) => {
     // A closed app's calls never settle, as none of its code would run again.
     const unlessClosed = () => isAlive() || new Promise(() => {});

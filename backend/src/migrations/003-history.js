@@ -1,0 +1,5 @@
+export const name = '003-history';
+
+export async function up({ context: db }) {
+  await db.collection('groups').createIndex({ createdBy: 1, clientId: 1 });
+}
