@@ -18,7 +18,8 @@ async function withShareSheet(page) {
   });
   await page.reload();
   return async () => {
-    const shared = await (await page.waitForFunction('window.shared')).jsonValue();
+    await expect.poll(() => page.evaluate('Boolean(window.shared)')).toBe(true);
+    const shared = await page.evaluate('window.shared');
     await page.evaluate('window.shared = null');
     return shared;
   };

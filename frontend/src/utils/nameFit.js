@@ -50,10 +50,10 @@ function indexOf(roster) {
   return indexes.get(roster);
 }
 
-/** The start of some letters, with an ellipsis if they don't all fit. */
-function clipped(letters, ems) {
+/** The start of some letters, with the `mark` after it if they don't all fit. */
+function clipped(letters, ems, mark = '…') {
   if (emsOf(letters.join('')) <= ems) return letters.join('');
-  const upTo = (count) => `${letters.slice(0, count).join('').trim()}…`;
+  const upTo = (count) => letters.slice(0, count).join('').trim() + mark;
   let count = letters.length - 1;
   while (count > 1 && emsOf(upTo(count)) > ems) count -= 1;
   return upTo(count);
@@ -70,7 +70,7 @@ function cut(name, ems, names) {
     (_, index) => !isShared(letters.slice(0, index + 1).join('')),
   );
   const from = Math.max(1, Math.min(differsAt === -1 ? Infinity : differsAt, letters.length - 3));
-  const tail = clipped(letters.slice(from), ems / 2).trim();
+  const tail = clipped(letters.slice(from), ems / 2, '').trim();
   const head = clipped([...letters.slice(0, from), '…'], ems - emsOf(tail));
   return head + tail;
 }
