@@ -2,6 +2,7 @@ import js from '@eslint/js';
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
+import layers from './eslint.layers.js';
 
 const ON_HERMES = 'Hermes, the engine on phones, does not have this.';
 const missingOnHermes = [
@@ -18,10 +19,6 @@ const iteratorHelpers = {
     'CallExpression[callee.property.name=/^(map|filter|find|some|every|reduce|flatMap|forEach|take|drop|toArray)$/][callee.object.callee.property.name=/^(keys|values|entries|matchAll)$/]:not([callee.object.callee.object.name="Object"])',
   message: ON_HERMES,
 };
-
-const banImports = (message, ...group) => ({
-  'no-restricted-imports': ['error', { patterns: [{ group, message }] }],
-});
 
 export default defineConfig([
   globalIgnores(['frontend/dist*/', 'data*/', 'test-results/', '**/.expo/']),
@@ -50,17 +47,5 @@ export default defineConfig([
       'no-restricted-syntax': ['error', iteratorHelpers],
     },
   },
-  {
-    files: ['frontend/src/**'],
-    ignores: ['frontend/src/services/**'],
-    rules: banImports(
-      'Only services/ talks to the network or storage.',
-      'axios',
-      '@react-native-async-storage/*',
-    ),
-  },
-  {
-    files: ['backend/src/{routes,controllers}/**'],
-    rules: banImports('Reach the database through a service.', '**/models/*', 'mongoose'),
-  },
+  layers,
 ]);

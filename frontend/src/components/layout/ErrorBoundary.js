@@ -1,6 +1,6 @@
-import { reloadAppAsync } from 'expo';
 import { Component } from 'react';
 import { View } from 'react-native';
+import { restartApp } from '../../services/device/lifecycle';
 import { themedStyles } from '../../styles/scheme';
 import { SPACE } from '../../styles/tokens';
 import { Button, EmptyState } from '../ui';
@@ -12,7 +12,7 @@ function Crashed({ onBack }) {
         title="This screen didn’t open"
         text="Check your signal and try again. Your matches are safe."
       >
-        <Button label="Try again" onPress={() => reloadAppAsync()} />
+        <Button label="Try again" onPress={restartApp} />
         {onBack && <Button kind="secondary" label="Go back" onPress={onBack} />}
       </EmptyState>
     </View>

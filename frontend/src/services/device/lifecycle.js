@@ -1,3 +1,4 @@
+import { reloadAppAsync } from 'expo';
 import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 import { AppState } from 'react-native';
 
@@ -15,3 +16,5 @@ export function onNetwork(listener) {
   addNetworkStateListener(report);
   getNetworkStateAsync().then(report);
 }
+
+export const restartApp = () => reloadAppAsync();
