@@ -1,3 +1,4 @@
+import { spacedCode } from '@doubles/rules';
 import { signIn } from '../backend/tests/support/people.js';
 import {
   addGuests,
@@ -8,8 +9,11 @@ import {
 } from '../backend/tests/support/groups.js';
 import {
   control,
+  doubleTap,
   field,
+  loseNextReply,
   openTab,
+  requestCode,
   seatPlayers,
   see,
   tap,
@@ -122,6 +126,8 @@ test('the last admin is taken to promote someone, and can then leave', async ({
   await tapInSheet(page, 'Choose an admin');
   await tap(page, 'Bo');
   await tapInSheet(page, 'Make admin');
+  await see(page, 'Make Bo an admin?');
+  await tapInSheet(page, 'Make admin');
   await expect(text(page, 'Admin')).toHaveCount(2);
 
   await tap(page, 'Back');
@@ -133,21 +139,118 @@ test('the last admin is taken to promote someone, and can then leave', async ({
   expect(await bo.get(path)).toMatchObject({ role: 'admin', memberCount: 3 });
 });
 
-test('a sole member deletes the group after a count of its matches', async ({
+test('a sole member deletes the group after a count of its matches, and their other phone says so', async ({
   server,
   openPhone,
 }) => {
   const ann = await signIn(server, 'Ann');
   const group = await newGroup(ann);
   await ann.post(`${group.path}/matches`, matchBody(await addGuests(ann, group, 4)));
-  const page = await openPhone({ as: ann, path: '/group' });
+  const other = await openPhone({ as: ann });
+  await see(other, 'Recent results');
+  const page = await openPhone({ as: ann, path: '/group', serviceWorkers: 'block' });
 
+  await loseNextReply(page, 'DELETE', `**/api${group.path}`);
   await tap(page, 'Delete group');
   await see(page, /its 1 match will be deleted for good/);
   await tapInSheet(page, 'Delete group');
 
+  await see(page, 'Monday Group is deleted.');
   await see(page, 'No groups yet');
   expect(await ann.get('/groups')).toEqual([]);
+  await see(other, /it has been deleted on another device/, WITHIN_A_POLL);
+});
+
+test('a member’s row tapped twice only opens their menu', async ({ server, openPhone }) => {
+  const { ann, path } = await groupOfFour(server);
+  const before = await ann.get(`${path}/players`);
+  const page = await openPhone({ as: ann, path: '/group', viewport: { width: 375, height: 667 } });
+  for (const name of ['Bo', 'Cy', 'Di']) {
+    await doubleTap(control(page, name));
+    await expect(page.getByRole('dialog', { name, exact: true })).toBeVisible();
+    await tapInSheet(page, 'Close');
+  }
+  expect(await ann.get(`${path}/players`)).toEqual(before);
+});
+
+test('a lost reply makes one group, one list of guests and one new code', async ({
+  server,
+  openPhone,
+}) => {
+  const ann = await signIn(server, 'Ann');
+  const page = await openPhone({ as: ann, path: '/new-group', serviceWorkers: 'block' });
+  await loseNextReply(page, 'POST', '**/api/groups');
+  await field(page, 'Group name').fill('Mondays');
+  await tap(page, 'Create group');
+  await see(page, 'Share invitation');
+
+  await loseNextReply(page, 'POST', '**/guests/batch');
+  await tap(page, 'Add guests');
+  await field(page, 'Names').fill('Gus, Hal');
+  await tap(page, 'Add 2 guests');
+  await see(page, '3 players');
+
+  const [first, ...more] = await ann.get('/groups');
+  expect(more).toEqual([]);
+  await loseNextReply(page, 'POST', '**/invite-code');
+  await tap(page, 'New code');
+  await tapInSheet(page, 'Replace code');
+  const shown = page.getByTestId('invite-code');
+  await expect(shown).not.toHaveText(spacedCode(first.inviteCode));
+  await expect(shown).toHaveText(spacedCode((await ann.get(`/groups/${first.id}`)).inviteCode));
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
+test('a change to a player, or leaving, is not called a failure when only its reply is lost', async ({
+  server,
+  openPhone,
+}) => {
+  const { ann, group } = await groupOfFour(server);
+  await addGuests(ann, group, 2);
+  const page = await openPhone({ as: ann, path: '/group', serviceWorkers: 'block' });
+  const withLostReply = async (method, row, ...taps) => {
+    await loseNextReply(page, method, '**/api/groups/**');
+    await tap(page, row);
+    for (const name of taps) await tapInSheet(page, name);
+  };
+
+  await withLostReply('PATCH', 'Bo', 'Make admin', 'Make admin');
+  await expect(control(page, 'Bo Admin')).toBeVisible();
+  await withLostReply('DELETE', 'Cy', 'Remove from group', 'Remove');
+  await see(page, 'No longer playing');
+  await withLostReply('POST', 'Guest 0 Guest', 'Link to member', /^Di/, 'Link');
+  await see(page, '4 players');
+  await withLostReply('DELETE', 'Guest 1 Guest', 'Delete guest', 'Delete guest');
+  await see(page, '3 players');
+  await tap(page, 'Back');
+  await openTab(page, 'Settings');
+  await withLostReply('POST', 'Leave group', 'Leave group');
+  await see(page, 'You have left Monday Group.');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
+test('Create Group keeps its text over a sign-in that ends', async ({ server, openPhone }) => {
+  const ann = await signIn(server, 'Ann');
+  const page = await openPhone({ as: ann, path: '/new-group' });
+  await field(page, 'Group name').fill('Mondays at six');
+  await ann.post('/auth/sign-out');
+  await tap(page, 'Create group');
+  await see(page, /Nothing you entered is lost/);
+
+  await page.goto('/');
+  await requestCode(page, ann.email);
+  await field(page, 'Sign-in code').fill(server.mailbox.codeFor(ann.email));
+  await tap(page, 'Create group');
+  await expect(field(page, 'Group name')).toHaveValue('Mondays at six');
+});
+
+test('someone who rejoins while Invite is open comes first', async ({ server, openPhone }) => {
+  const { ann, bo, group, path } = await groupOfFour(server);
+  await bo.post(`${path}/leave`);
+  const page = await openPhone({ as: ann, path: '/invite' });
+  await see(page, '3 players');
+  await joinAll(group, [bo]);
+  await expect(control(page, /Joined/).first()).toHaveAccessibleName('Bo Joined just now');
 });
 
 test('a slow reply for one group is never drawn under another’s name', async ({

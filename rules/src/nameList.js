@@ -1,9 +1,10 @@
+import { LIMITS } from './limits.js';
 import { nameKey, tidyName } from './names.js';
 import { nearNameFinder } from './nearNames.js';
 import { isGuestName } from './schemas/groups.js';
 
 /** Room for a full group's names, with all that a chat puts around them. */
-export const NAME_LIST_CHARACTERS = 30_000;
+const MAX_CHARACTERS = 30_000;
 
 // "[10/03, 18:22] Ann: " before a copied message.
 const MESSAGE_STAMP = /^\[[\d\s/.,:apm-]{5,30}\][^:]{1,40}:/i;
@@ -80,7 +81,7 @@ export function namesakeFinder(players) {
  *   "aside"     outside the list
  *   "unfit"     too short or too long
  *
- * An `id` stays the same while other lines are edited.
+ * An `id` stays the same while other lines are edited. A list too long for any group gives null.
  */
 export function nameListReader(players) {
   const namesakesOf = namesakeFinder(players);
@@ -95,8 +96,10 @@ export function nameListReader(players) {
   }
 
   return (text) => {
+    const entries = text.length <= MAX_CHARACTERS && readNameList(text);
+    if (!entries || entries.length > LIMITS.playersPerGroup) return null;
     const counts = new Map();
-    return readNameList(text).map((entry) => {
+    return entries.map((entry) => {
       const key = nameKey(entry.name);
       const earlier = counts.get(key) ?? 0;
       counts.set(key, earlier + 1);

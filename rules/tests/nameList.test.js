@@ -67,3 +67,9 @@ test('any text gives tidy names with ids of their own', () => {
     for (const { name } of entries) expect(name).toBe(tidyName(name));
   });
 });
+
+test('a list too long for any group is refused', () => {
+  const read = nameListReader([]);
+  expect(read('Ann\n'.repeat(500))).toHaveLength(500);
+  expect([read('Ann\n'.repeat(501)), read('a'.repeat(30_001))]).toEqual([null, null]);
+});

@@ -3,6 +3,7 @@ import { listGroups } from '../services/api/groups';
 import { confirmedWrite } from '../services/api/lostReply';
 import { chooseGroup, chosenGroupId } from '../store/activeGroup';
 import { showAlert } from '../store/overlay';
+import { lostGroupsText } from '../utils/groupText';
 import { cacheKeys, refreshGroup, queryClient } from './queryClient';
 
 const exiting = new Set();
@@ -12,11 +13,8 @@ const cachedGroup = (groupId) => cachedGroups().find(({ id }) => id === groupId)
 
 function reportLoss(lost, remaining) {
   const next = remaining.find((group) => group.id === chosenGroupId()) ?? remaining[0];
-  const names = lost.map((group) => group.name).join(' or ');
-  showAlert(
-    `You are no longer in ${names}`,
-    `Your matches and rating are kept there. To come back, ask one of its admins for a new invitation.${next ? ` You are now viewing ${next.name}.` : ''}`,
-  );
+  const { title, message } = lostGroupsText(lost);
+  showAlert(title, next ? `${message} You are now viewing ${next.name}.` : message);
 }
 
 /** Fetches the list, and acts on what moved: this one small poll keeps every screen current. */

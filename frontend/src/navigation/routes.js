@@ -36,6 +36,8 @@ export const ROUTES = {
       withGroup(lazyScreen('InviteScreen'), { forAdmins: true }),
     ),
     route('GroupSettings', 'group', 'Group', withGroup(lazyScreen('GroupSettingsScreen'))),
+    route('AddGuests', 'add-guests', 'Add guests', withGroup(lazyScreen('AddGuestsScreen'))),
+    route('Claim', 'claim', 'Find your name', withGroup(lazyScreen('ClaimScreen'))),
     route('RecordMatch', 'record', 'Record match', withGroup(RecordMatchScreen)),
     route('Match', 'matches/:matchId', 'Match', withGroup(MatchScreen)),
     route('EditMatch', 'matches/:matchId/edit', 'Edit match', withGroup(EditMatchScreen)),

@@ -5,6 +5,8 @@ export { CoachChatScreen } from './coach/CoachChatScreen';
 export { DayScreen } from './days/DayScreen';
 export { ExercisesScreen } from './exercises/ExercisesScreen';
 export { ExerciseScreen } from './exercises/ExerciseScreen';
+export { AddGuestsScreen } from './groups/AddGuestsScreen';
+export { ClaimScreen } from './groups/ClaimScreen';
 export { GroupSettingsScreen } from './groups/GroupSettingsScreen';
 export { InviteScreen } from './groups/InviteScreen';
 export { DeletedMatchesScreen } from './matches/DeletedMatchesScreen';

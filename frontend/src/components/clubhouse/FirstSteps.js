@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useGroup, useRoster } from '../../hooks/useGroup';
 import { countText } from '../../utils/numberText';
-import { useAddGuest } from '../../hooks/players/useAddGuest';
 import { Button, EmptyState } from '../ui';
 
 /** What a group with no matches does next: gather four players, then record one. */
@@ -9,7 +8,6 @@ export function FirstSteps() {
   const navigation = useNavigation();
   const { isAdmin } = useGroup();
   const missing = 4 - useRoster().players.filter((player) => player.active).length;
-  const addGuest = useAddGuest();
   const isShort = missing > 0;
 
   return (
@@ -34,9 +32,12 @@ export function FirstSteps() {
           onPress={() => navigation.navigate('Invite')}
         />
       )}
-      {isShort && (
-        <Button kind="secondary" icon="addPerson" label="Add a guest" onPress={addGuest} />
-      )}
+      <Button
+        kind="secondary"
+        icon="addPerson"
+        label="Add guests"
+        onPress={() => navigation.navigate('AddGuests')}
+      />
     </EmptyState>
   );
 }

@@ -1,11 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
 import { useRoster } from '../../hooks/useGroup';
 import { useMinute } from '../../hooks/useToday';
 import { agoText } from '../../utils/dayText';
 import { countText } from '../../utils/numberText';
+import { byLabel } from '../../utils/roster';
 import { PlayerList } from '../players/PlayerList';
+import { usePlayerMenu } from '../players/usePlayerMenu';
 import { Icon, Pill, Section } from '../ui';
-import { useAddGuest } from '../../hooks/players/useAddGuest';
-import { usePlayerMenu } from '../../hooks/players/usePlayerMenu';
 
 const NEWCOMER_MS = 24 * 3_600_000;
 
@@ -14,21 +15,27 @@ function Standing({ player }) {
   return player.active && player.role === 'admin' && <Pill tone="gain" label="Admin" />;
 }
 
-const arrivalText = ({ active, guest, joinedAt }, now) =>
-  active && !guest && now - new Date(joinedAt) < NEWCOMER_MS
-    ? `Joined ${agoText(joinedAt, now)}`
+// A list that the last release left on the device has no `activeSince`.
+const arrivalOf = ({ guest, activeSince, joinedAt }) => (guest ? '' : (activeSince ?? joinedAt));
+
+const byArrival = (a, b) => arrivalOf(b).localeCompare(arrivalOf(a)) || byLabel(a, b);
+
+const arrivalText = (player, now) =>
+  !player.guest && now - new Date(arrivalOf(player)) < NEWCOMER_MS
+    ? `Joined ${agoText(arrivalOf(player), now)}`
     : undefined;
 
 /** The group's players. `newestFirst` suits watching people arrive, and leaves out those who left. */
 export function MemberList({ newestFirst }) {
   const { players } = useRoster();
   const now = useMinute();
-  const addGuest = useAddGuest();
+  const navigation = useNavigation();
   const active = players.filter((player) => player.active);
   const former = newestFirst ? [] : players.filter((player) => !player.active);
-  if (newestFirst) active.sort((a, b) => b.joinedAt.localeCompare(a.joinedAt));
+  if (newestFirst) active.sort(byArrival);
 
   const rows = {
+    keepOrder: newestFirst,
     onPick: usePlayerMenu(),
     detail: newestFirst ? (player) => arrivalText(player, now) : undefined,
     trailing: (player) => (
@@ -43,7 +50,11 @@ export function MemberList({ newestFirst }) {
     <>
       <Section
         title={countText(active.length, 'player')}
-        action={{ label: 'Add guest', icon: 'addPerson', onPress: addGuest }}
+        action={{
+          label: 'Add guests',
+          icon: 'addPerson',
+          onPress: () => navigation.navigate('AddGuests'),
+        }}
       >
         <PlayerList players={active} {...rows} />
       </Section>

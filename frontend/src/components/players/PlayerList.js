@@ -1,13 +1,16 @@
 import { useState } from 'react';
-import { searchPlayers } from '../../utils/roster';
+import { byLabel, searchPlayers } from '../../utils/roster';
 import { Avatar, Card, ListItem, Stack, TextField, useFirstRows } from '../ui';
 
 const SEARCH_ABOVE = 12;
 
-/** Players as tappable rows, with a search field once there are many. `trailing(player)` ends a row. */
-export function PlayerList({ players, detail, trailing, onPick }) {
+/**
+ * Players as tappable rows, alphabetical unless `keepOrder`, with a search field once there are
+ * many. `trailing(player)` ends a row.
+ */
+export function PlayerList({ players, keepOrder, detail, trailing, onPick }) {
   const [search, setSearch] = useState('');
-  const found = searchPlayers(players, search);
+  const found = searchPlayers(keepOrder ? players : [...players].sort(byLabel), search);
   const [shown, showAll] = useFirstRows(found);
 
   return (

@@ -8,8 +8,11 @@ const describe = ({ rating, guest, active }) =>
     .filter(Boolean)
     .join(' · ');
 
-/** Opens a sheet to choose one of `players`. With `noneLabel`, choosing nobody gives null. */
-export function pickPlayer({ title, groupId, players, noneLabel, onPick }) {
+/**
+ * Opens a sheet to choose one of `players`, and takes PlayerList's other props too. With
+ * `noneLabel`, choosing nobody gives null.
+ */
+export function pickPlayer({ title, groupId, noneLabel, onPick, ...list }) {
   const pick = (player) => {
     closeSheet();
     onPick(player);
@@ -17,7 +20,7 @@ export function pickPlayer({ title, groupId, players, noneLabel, onPick }) {
   const content = (
     <Stack>
       {noneLabel && <Button kind="secondary" label={noneLabel} onPress={() => pick(null)} />}
-      <PlayerList players={players} detail={describe} trailing={() => null} onPick={pick} />
+      <PlayerList detail={describe} trailing={() => null} {...list} onPick={pick} />
     </Stack>
   );
   openSheet({ title, groupId, content });

@@ -3,11 +3,10 @@ import { useAction } from '../useAction';
 import { useGroup, useRoster } from '../useGroup';
 import { usePendingMatches } from '../matches/usePending';
 import { goHome } from '../../utils/goHome';
-import { deleteGroup, leaveGroup } from '../../services/api/groups';
 import { getStandings } from '../../services/api/stats';
-import { exitGroup } from '../../cache/groups';
 import { confirm, showToast } from '../../store/overlay';
 import { matchesText } from '../../utils/numberText';
+import { useDeleteGroupMutation, useLeaveGroupMutation } from './queries';
 
 const pendingWarning = (count) =>
   count > 0
@@ -18,13 +17,15 @@ const pendingWarning = (count) =>
 export function useLeaveGroup() {
   const navigation = useNavigation();
   const group = useGroup();
+  const leaveGroup = useLeaveGroupMutation();
+  const deleteGroup = useDeleteGroupMutation();
   const admins =
     useRoster()?.players.filter(({ active, role }) => active && role === 'admin') ?? [];
   const warning = pendingWarning(usePendingMatches(group.id).length);
 
-  async function exitAfter(question, call, farewell) {
+  async function exitAfter(question, exit, farewell) {
     if (!(await confirm({ ...question, destructive: true }))) return;
-    await exitGroup(group.id, call);
+    await exit();
     goHome(navigation);
     showToast(farewell);
   }

@@ -1,24 +1,28 @@
 import { localDay, newGroupInput } from '@doubles/rules';
+import { useEffect } from 'react';
 import { Page } from '../../components/layout/Page';
 import { Button, Notice, Text, TextField } from '../../components/ui';
+import { useCreateGroup } from '../../hooks/groups/queries';
 import { useForm } from '../../hooks/useForm';
+import { useRescuedValues } from '../../hooks/useRescuedValues';
 import { useToday } from '../../hooks/useToday';
 import { goHome } from '../../utils/goHome';
-import { createGroup } from '../../services/api/groups';
 import { track } from '../../store/analytics';
-import { enterGroup } from '../../cache/groups';
 
 export function CreateGroupScreen({ navigation }) {
   const today = useToday();
+  const createGroup = useCreateGroup();
+  const [rescued, remember] = useRescuedValues('newGroup');
   const form = useForm({
     schema: newGroupInput,
-    initialValues: { name: '', seasonName: `${today.slice(0, 4)} season`, today },
+    initialValues: rescued ?? { name: '', seasonName: `${today.slice(0, 4)} season`, today },
     async onSubmit(values) {
-      await enterGroup(await createGroup({ ...values, today: localDay(new Date()) }));
+      await createGroup({ ...values, today: localDay(new Date()) });
       track('group_created');
       goHome(navigation, 'Invite');
     },
   });
+  useEffect(() => remember(form.values));
 
   return (
     <Page

@@ -5,12 +5,12 @@ import { useLeaveGroup } from '../../hooks/groups/useLeaveGroup';
 import { Page } from '../../components/layout/Page';
 import { Button, Card, ListItem } from '../../components/ui';
 import { useGroup } from '../../hooks/useGroup';
-import { renameGroup } from '../../services/api/groups';
-import { cacheGroup } from '../../cache/groups';
+import { useRenameGroup } from '../../hooks/groups/queries';
 
 export function GroupSettingsScreen({ navigation }) {
   const group = useGroup();
   const { destroy } = useLeaveGroup();
+  const renameGroup = useRenameGroup();
   const open = (screen) => () => navigation.navigate(screen);
 
   const rename = () =>
@@ -22,7 +22,7 @@ export function GroupSettingsScreen({ navigation }) {
       label: 'Group name',
       initial: group.name,
       submitLabel: 'Save name',
-      onSubmit: async (values) => cacheGroup(await renameGroup(group.id, values)),
+      onSubmit: renameGroup,
     });
 
   return (

@@ -1,17 +1,17 @@
 import { invitationMessage, isLocalLink } from '@doubles/rules';
 import { useIsFocused } from '@react-navigation/native';
 import { useRef } from 'react';
+import { ClaimsToApprove } from '../../components/claims/ClaimsToApprove';
 import { InvitationCard } from '../../components/groups/InvitationCard';
 import { MemberList } from '../../components/groups/MemberList';
 import { Page } from '../../components/layout/Page';
+import { sendMessage, sendPicture } from '../../components/share/send';
 import { Button, Notice, Row } from '../../components/ui';
-import { useGroups } from '../../hooks/groups/queries';
+import { useGroups, useReplaceInviteCode } from '../../hooks/groups/queries';
 import { useAction } from '../../hooks/useAction';
 import { useGroup } from '../../hooks/useGroup';
-import { rotateInviteCode } from '../../services/api/groups';
-import { shareImage } from '../../services/device/shareImage';
-import { copyText, shareOrCopy } from '../../services/device/shareText';
-import { cacheGroup } from '../../cache/groups';
+import { copyText } from '../../services/device/clipboard';
+import { captureView } from '../../services/device/pictures';
 import { confirm, showToast } from '../../store/overlay';
 
 const ARRIVALS_POLL_MS = 3000;
@@ -21,17 +21,15 @@ export function InviteScreen({ navigation }) {
   const card = useRef(null);
   useGroups(useIsFocused() && ARRIVALS_POLL_MS);
 
-  const share = async () =>
-    (await shareOrCopy(invitationMessage(group))) &&
-    showToast('Invitation copied. Paste it into your group chat.');
+  const share = () => sendMessage(invitationMessage(group), 'Invitation');
   const copy = async () =>
     showToast(
       (await copyText(group.inviteCode)) ? 'Code copied.' : 'Press and hold the code to copy it.',
     );
-  const sharePicture = useAction('Couldn’t share the picture', () => shareImage(card.current));
-  const rotate = useAction('Couldn’t change the code', async () =>
-    cacheGroup(await rotateInviteCode(group.id)),
+  const sharePicture = useAction('Couldn’t share the picture', async () =>
+    sendPicture(await captureView(card.current), 'invitation'),
   );
+  const rotate = useAction('Couldn’t change the code', useReplaceInviteCode());
 
   async function confirmRotation() {
     const isSure = await confirm({
@@ -72,6 +70,7 @@ export function InviteScreen({ navigation }) {
           'This link works on this network only. Players need to be on the same Wi-Fi as the server.'
         }
       />
+      <ClaimsToApprove />
       <MemberList newestFirst />
     </Page>
   );

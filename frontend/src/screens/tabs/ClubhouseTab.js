@@ -1,4 +1,5 @@
 import { TodaysCourts } from '../../components/attendance/TodaysCourts';
+import { Claims } from '../../components/claims/Claims';
 import { FirstSteps } from '../../components/clubhouse/FirstSteps';
 import { Greeting } from '../../components/clubhouse/Greeting';
 import { LatestDay } from '../../components/days/LatestDay';
@@ -30,6 +31,7 @@ export function ClubhouseTab({ navigation }) {
     <Page>
       <Greeting season={season} rows={rows} />
       <HeldNotice />
+      <Claims />
       <NoSeasonNotice />
       {isNewGroup && <FirstSteps />}
       <TodaysCourts />
