@@ -1,7 +1,6 @@
 import { LIMITS } from './limits.js';
-import { nameKey, tidyName } from './names.js';
+import { isPersonName, nameKey, tidyName } from './names.js';
 import { nearNameFinder } from './nearNames.js';
-import { isGuestName } from './schemas/groups.js';
 
 /** Room for a full group's names, with all that a chat puts around them. */
 const MAX_CHARACTERS = 30_000;
@@ -88,7 +87,7 @@ export function nameListReader(players) {
   const nearTo = nearNameFinder(players.filter(({ active }) => active));
 
   function judge({ name, isAside }, earlier) {
-    if (!isGuestName(name)) return { status: 'unfit' };
+    if (!isPersonName(name)) return { status: 'unfit' };
     const player = namesakesOf(name)[earlier];
     if (player) return { status: 'there', player };
     if (earlier > 0) return { status: 'repeated' };

@@ -1,4 +1,5 @@
 import deburr from 'lodash/deburr.js';
+import { LIMITS } from './limits.js';
 
 export const FORMER_PLAYER = 'Former player';
 
@@ -12,6 +13,11 @@ export const tidyName = (text) =>
     .normalize('NFC')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim();
+
+export function isPersonName(text) {
+  const { length } = [...tidyName(text)];
+  return length >= LIMITS.personName.min && length <= LIMITS.personName.max;
+}
 
 /** Text as anyone can type it: lower case, with no accents or special letters, and one apostrophe. */
 export const plainText = (text) =>

@@ -1,5 +1,5 @@
 import { LIMITS } from '../limits.js';
-import { tidyName } from '../names.js';
+import { isPersonName } from '../names.js';
 import {
   choiceField,
   clientIdField,
@@ -41,22 +41,18 @@ export const guestInput = recordOf({
   askIfNamesake: flagField('Say true or false to being asked about a namesake.').optional(),
 });
 
-/** Whether a name has the length that a guest's needs, once it is tidied. */
-export const isGuestName = (text) => guestName.isValidSync(tidyName(text), { strict: true });
-
 export const GUEST_NAME_TEXT = `A name needs ${LIMITS.personName.min} to ${LIMITS.personName.max} characters.`;
-export const GUEST_LIST_TEXT = `A list can have 1 to ${LIMITS.playersPerGroup} names.`;
 
-const ONE_TO_A_GROUPFUL = { min: 1, max: LIMITS.playersPerGroup };
+const LIST_LENGTH = { min: 1, max: LIMITS.playersPerGroup };
 
 export const guestListInput = recordOf({
   guests: listField(
     recordOf({
-      displayName: textField(GUEST_NAME_TEXT, isGuestName),
+      displayName: textField(GUEST_NAME_TEXT, isPersonName),
       allowNamesake: flagField('Say true or false to adding a namesake.').optional(),
     }),
-    ONE_TO_A_GROUPFUL,
-    GUEST_LIST_TEXT,
+    LIST_LENGTH,
+    `A list can have 1 to ${LIMITS.playersPerGroup} names.`,
   ),
   clientId: clientIdField,
 });
@@ -77,7 +73,7 @@ export const claimInput = recordOf({ guestId });
 export const approvalInput = recordOf({
   claims: listField(
     recordOf({ guestId, playerId: idField('Choose the member who made the claim.') }),
-    ONE_TO_A_GROUPFUL,
+    LIST_LENGTH,
     'Choose the claims to approve.',
     (list) =>
       list.test(
