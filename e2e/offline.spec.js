@@ -5,6 +5,7 @@ import {
   field,
   openTab,
   requestCode,
+  seatPlayers,
   see,
   tap,
   tapGames,
@@ -12,6 +13,7 @@ import {
   text,
 } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
+import { today } from './support/today.js';
 
 const WITHIN_30_SECONDS = { timeout: 30_000 };
 
@@ -69,12 +71,9 @@ test('the app opens and browses after two restarts offline, and other actions sa
   await see(page, 'Why 16?');
   await expect.poll(() => page.evaluate('localStorage.cache')).toContain('"match"');
 
-  await page.goto('/group');
-  await tap(page, 'Add guest');
-  await field(page, 'Guest’s name').fill('Gus');
-  await tapInSheet(page, 'Add guest');
+  await tap(page, 'Delete');
+  await tapInSheet(page, 'Delete match');
   await see(page, /^This needs a connection/);
-  await expect(field(page, 'Guest’s name')).toHaveValue('Gus');
 });
 
 test('pending matches are edited or discarded before they go', async ({ server, openPhone }) => {
@@ -113,7 +112,8 @@ test('a match refused by a closed season is held, and doesn’t block the one be
 
   await reconnect();
   await expect.poll(losingGames).toEqual([2]);
-  await tap(page, /Needs attention$/);
+  await expect(control(page, /Needs attention$/)).toBeVisible();
+  await tap(page, 'Take a look');
   await see(page, 'Season closed');
   await tap(page, 'Edit');
   await tap(page, /^Date: /);
@@ -165,4 +165,123 @@ test('signing out or leaving with an unsent match asks first, and it goes at the
   expect(await losingGames()).toEqual([]);
   await field(page, 'Sign-in code').fill(server.mailbox.codeFor(ann.email));
   await expect.poll(losingGames).toEqual([4]);
+});
+
+/** Ann and Bo beat Cy and a guest whom she adds on the spot. */
+async function saveWinWithGus(page) {
+  await tap(page, 'Record match');
+  await seatPlayers(page, ['Bo', 'Cy']);
+  await tap(page, 'Add a guest');
+  await field(page, 'Guest’s name').fill('Gus');
+  await tapInSheet(page, 'Add guest');
+  await tapGames(page, 1, 'Cy & Gus', 3);
+  await tap(page, 'Save match');
+  await see(page, 'Pending');
+}
+
+const guestsOf = async ({ bo, path }) =>
+  (await bo.get(`${path}/players`)).filter(({ guest }) => guest);
+
+test('a match with a new guest is recorded with no signal, and follows them when it returns', async ({
+  server,
+  openPhone,
+}) => {
+  const club = await offlineAnn({ server, openPhone });
+  const { page, reconnect } = club;
+  await saveWinWithGus(page);
+  await page.reload();
+  await see(page, 'Cy & Gus');
+
+  // The signal returns in the middle of their next match.
+  await tap(page, 'Same four, next match');
+  await tapGames(page, 1, 'Gus & Bo', 1);
+  await reconnect();
+  await expect.poll(() => guestsOf(club)).toMatchObject([{ displayName: 'Gus', rating: 1484 }]);
+  await tap(page, 'Save match');
+  await see(page, 'Rating changes');
+  expect(await guestsOf(club)).toMatchObject([{ matchCount: 2 }]);
+});
+
+test('a guest whose name has appeared meanwhile is asked about', async ({ server, openPhone }) => {
+  const club = await offlineAnn({ server, openPhone });
+  const { page, bo, path, reconnect } = club;
+  await saveWinWithGus(page);
+  const theirs = await bo.post(`${path}/guests`, { displayName: 'Gus' });
+
+  await reconnect();
+  await see(page, 'Is this the same Gus?');
+  await see(page, 'Needs attention');
+  await tap(page, 'Same person');
+  await expect(control(page, /^Gus: from 1500 to 1484/)).toBeVisible();
+  expect(await guestsOf(club)).toMatchObject([{ id: theirs.id, matchCount: 1 }]);
+});
+
+test('with no signal, a player’s matches are filtered from those stored, and it says so', async ({
+  server,
+  openPhone,
+}) => {
+  const { page } = await offlineAnn(
+    { server, openPhone },
+    async ({ ann, bo, cy, path, record }) => {
+      await record('6-0');
+      await record('6-1', {}, [
+        ann,
+        bo,
+        cy,
+        await ann.post(`${path}/guests`, { displayName: 'Gus' }),
+      ]);
+    },
+  );
+  await saveWin(page, [2]);
+  await tap(page, 'Back');
+  await openTab(page, 'Matches');
+  await tap(page, 'Player: All players');
+  await tapInSheet(page, /^Di\b/);
+
+  await see(page, /There may be more\.$/);
+  await expect(control(page, / beat /)).toHaveCount(2);
+  await expect(control(page, /^Ann & Bo beat Cy & Di 6–0/)).toBeVisible();
+});
+
+test('a Pending match sits under its own date', async ({ server, openPhone }) => {
+  const { page } = await offlineAnn({ server, openPhone }, async ({ record }) => {
+    await record('6-0', { playedOn: today() });
+    await record('6-1', { playedOn: today(-1) });
+  });
+  await enterWin(page, [2]);
+  await tap(page, 'Date: Today');
+  await tapInSheet(page, 'Yesterday');
+  await tap(page, 'Save match');
+  await see(page, 'Pending');
+  await tap(page, 'Back');
+  await openTab(page, 'Matches');
+
+  await expect(text(page, /^(Today|Yesterday|Pending)$/)).toHaveText([
+    'Today',
+    'Yesterday',
+    'Pending',
+  ]);
+});
+
+test('a match held by a closed season is offered the open one that covers its date', async ({
+  server,
+  openPhone,
+}) => {
+  const dates = { startDate: today(-30), endDate: today(30) };
+  const { page, ann, path, reconnect } = await offlineAnn({ server, openPhone }, ({ ann, path }) =>
+    ann.post(`${path}/seasons`, { name: 'Autumn', ...dates }),
+  );
+  await saveWin(page);
+  const autumn = (await ann.get(`${path}/seasons`)).find(({ name }) => name === 'Autumn');
+  await ann.patch(`${path}/seasons/${autumn.id}`, { status: 'closed' });
+  const winter = await ann.post(`${path}/seasons`, {
+    ...dates,
+    name: 'Winter',
+    startDate: today(),
+  });
+
+  await reconnect();
+  await tap(page, 'Save in Winter');
+  await see(page, 'Rating changes');
+  expect((await ann.get(`${path}/matches`)).items).toMatchObject([{ seasonId: winter.id }]);
 });

@@ -1,76 +1,14 @@
-import { randomUUID } from 'node:crypto';
-import { groupOfFour, signIn } from './support/api';
-import { coldStart, signInOnPhone } from './support/app';
+import { signIn } from './support/api';
+import {
+  annAtTheCourt,
+  eventually,
+  launchStores,
+  loseRepliesTo,
+  queueAndSettle,
+  regainSignal,
+} from './support/pending';
 import { phone, resetPhone, setAppState, setConnected } from './support/phone';
 import storedQueue from './fixtures/queue-format-1.json';
-
-const eventually = async (check) => {
-  const deadline = Date.now() + 20_000;
-  for (;;) {
-    try {
-      return await check();
-    } catch (error) {
-      if (Date.now() > deadline) throw error;
-      await new Promise((resolve) => setTimeout(resolve, 20));
-    }
-  }
-};
-
-/** The app's stores without its screens, as they are after a launch. */
-async function launchStores() {
-  coldStart();
-  await require('../src/store/launch').launchStores();
-  const items = require('../src/store/pending/items');
-  return {
-    ...require('../src/store/pending/actions'),
-    ...require('../src/store/pending/sender'),
-    ...require('../src/store/session'),
-    ...require('../src/store/account'),
-    pending: () => items.usePendingStore.getState().items.filter((item) => !item.deliveredAt),
-  };
-}
-
-async function annAtTheCourt() {
-  const four = await groupOfFour();
-  const { ann, bo, cy, di, group, savedMatches } = four;
-  signInOnPhone(ann);
-  const entry = (losingGames) => ({
-    playedOn: new Date().toISOString().slice(0, 10),
-    teamA: [ann.id, bo.id],
-    teamB: [cy.id, di.id],
-    sets: [{ gamesA: 6, gamesB: losingGames, status: 'completed' }],
-  });
-  return {
-    ...four,
-    entry,
-    app: await launchStores(),
-    match: (losingGames, clientId = randomUUID()) => ({
-      groupId: group.id,
-      clientId,
-      entry: entry(losingGames),
-    }),
-    saved: async () => (await savedMatches()).map(({ sets }) => sets[0].gamesB).reverse(),
-  };
-}
-
-/** The server handles requests of this method, and the phone never hears back. */
-function loseRepliesTo(method) {
-  phone.intercept = async (config, send) => {
-    const reply = await send();
-    if (config.method === method) throw new Error('timeout');
-    return reply;
-  };
-}
-
-async function queueAndSettle(app, match) {
-  await app.savePendingMatch(match);
-  await app.sendPending();
-}
-
-async function regainSignal(app) {
-  phone.intercept = null;
-  await app.sendPending();
-}
 
 describe('when the reply is lost after the server has saved', () => {
   test('the resend makes no second match', async () => {
@@ -207,6 +145,72 @@ test('a queue outlives its token, and is never sent as another user', async () =
   await app.startSession(await signIn('Ann', ann.email));
   await app.sendPending();
   expect(await savedMatches()).toMatchObject([{ recordedBy: ann.id }]);
+});
+
+describe('a match that repeats another', () => {
+  async function heldBehindBo() {
+    const court = await annAtTheCourt();
+    const theirs = await court.bo.call('post', `${court.path}/matches`, {
+      ...court.entry(3),
+      clientId: 'entered-by-bo',
+    });
+    return { ...court, theirs, theirPath: `${court.path}/matches/${theirs.id}` };
+  }
+
+  async function answerSame(app, mine, theirs) {
+    expect(app.pending()).toMatchObject([{ refusal: { code: 'POSSIBLE_DUPLICATE' } }]);
+    await app.markSameMatch(mine.clientId, theirs.id);
+    await app.sendPending();
+    expect(app.pending()).toEqual([]);
+  }
+
+  test('is asked about when a typo that has gone out is corrected, and then counts once', async () => {
+    const { app, match, theirs, savedMatches } = await heldBehindBo();
+    const mine = match(2);
+    loseRepliesTo('post');
+    await queueAndSettle(app, mine);
+    await app.savePendingMatch(match(3, mine.clientId));
+    await regainSignal(app);
+    await eventually(() => expect(app.pending()[0].refusal).toBeTruthy());
+
+    await answerSame(app, mine, theirs);
+    expect(await savedMatches()).toMatchObject([{ id: theirs.id }]);
+  });
+
+  test('is saved after all if the other copy has been deleted', async () => {
+    const { app, match, theirs, theirPath, savedMatches, bo } = await heldBehindBo();
+    const mine = match(3);
+    await queueAndSettle(app, mine);
+    await bo.call('delete', theirPath);
+
+    await answerSame(app, mine, theirs);
+    expect(await savedMatches()).toMatchObject([{ clientId: mine.clientId }]);
+  });
+
+  test('still gives way if the other copy has only been corrected', async () => {
+    const { app, match, entry, theirs, theirPath, saved, bo } = await heldBehindBo();
+    const mine = match(3);
+    await queueAndSettle(app, mine);
+    await bo.call('put', theirPath, { ...entry(4), version: 1 });
+
+    await answerSame(app, mine, theirs);
+    expect(await saved()).toEqual([4]);
+  });
+
+  test('is asked about again when "different match" was said of another score', async () => {
+    const { app, match, entry, saved, bo, path } = await heldBehindBo();
+    await bo.call('post', `${path}/matches`, { ...entry(4), clientId: 'another-by-bo' });
+    const mine = match(3);
+    await queueAndSettle(app, mine);
+    setConnected(false);
+    await app.resendPending(mine.clientId, { allowDuplicate: true });
+    await app.savePendingMatch(match(4, mine.clientId));
+    setConnected(true);
+    await app.sendPending();
+
+    expect(app.pending()).toMatchObject([{ refusal: { code: 'POSSIBLE_DUPLICATE' } }]);
+    expect(await saved()).toEqual([3, 4]);
+  });
 });
 
 test('a full cache gives way to a save', async () => {

@@ -1,5 +1,5 @@
 import { serverForTests, verdictOf } from '../setup/harness.js';
-import { editBody, groupOfFour, matchBody, setsFrom } from '../support/groups.js';
+import { addGuests, editBody, groupOfFour, matchBody, setsFrom } from '../support/groups.js';
 
 const server = serverForTests({ RATE_LIMITS: 'off' });
 
@@ -80,4 +80,75 @@ test('deleted matches are listed, latest first, for those who may restore them',
   const [season] = await ann.get(`${path}/seasons`);
   await ann.patch(`${path}/seasons/${season.id}`, { status: 'closed' });
   expect(await listedFor(bo)).toEqual([]);
+});
+
+test('a member’s deleted matches are found behind many that they may not restore', async () => {
+  const { ann, bo, four, path, record } = await groupOfFour(server);
+  const byBo = await bo.post(`${path}/matches`, matchBody(four));
+  await bo.delete(`${path}/matches/${byBo.id}`);
+  for (let count = 0; count < 31; count += 1) {
+    await ann.delete(`${path}/matches/${(await record('6-0')).id}`);
+  }
+  expect(await bo.get(`${path}/deleted-matches`)).toMatchObject([{ id: byBo.id }]);
+  expect(await ann.get(`${path}/deleted-matches`)).toHaveLength(30);
+});
+
+test('an unchanged edit writes nothing', async () => {
+  const { ann, path, record, edit } = await groupOfFour(server);
+  const match = await record('6-4 3-6 [10-8]');
+  const { revision } = await ann.get(path);
+
+  expect(await edit(match, { tournamentMatchId: null })).toEqual(match);
+  expect((await ann.get(`${path}/matches/${match.id}`)).history).toEqual([]);
+  expect((await ann.get(path)).revision).toBe(revision);
+});
+
+test('a match says when a closed season counts it', async () => {
+  const { ann, path, record } = await groupOfFour(server);
+  await record('6-1');
+  await record('6-2', { playedOn: '2024-03-10' });
+  const [season] = await ann.get(`${path}/seasons`);
+  await ann.patch(`${path}/seasons/${season.id}`, { status: 'closed' });
+  const { items } = await ann.get(`${path}/matches`);
+  expect(items.map(({ inClosedSeason }) => inClosedSeason)).toEqual([true, undefined]);
+});
+
+test('restoring a match with a guest and the member since linked to them names the link', async () => {
+  const { ann, bo, cy, path, record } = await groupOfFour(server);
+  const guest = await ann.post(`${path}/guests`, { displayName: 'Bobby' });
+  const match = await record('6-1', {}, [ann, bo, cy, guest]);
+  await ann.delete(`${path}/matches/${match.id}`);
+  await ann.post(`${path}/guests/${guest.id}/link`, { userId: bo.id });
+
+  const { error } = await ann.attempt.post(`${path}/matches/${match.id}/restore`);
+  expect(error.message).toMatch(/^The guest Bobby has been linked to the member Bo, /);
+
+  await ann.delete(`${path}/guests/${guest.id}/link`);
+  expect((await ann.post(`${path}/matches/${match.id}/restore`)).teamB).toEqual([cy.id, guest.id]);
+});
+
+test('an edit attaches a match to a round or detaches it, and otherwise leaves it there', async () => {
+  const { ann, group, path, record, edit } = await groupOfFour(server);
+  const ids = (await addGuests(ann, group, 8)).map(({ id }) => id);
+  const teams = [0, 2, 4, 6].map((index) => ids.slice(index, index + 2));
+  const cup = await ann.post(`${path}/tournaments`, { name: 'Cup', teams });
+  const started = await ann.post(`${path}/tournaments/${cup.id}/start`);
+  const [slot, otherSlot] = started.matches;
+  const pairs = [slot.teamIndexA, slot.teamIndexB].flatMap((index) => started.teams[index]);
+  const matchInSlot = async () => (await ann.get(`${path}/tournaments`))[0].matches[0].matchId;
+
+  let match = await record('6-1', {}, pairs);
+  await expect(edit(match, { tournamentMatchId: otherSlot.id })).rejects.toThrow('400');
+  match = await edit(match, { tournamentMatchId: slot.id });
+  match = await edit(match, { sets: setsFrom('6-2') });
+  expect(await matchInSlot()).toBe(match.id);
+
+  await edit(match, { tournamentMatchId: null });
+  expect(await matchInSlot()).toBeNull();
+  const { history } = await ann.get(`${path}/matches/${match.id}`);
+  expect(history.map(({ round }) => round)).toEqual([
+    { from: null, to: slot.id },
+    undefined,
+    { from: slot.id, to: null },
+  ]);
 });

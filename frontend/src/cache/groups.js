@@ -88,8 +88,8 @@ export const noteGroupWrite = (revisions) => written.set(revisions.id, revisions
 
 const refetchList = () => queryClient.invalidateQueries({ queryKey: cacheKeys.groups });
 
-/** Brings a group up to our latest write, once however many writes there were. */
-export async function refreshAfterWrite(groupId) {
+/** Brings a group up to our latest write, once however many there were. `added` is as for `refreshGroup`. */
+export async function refreshAfterWrite(groupId, added) {
   const after = written.get(groupId);
   written.delete(groupId);
   if (!after || !cachedGroup(groupId)) return refetchList();
@@ -101,7 +101,7 @@ export async function refreshAfterWrite(groupId) {
     groups.map((group) => (group.id === groupId ? { ...group, ...after } : group)),
   );
   return Promise.all([
-    refreshGroup(before, after),
+    refreshGroup(before, after, added),
     // The list carries the group's name, code and the caller's role.
     before.setupRevision !== after.setupRevision && refetchList(),
   ]);

@@ -33,7 +33,13 @@ function withMatch(list, match) {
 /** Shows a match as the server has just given it. */
 export function cacheMatch(match) {
   const { groupId } = match;
-  if (!match.deleted) queryClient.setQueryData(matchKey(groupId, match.id), match);
+  const isUnchanged = match.updatedAt === match.createdAt;
+  if (!match.deleted) {
+    queryClient.setQueryData(matchKey(groupId, match.id), {
+      ...(isUnchanged && { history: [] }),
+      ...match,
+    });
+  }
   queryClient.setQueryData(matchListKey(groupId), (list) => list && withMatch(list, match));
 }
 

@@ -22,17 +22,26 @@ export const cacheKeys = {
   mine: (...rest) => ['mine', ...rest],
 };
 
-const dependsOnMatches = ({ meta, state }) =>
-  state.data === undefined || (meta?.dependsOnMatches?.(state.data) ?? true);
+const movedByMatches =
+  (added) =>
+  ({ meta, state }) =>
+    state.data === undefined ||
+    state.fetchStatus !== 'idle' ||
+    (meta?.dependsOnMatches?.(state.data, added) ?? true);
 
-/** Marks as old what can have moved between two states of a group, and refetches what is on screen. */
-export async function refreshGroup(before, after) {
+/**
+ * Marks as old what can have moved between two states of a group, and refetches what is on screen.
+ * `added` is the new match that brought it to `after`, when that is known.
+ */
+export async function refreshGroup(before, after, added) {
   if (before.revision === after.revision) return;
   const onlyMatchesMoved = before.setupRevision === after.setupRevision;
-  const filters = {
+  const isOnlyChange = after.revision === before.revision + 1;
+  const moved = queryClient.getQueryCache().findAll({
     queryKey: cacheKeys.group(after.id),
-    predicate: onlyMatchesMoved ? dependsOnMatches : undefined,
-  };
+    predicate: onlyMatchesMoved ? movedByMatches(isOnlyChange ? added : undefined) : undefined,
+  });
+  const filters = { predicate: (query) => moved.includes(query) };
   // A reply already on its way may predate the change.
   await queryClient.cancelQueries(filters);
   await queryClient.invalidateQueries(filters);

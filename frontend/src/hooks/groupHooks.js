@@ -5,7 +5,8 @@ import { useGroup } from './useGroup';
 
 /**
  * Query options for `fetch(groupId, ...args)`, cached under the group and `topic`. Data that only
- * some matches can move says when with `dependsOnMatches(data)`, which spares it most refetches.
+ * some matches can move says when with `dependsOnMatches(data, added)`, which spares it most
+ * refetches. `added` is given when the only change is that one new match.
  */
 export const groupQuery =
   (topic, fetch, { dependsOnMatches } = {}) =>

@@ -6,7 +6,12 @@ import { Card, Section, Stack, Text } from '../ui';
 
 const VERBS = { edited: 'Edited', deleted: 'Deleted', restored: 'Restored' };
 
-function differences({ before, after }, { teamName }, seasons) {
+const roundText = ({ from, to }) => {
+  if (!to) return 'Taken out of its tournament';
+  return from ? 'Moved to another tournament round' : 'Counted for a tournament round';
+};
+
+function differences({ before, after, round }, { teamName }, seasons) {
   if (!before) return [];
   const aspects = {
     Date: ({ playedOn }) => fullDayText(playedOn),
@@ -16,7 +21,8 @@ function differences({ before, after }, { teamName }, seasons) {
   };
   return Object.entries(aspects)
     .filter(([, read]) => read(before) !== read(after))
-    .map(([name, read]) => `${name}: ${read(before)} → ${read(after)}`);
+    .map(([name, read]) => `${name}: ${read(before)} → ${read(after)}`)
+    .concat(round ? roundText(round) : []);
 }
 
 /** Who changed what, and when. */

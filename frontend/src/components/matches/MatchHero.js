@@ -12,7 +12,7 @@ export function MatchHero({ match }) {
   const roster = useRoster();
   const covering = seasonsCovering(useSeasons().data ?? [], match.playedOn);
   const season = covering.find(({ id }) => id === match.seasonId) ?? covering[0];
-  const badges = matchBadges(match);
+  const badges = [...matchBadges(match), ...(match.importId ? [{ label: 'Imported' }] : [])];
 
   return (
     <Hero

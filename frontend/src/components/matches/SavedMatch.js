@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useCorrectionRefusal } from '../../hooks/matches/useCorrectionRefusal';
 import { useDeleteMatch } from '../../hooks/matches/useDeleteMatch';
 import { useRoster } from '../../hooks/useGroup';
+import { ShareMatchButton } from '../share/ShareButtons';
 import { Button, Row, Stack, Text } from '../ui';
 import { EditHistory } from './EditHistory';
 import { MatchHero } from './MatchHero';
@@ -32,6 +33,7 @@ export function SavedMatch({ match }) {
       <MatchHero match={match} />
       <RatingChanges match={match} />
       <NextMatchButton match={match} />
+      <ShareMatchButton match={match} />
       <Stack gap="xs">
         <Row gap="md">
           <Text kind="small" tone="muted" grow>

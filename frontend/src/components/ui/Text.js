@@ -1,6 +1,7 @@
 import { Text as NativeText, StyleSheet } from 'react-native';
 import { themedStyles } from '../../styles/scheme';
 import { TYPE_SCALE } from '../../styles/typeScale';
+import { wholeScores } from './wholeScores';
 
 const HEADING_LEVELS = { display: 1, title: 1, heading: 2 };
 
@@ -13,6 +14,7 @@ export function Text({
   grow,
   heading,
   style,
+  children,
   ...rest
 }) {
   const tones = useTones();
@@ -30,7 +32,9 @@ export function Text({
         style,
       ]}
       {...rest}
-    />
+    >
+      {wholeScores(children)}
+    </NativeText>
   );
 }
 

@@ -18,6 +18,8 @@ export const matchListQuery = (groupId, filters) => ({
     listMatches(groupId, { ...filters, cursor, limit: cursor ? LATER_PAGES : FIRST_PAGE }),
   initialPageParam: null,
   getNextPageParam: (page) => page.nextCursor,
+  // A new match that heads the list already has moved no other's ratings.
+  meta: { dependsOnMatches: (list, added) => !added || list.pages[0].items[0]?.id !== added.id },
 });
 
 export const useDeletedMatches = groupQueryHook(groupQuery('deletedMatches', listDeletedMatches));
@@ -63,7 +65,8 @@ export function useMatch(matchId) {
     queryKey: matchKey(groupId, matchId),
     queryFn: () => getMatch(groupId, matchId),
     initialData: () => findListedMatch(groupId, matchId),
-    // A list's copy has no edit history, so the full match is always asked for.
-    refetchOnMount: 'always',
+    // A list's copy has no edit history, so the full match is asked for.
+    refetchOnMount: ({ state }) => Boolean(state.data?.history) || 'always',
+    meta: { dependsOnMatches: (match, added) => !added || newestFirst(match, added) < 0 },
   });
 }

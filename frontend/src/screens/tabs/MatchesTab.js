@@ -1,47 +1,19 @@
 import { StyleSheet } from 'react-native';
 import { Page } from '../../components/layout/Page';
+import { DayHeading } from '../../components/matches/DayHeading';
 import { HeldNotice } from '../../components/matches/HeldNotice';
 import { ResultCard } from '../../components/matches/ResultCard';
+import { resultList } from '../../components/matches/resultList';
 import { pickPlayer } from '../../components/players/pickPlayer';
 import { pickSeason } from '../../components/standings/pickSeason';
-import {
-  Button,
-  Chip,
-  EmptyState,
-  QueryView,
-  Notice,
-  Row,
-  Skeleton,
-  Stack,
-  Text,
-} from '../../components/ui';
+import { Button, Chip, EmptyState, QueryView, Notice, Row, Stack } from '../../components/ui';
 import { useSeasons } from '../../hooks/seasons/queries';
 import { useMatchList } from '../../hooks/matches/queries';
 import { useGroup, useRoster } from '../../hooks/useGroup';
-import { useToday } from '../../hooks/useToday';
 import { SPACE } from '../../styles/tokens';
-import { dayText } from '../../utils/dayText';
-import { errorMessageOf } from '../../utils/errors';
 import { byLabel } from '../../utils/roster';
 
-function ListEnd({ query }) {
-  if (!query.isFetchingNextPage && !query.isFetchNextPageError) return null;
-  return (
-    <Stack style={styles.item}>
-      {query.isFetchNextPageError ? (
-        <Notice
-          text={errorMessageOf(query.error)}
-          action={{ label: 'Load earlier matches', onPress: query.fetchNextPage }}
-        />
-      ) : (
-        <Skeleton blocks={1} />
-      )}
-    </Stack>
-  );
-}
-
 export function MatchesTab({ navigation, route }) {
-  const today = useToday();
   const groupId = useGroup().id;
   const { players } = useRoster();
   const seasons = useSeasons().data ?? [];
@@ -83,27 +55,22 @@ export function MatchesTab({ navigation, route }) {
     );
 
   const list = {
-    data: matches,
-    initialNumToRender: 7,
-    windowSize: 7,
-    onEndReachedThreshold: 3,
-    onEndReached: () => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false }),
-    renderItem: ({ item, index }) => (
-      <Stack gap="sm" style={styles.item}>
-        {item.playedOn !== matches[index - 1]?.playedOn && (
-          <Text kind="heading" heading style={styles.day}>
-            {dayText(item.playedOn, today)}
-          </Text>
-        )}
-        <ResultCard match={item} withoutDay />
-      </Stack>
-    ),
+    ...resultList({
+      matches,
+      query,
+      firstScreen: 7,
+      draw: (match, index) => (
+        <>
+          {match.playedOn !== matches[index - 1]?.playedOn && <DayHeading day={match.playedOn} />}
+          <ResultCard match={match} withoutDay />
+        </>
+      ),
+    }),
     ListEmptyComponent: (
-      <Stack style={styles.item}>
+      <Stack style={styles.empty}>
         <QueryView query={query}>{() => empty}</QueryView>
       </Stack>
     ),
-    ListFooterComponent: <ListEnd query={query} />,
   };
 
   return (
@@ -132,4 +99,4 @@ export function MatchesTab({ navigation, route }) {
   );
 }
 
-const styles = StyleSheet.create({ item: { paddingTop: SPACE.sm }, day: { paddingTop: SPACE.sm } });
+const styles = StyleSheet.create({ empty: { paddingTop: SPACE.sm } });

@@ -23,7 +23,10 @@ function nextDue(items, passedOver) {
   return due.find((item) => item.groupId) ?? due[0];
 }
 
-async function sendInOrder(changedGroups) {
+const isNewMatch = ({ kind }, record) =>
+  kind === 'match' && record.version === 1 && !record.deleted;
+
+async function sendInOrder(onWritten) {
   // A postponed item is tried once in each pass, and lets the others by.
   const postponed = new Set();
   // Read again each time round, since the queue and the account may change while a request is out.
@@ -39,7 +42,7 @@ async function sendInOrder(changedGroups) {
     const result = await deliver(next, { token }, (record) => {
       if (!isOwnerHere()) return;
       cache(record, next.groupId);
-      if (next.groupId) changedGroups.add(next.groupId);
+      if (next.groupId) onWritten(next.groupId, isNewMatch(next, record) ? record : undefined);
     });
     if (result?.postponed) postponed.add(next.clientId);
     if (result?.refusal && isOwnerHere()) showToast(heldText);
@@ -49,11 +52,12 @@ async function sendInOrder(changedGroups) {
 
 /** A group is refetched once, however many of its items went. */
 async function sendAndRefresh() {
-  const changedGroups = new Set();
+  const writes = [];
   try {
-    await sendInOrder(changedGroups);
+    await sendInOrder((groupId, added) => writes.push({ groupId, added }));
   } finally {
-    changedGroups.forEach((groupId) => refreshAfterWrite(groupId));
+    const onlyAdded = writes.length === 1 ? writes[0].added : undefined;
+    new Set(writes.map(({ groupId }) => groupId)).forEach((id) => refreshAfterWrite(id, onlyAdded));
   }
 }
 
