@@ -74,3 +74,44 @@ test('fewer than four is said, failed ticks are kept, and disconnecting clears i
   await tap(page, 'Back');
   await expect(control(page, /^Connect attendance/)).toBeVisible();
 });
+
+test('two admins who tick at the same time keep each other’s ticks', async ({
+  server,
+  openPhone,
+}) => {
+  const { ann, bo, cy, di, path } = await groupOfFour(server);
+  await ann.patch(`${path}/players/${bo.id}`, { role: 'admin' });
+  await ann.put(`${path}/attendance-source`, { type: 'list' });
+  const list = `${path}/attendance/${today()}`;
+  await ann.put(list, { attendees: [ann.id] });
+  const [first, second] = await Promise.all([ann, bo].map((as) => openPhone({ as })));
+  for (const page of [first, second]) await tap(page, 'Tick who’s coming');
+
+  await tap(first, 'Cy Not coming');
+  for (const row of ['Di Not coming', 'Ann Coming', 'Cy Not coming', 'Cy Coming'])
+    await tap(second, row);
+  await tap(first, 'Save list');
+  await see(first, 'So far: Ann, Cy');
+  await tap(second, 'Save list');
+  await see(second, 'So far: Cy, Di');
+  expect((await ann.get(list)).attendees).toEqual([cy.id, di.id]);
+});
+
+test('between club days the Clubhouse has no empty list of courts', async ({
+  server,
+  openPhone,
+}) => {
+  const { ann, bo, path, record } = await groupOfFour(server);
+  await ann.put(`${path}/attendance-source`, { type: 'list' });
+  await record();
+
+  const admin = await openPhone({ as: ann });
+  await expect(control(admin, /^Tick who’s coming/)).toBeVisible();
+  const member = await openPhone({ as: bo, path: '/matchups' });
+  await see(member, 'Nobody is on the list.');
+  await tap(member, 'Back');
+  await see(member, 'Recent results');
+  for (const page of [admin, member]) {
+    await expect(text(page, /^Today’s courts$|^Fewer than four/)).toHaveCount(0);
+  }
+});

@@ -1,5 +1,14 @@
 import { groupOfFour } from '../backend/tests/support/groups.js';
-import { control, enterWin, field, see, tap, tapInSheet, text } from './support/actions.js';
+import {
+  control,
+  enterWin,
+  field,
+  loseNextReply,
+  see,
+  tap,
+  tapInSheet,
+  text,
+} from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
 import { today } from './support/today.js';
 
@@ -97,4 +106,72 @@ test('reopening a season says how many matches will join it', async ({ server, o
   await tapInSheet(page, 'Reopen season');
   await expect(control(page, 'Close season')).toBeVisible();
   expect((await ann.get(`${path}/standings?seasonId=${id}`)).rows).toHaveLength(4);
+});
+
+/** A group whose season, Winter, has two matches played today. */
+async function lastEvening(server) {
+  const scene = await groupOfFour(server);
+  const winter = await addSeason(scene.ann, scene.path, 'Winter');
+  for (const score of ['6-1', '6-2']) await scene.record(score, { playedOn: today() });
+  const matchCounts = async () => {
+    const seasons = (await scene.ann.get(`${scene.path}/seasons`)).slice(1);
+    const tables = seasons.map(({ id }) => scene.ann.get(`${scene.path}/standings?seasonId=${id}`));
+    return (await Promise.all(tables)).map(({ matchCount }) => matchCount);
+  };
+  return { ...scene, winter, matchCounts };
+}
+
+test('the season after a closed one opens empty', async ({ server, openPhone }) => {
+  const { ann, path, winter, matchCounts } = await lastEvening(server);
+  await ann.patch(`${path}/seasons/${winter.id}`, { status: 'closed' });
+  const page = await openPhone({ as: ann, path: '/seasons' });
+  await tap(page, 'New season');
+  await field(page, 'Season name').fill('Spring');
+  await see(page, 'Winter shares days with it, with no matches so far.');
+  await tap(page, 'Create season');
+
+  await expect(control(page, /^Spring .*Upcoming$/)).toBeVisible();
+  expect(await matchCounts()).toEqual([2, 0]);
+  await page.goto('/');
+  await see(page, /until you reopen Winter\. Spring starts on /);
+});
+
+test('ending a season takes none of its matches, unless the form says so', async ({
+  server,
+  openPhone,
+}) => {
+  const { ann, matchCounts } = await lastEvening(server);
+  const page = await openPhone({ as: ann, path: '/seasons' });
+  await tap(page, 'New season');
+  await expect(field(page, 'First day')).toHaveValue(today(1));
+  await field(page, 'First day').fill(today());
+  await see(page, 'Winter has 2 matches on these days, which both seasons will count.');
+  await see(page, 'It would lose 2 matches played after that day.');
+
+  await field(page, 'First day').fill(today(1));
+  await field(page, 'Season name').fill('Spring');
+  await tap(page, /^End Winter on .*It keeps all of its matches/, 'checkbox');
+  await tap(page, 'Create season');
+  await expect(control(page, /^Spring .*Upcoming$/)).toBeVisible();
+  expect(await matchCounts()).toEqual([2, 0]);
+});
+
+test('a past season is not called open, and deleting it keeps its matches', async ({
+  server,
+  openPhone,
+}) => {
+  const { ann, path, record, ratingOf } = await groupOfFour(server);
+  await record();
+  const page = await openPhone({ as: ann, path: '/seasons' });
+  await tap(page, /^2025 .*Ended$/);
+  await tap(page, 'Delete season');
+  await loseNextReply(page, 'DELETE', '**/seasons/*');
+  await tapInSheet(page, 'Delete season');
+  await see(page, '2025 is deleted. Its matches stay.');
+  await see(page, 'No seasons');
+
+  expect((await ann.get(`${path}/matches`)).items).toHaveLength(1);
+  expect(await ratingOf(ann)).toBe(1516);
+  await page.goto('/standings');
+  await see(page, '1516');
 });

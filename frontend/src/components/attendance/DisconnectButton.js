@@ -1,7 +1,5 @@
+import { useDisconnectAttendance } from '../../hooks/attendance/queries';
 import { useAction } from '../../hooks/useAction';
-import { useGroup } from '../../hooks/useGroup';
-import { disconnectAttendance } from '../../services/api/attendance';
-import { cacheGroup } from '../../cache/groups';
 import { confirm } from '../../store/overlay';
 import { Button } from '../ui';
 
@@ -13,10 +11,7 @@ const QUESTION = {
 };
 
 export function DisconnectButton() {
-  const groupId = useGroup().id;
-  const disconnect = useAction('Couldn’t disconnect', async () =>
-    cacheGroup(await disconnectAttendance(groupId)),
-  );
+  const disconnect = useAction('Couldn’t disconnect', useDisconnectAttendance());
   return (
     <Button
       kind="dangerLink"

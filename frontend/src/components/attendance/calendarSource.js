@@ -2,7 +2,6 @@ import { useEffect, useState } from 'react';
 import { useAction } from '../../hooks/useAction';
 import { useGroup, useRoster } from '../../hooks/useGroup';
 import { useToday } from '../../hooks/useToday';
-import { userError } from '../../services/api/client';
 import {
   askToReadCalendar,
   HAS_CALENDAR,
@@ -18,9 +17,11 @@ import {
 } from '../../store/calendarLinks';
 import { showToast, showActionSheet } from '../../store/overlay';
 import { dayText } from '../../utils/dayText';
+import { userError } from '../../utils/errors';
 import { Page } from '../layout/Page';
-import { Button, Card, Hero, ListItem, Notice, Text } from '../ui';
+import { Button, Card, Hero, ListItem, Text } from '../ui';
 import { CalendarDenied } from './CalendarDenied';
+import { CalendarProblem } from './CalendarProblem';
 import { DisconnectButton } from './DisconnectButton';
 
 const SEARCH_DAYS = 35;
@@ -68,40 +69,30 @@ function PhoneOffer() {
   );
 }
 
-const BrowserOffer = () => (
+const UnavailableOffer = () => (
   <Card list>
     <ListItem
       icon="calendar"
       tone="muted"
       title="Calendar event"
-      detail="Needs the phone app, since a browser can’t read calendars"
+      detail="Needs the phone app itself. A browser or Expo Go can’t read calendars."
     />
   </Card>
 );
 
-function LinkState({ problem }) {
+function UpdateButton() {
   const update = useAction('Couldn’t send the calendar', async () => {
     await uploadCalendars();
     showToast('Calendar checked.');
   });
-  if (problem === 'denied') return <CalendarDenied />;
   return (
-    <>
-      <Notice
-        isProblem
-        text={
-          problem === 'missing' &&
-          'This event is no longer in the phone’s calendar, so the lists are not being updated. Disconnect, then choose another.'
-        }
-      />
-      <Button
-        kind="secondary"
-        icon="renew"
-        label="Update now"
-        isBusy={update.isBusy}
-        onPress={update.run}
-      />
-    </>
+    <Button
+      kind="secondary"
+      icon="renew"
+      label="Update now"
+      isBusy={update.isBusy}
+      onPress={update.run}
+    />
   );
 }
 
@@ -118,10 +109,11 @@ function Connected() {
           declined.
         </Text>
       </Hero>
-      {link && <LinkState problem={link.problem} />}
+      <CalendarProblem link={link} />
+      {link && link.problem !== 'denied' && <UpdateButton />}
       <DisconnectButton />
     </Page>
   );
 }
 
-export const calendarSource = { Offer: HAS_CALENDAR ? PhoneOffer : BrowserOffer, Connected };
+export const calendarSource = { Offer: HAS_CALENDAR ? PhoneOffer : UnavailableOffer, Connected };

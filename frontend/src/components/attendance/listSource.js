@@ -1,12 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useAttendance } from '../../hooks/attendance/queries';
-import { useAction, useGroupWrite } from '../../hooks/useAction';
+import {
+  useAttendance,
+  useChangeAttendance,
+  useConnectAttendance,
+} from '../../hooks/attendance/queries';
+import { useAction } from '../../hooks/useAction';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useGroup, useRoster } from '../../hooks/useGroup';
+import { useRoster } from '../../hooks/useGroup';
 import { useToday } from '../../hooks/useToday';
-import { connectAttendance, putAttendance } from '../../services/api/attendance';
-import { cacheGroup } from '../../cache/groups';
 import { byLabel } from '../../utils/roster';
 import { useAddGuest } from '../../hooks/players/useAddGuest';
 import { Page } from '../layout/Page';
@@ -15,10 +17,7 @@ import { Button, Card, Icon, ListItem, QueryView, Section } from '../ui';
 import { DisconnectButton } from './DisconnectButton';
 
 function Offer() {
-  const groupId = useGroup().id;
-  const connect = useAction('Couldn’t connect the list', async () =>
-    cacheGroup(await connectAttendance(groupId, { type: 'list' })),
-  );
+  const connect = useAction('Couldn’t connect the list', useConnectAttendance());
   return (
     <Card list>
       <ListItem
@@ -26,7 +25,7 @@ function Offer() {
         title="Tick list"
         detail="An admin ticks who is coming on the day"
         disabled={connect.isBusy}
-        onPress={connect.run}
+        onPress={() => connect.run({ type: 'list' })}
       />
     </Card>
   );
@@ -39,22 +38,25 @@ function Connected() {
   const players = useRoster()
     .players.filter(({ active }) => active)
     .sort(byLabel);
-  // Only this admin's taps are held, so another's ticks still come through meanwhile.
+  const wasComing = (id) => Boolean(query.data?.attendees.includes(id));
+  // Only this admin's changes are held and sent, so another's ticks come through and survive.
   const [taps, setTaps] = useState({});
-  const tick = (id, isTicked) => setTaps((before) => ({ ...before, [id]: isTicked }));
+  const tick = (id, isTicked) =>
+    setTaps(({ [id]: _earlier, ...others }) =>
+      isTicked === wasComing(id) ? others : { ...others, [id]: isTicked },
+    );
   const addGuest = useAddGuest(({ id }) => tick(id, true));
 
-  const wasComing = (id) => Boolean(query.data?.attendees.includes(id));
   const isComing = (id) => taps[id] ?? wasComing(id);
   const attendees = players.map(({ id }) => id).filter(isComing);
+  const changed = Object.keys(taps).filter((id) => taps[id] !== wasComing(id));
 
-  const write = useGroupWrite(putAttendance);
+  const change = useChangeAttendance();
   const save = useAction('Couldn’t save the list', async () => {
-    await write({ date, attendees });
+    await change({ date, add: changed.filter(isComing), remove: changed.filter(wasComing) });
     if (navigation.isFocused()) navigation.goBack();
   });
-  const isDirty = players.some(({ id }) => isComing(id) !== wasComing(id));
-  useDiscardGuard({ isDirty, isBusy: save.isBusy });
+  useDiscardGuard({ isDirty: changed.length > 0, isBusy: save.isBusy });
 
   return (
     <Page

@@ -1,17 +1,18 @@
 import { newSeasonInput } from '@doubles/rules';
 import { useNavigation } from '@react-navigation/native';
-import { useGroupWrite } from '../../hooks/useAction';
+import { useChangeSeason, useSeasonPreview } from '../../hooks/seasons/queries';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useForm } from '../../hooks/useForm';
-import { changeSeason } from '../../services/api/seasons';
 import { Page } from '../layout/Page';
 import { Button, Notice, Text } from '../ui';
+import { DeleteSeasonButton } from './DeleteSeasonButton';
 import { SeasonFields } from './SeasonFields';
+import { SeasonOverlaps } from './SeasonOverlaps';
 import { SeasonStatus } from './SeasonStatus';
 
 export function EditSeasonForm({ season }) {
   const navigation = useNavigation();
-  const change = useGroupWrite(changeSeason);
+  const change = useChangeSeason();
   const { id, name, startDate, endDate } = season;
   const form = useForm({
     schema: newSeasonInput,
@@ -22,6 +23,7 @@ export function EditSeasonForm({ season }) {
     },
   });
   useDiscardGuard(form);
+  const preview = useSeasonPreview(form.values).data;
 
   return (
     <Page
@@ -34,8 +36,10 @@ export function EditSeasonForm({ season }) {
         Its table counts the matches played on these days, both included. Ratings don’t depend on
         seasons.
       </Text>
+      <SeasonOverlaps preview={preview} exceptId={id} />
       <Notice isProblem text={form.problem} />
       <SeasonStatus season={season} />
+      <DeleteSeasonButton season={season} />
     </Page>
   );
 }

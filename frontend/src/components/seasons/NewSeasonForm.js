@@ -1,17 +1,23 @@
 import { addDays, isDay, newSeasonInput, openSeasonOn, yearEndFrom } from '@doubles/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useGroupWrite } from '../../hooks/useAction';
+import {
+  useAddSeason,
+  useChangeSeason,
+  useFirstFreeDay,
+  useSeasonPreview,
+} from '../../hooks/seasons/queries';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useForm } from '../../hooks/useForm';
 import { useToday } from '../../hooks/useToday';
-import { errorMessageOf } from '../../services/api/client';
-import { changeSeason, postSeason } from '../../services/api/seasons';
 import { showAlert } from '../../store/overlay';
 import { fullDayText } from '../../utils/dayText';
+import { errorMessageOf } from '../../utils/errors';
+import { matchesText } from '../../utils/numberText';
 import { Page } from '../layout/Page';
-import { Button, Card, ListItem, Notice } from '../ui';
+import { Button, Card, ListItem, Notice, QueryView, Text } from '../ui';
 import { SeasonFields } from './SeasonFields';
+import { SeasonOverlaps } from './SeasonOverlaps';
 
 /** The open season that one starting on `day` would cut into. */
 function seasonUnderWay(seasons, day) {
@@ -19,11 +25,18 @@ function seasonUnderWay(seasons, day) {
   return isDay(day) ? openSeasonOn(earlier, day) : null;
 }
 
-export function NewSeasonForm({ seasons }) {
+function endingText(season, preview) {
+  const lost = preview?.overlaps.find(({ seasonId }) => seasonId === season.id)?.matchesFromStart;
+  if (lost === undefined) return 'It would count no matches after that day.';
+  return lost === 0
+    ? 'It keeps all of its matches.'
+    : `It would lose ${matchesText(lost)} played after that day.`;
+}
+
+function Form({ seasons, firstDay, today }) {
   const navigation = useNavigation();
-  const today = useToday();
-  const add = useGroupWrite(postSeason);
-  const change = useGroupWrite(changeSeason);
+  const add = useAddSeason();
+  const change = useChangeSeason();
   const [idToEnd, setIdToEnd] = useState(null);
 
   // The new season exists by now, so a failure here must not invite a second "Create season".
@@ -34,7 +47,7 @@ export function NewSeasonForm({ seasons }) {
 
   const form = useForm({
     schema: newSeasonInput,
-    initialValues: { name: '', startDate: today, endDate: yearEndFrom(today) },
+    initialValues: { name: '', startDate: firstDay, endDate: yearEndFrom(firstDay) },
     async onSubmit(values) {
       const previous = seasonUnderWay(seasons, values.startDate);
       await add(values);
@@ -43,7 +56,9 @@ export function NewSeasonForm({ seasons }) {
     },
   });
   useDiscardGuard(form);
-  const current = seasonUnderWay(seasons, form.values.startDate);
+  const { startDate } = form.values;
+  const preview = useSeasonPreview(form.values).data;
+  const current = seasonUnderWay(seasons, startDate);
   const endsCurrent = current?.id === idToEnd;
 
   return (
@@ -53,21 +68,40 @@ export function NewSeasonForm({ seasons }) {
       footer={<Button label="Create season" isBusy={form.isBusy} onPress={form.submit} />}
     >
       <SeasonFields form={form} />
+      {startDate === firstDay && firstDay > today && (
+        <Text kind="small" tone="muted">
+          It starts after the last match that another season counts.
+        </Text>
+      )}
       {current && (
         <Card list>
           <ListItem
             role="checkbox"
             aria-checked={endsCurrent}
             icon={endsCurrent ? 'ticked' : 'unticked'}
-            title={`End ${current.name} on ${fullDayText(addDays(form.values.startDate, -1))}`}
-            detail="Otherwise both count the matches on the days that they share."
+            title={`End ${current.name} on ${fullDayText(addDays(startDate, -1))}`}
+            detail={endingText(current, preview)}
             onPress={() => setIdToEnd(endsCurrent ? null : current.id)}
           >
             {null}
           </ListItem>
         </Card>
       )}
+      {!form.isBusy && <SeasonOverlaps preview={preview} exceptId={endsCurrent && current.id} />}
       <Notice isProblem text={form.problem} />
+    </Page>
+  );
+}
+
+export function NewSeasonForm({ seasons }) {
+  const today = useToday();
+  // Kept from when the screen opened, so that midnight doesn't wipe what has been typed.
+  const [openedOn] = useState(today);
+  const query = useFirstFreeDay(openedOn);
+  if (query.data) return <Form seasons={seasons} firstDay={query.data} today={today} />;
+  return (
+    <Page title="New season">
+      <QueryView query={query} />
     </Page>
   );
 }

@@ -1,6 +1,6 @@
 import { SEASON_CLOSED_TEXT } from '@doubles/rules';
-import { useAction, useGroupWrite } from '../../hooks/useAction';
-import { changeSeason } from '../../services/api/seasons';
+import { useChangeSeason } from '../../hooks/seasons/queries';
+import { useAction } from '../../hooks/useAction';
 import { confirm } from '../../store/overlay';
 import { matchesText } from '../../utils/numberText';
 import { Button, Notice } from '../ui';
@@ -23,7 +23,7 @@ const reopeningQuestion = ({ name, lateMatches }) => ({
 
 /** Closes an open season, or reopens a closed one, after asking. */
 export function SeasonStatus({ season }) {
-  const change = useAction('Couldn’t change the season', useGroupWrite(changeSeason));
+  const change = useAction('Couldn’t change the season', useChangeSeason());
   const action = (question, status) => ({
     label: question.confirmLabel,
     isBusy: change.isBusy,

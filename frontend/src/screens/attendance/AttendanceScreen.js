@@ -5,8 +5,8 @@ import { Text } from '../../components/ui';
 import { useGroup } from '../../hooks/useGroup';
 
 /**
- * A source has an `Offer` that connects it, and a `Connected` page. Each sends its days through
- * `putAttendance`, so the matchups are the same whichever a group uses.
+ * A source has an `Offer` that connects it, and a `Connected` page. Each leaves the server a list
+ * for the day, so the matchups are the same whichever a group uses.
  */
 const SOURCES = { list: listSource, calendar: calendarSource };
 

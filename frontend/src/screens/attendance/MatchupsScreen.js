@@ -1,4 +1,5 @@
 import { ConnectPrompt } from '../../components/attendance/ConnectPrompt';
+import { CourtLimit } from '../../components/attendance/CourtLimit';
 import { SuggestedCourts } from '../../components/attendance/SuggestedCourts';
 import { Page } from '../../components/layout/Page';
 import { EmptyState, Text } from '../../components/ui';
@@ -10,11 +11,13 @@ export function MatchupsScreen() {
     <Page title="Suggested matchups">
       {attendanceSource ? (
         <>
-          <Text kind="small" tone="muted">
-            Today’s players in fours by rating, the 1st and 4th against the 2nd and 3rd. Record
-            whoever really plays.
-          </Text>
           <SuggestedCourts />
+          <CourtLimit />
+          <Text kind="small" tone="muted">
+            Round 1 puts today’s players in fours by rating, the 1st and 4th against the 2nd and
+            3rd. After that, whoever has played least goes on, with a new partner where there is
+            one. Record whoever really plays.
+          </Text>
         </>
       ) : (
         <EmptyState

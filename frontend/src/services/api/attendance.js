@@ -12,5 +12,12 @@ export const getAttendance = (groupId, date) => groupRequest('get', groupId, `/a
 export const putAttendance = (groupId, { date, ...data }) =>
   groupRequest('put', groupId, `/attendance/${date}`, { data });
 
+/** Puts the players in `add` on a day's list, and takes those in `remove` off it. */
+export const changeAttendance = (groupId, { date, ...data }) =>
+  groupRequest('patch', groupId, `/attendance/${date}`, { data });
+
+export const putRound = (groupId, { date, ...data }) =>
+  groupRequest('put', groupId, `/attendance/${date}/round`, { data });
+
 export const getMatchups = (groupId, date) =>
   groupRequest('get', groupId, '/matchups', { params: { date } });
