@@ -235,7 +235,7 @@ test('Create Group keeps its text over a sign-in that ends', async ({ server, op
   await field(page, 'Group name').fill('Mondays at six');
   await ann.post('/auth/sign-out');
   await tap(page, 'Create group');
-  await see(page, /Nothing you entered is lost/);
+  await see(page, 'Email me a code');
 
   await page.goto('/');
   await requestCode(page, ann.email);

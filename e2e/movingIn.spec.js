@@ -71,7 +71,7 @@ test('one paste, one claim and one approval give a joiner their old rating', asy
   await see(joiner, 'Waiting for an admin');
   expect((await ann.get(`${group.path}/players/${soren.id}`)).rating).toBe(1500);
 
-  await see(admin, 'Is the guest Søren · 1 match', WITHIN_A_POLL);
+  await see(admin, 'Claims Søren · 1 match', WITHIN_A_POLL);
   await tap(admin, 'Approve Soren Holm');
   await see(admin, '1 match moved to Soren Holm.');
 

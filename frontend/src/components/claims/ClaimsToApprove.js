@@ -1,17 +1,19 @@
+import { StyleSheet } from 'react-native';
 import { useClaimDecisions } from '../../hooks/players/useClaimDecisions';
 import { useGroup } from '../../hooks/useGroup';
+import { SPACE } from '../../styles/tokens';
+import { textRoom } from '../../styles/typeScale';
 import { countText, matchesText } from '../../utils/numberText';
-import { Avatar, Button, Card, IconButton, Pill, Row, Section, Stack, Text } from '../ui';
+import { Button, Card, IconButton, Pill, Row, Section, Stack, Text } from '../ui';
 
 function Claim({ claim, isBusy, onApprove, onDecline }) {
   const { member, guest, hasRival } = claim;
   return (
-    <Row>
-      <Avatar player={member} size={32} />
-      <Stack gap="none" grow>
+    <Row wrap style={styles.claim}>
+      <Stack gap="none" style={styles.names}>
         <Text strong>{member.label}</Text>
         <Text kind="small" tone="muted">
-          Is the guest {guest.displayName} · {matchesText(guest.matchCount)}
+          Claims {guest.displayName} · {matchesText(guest.matchCount)}
         </Text>
         {hasRival && (
           <Row>
@@ -19,19 +21,21 @@ function Claim({ claim, isBusy, onApprove, onDecline }) {
           </Row>
         )}
       </Stack>
-      <Button
-        kind="secondary"
-        label="Approve"
-        accessibilityLabel={`Approve ${member.label}`}
-        disabled={isBusy}
-        onPress={() => onApprove(claim)}
-      />
-      <IconButton
-        icon="close"
-        tone="muted"
-        label={`Decline ${member.label}`}
-        onPress={() => isBusy || onDecline(claim)}
-      />
+      <Row gap="xs">
+        <Button
+          kind="secondary"
+          label="Approve"
+          accessibilityLabel={`Approve ${member.label}`}
+          disabled={isBusy}
+          onPress={() => onApprove(claim)}
+        />
+        <IconButton
+          icon="close"
+          tone="muted"
+          label={`Decline ${member.label}`}
+          onPress={() => isBusy || onDecline(claim)}
+        />
+      </Row>
     </Row>
   );
 }
@@ -60,3 +64,9 @@ export function ClaimsToApprove() {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  claim: { paddingVertical: SPACE.xs },
+  // With less room than this, the buttons go underneath.
+  names: { flexGrow: 1, flexShrink: 1, flexBasis: textRoom(150) },
+});

@@ -5,14 +5,14 @@ const TITLES = { new: 'New to the group', there: 'Already here', other: 'Left ou
 
 const sectionOf = ({ status }) => (status in TITLES ? status : 'other');
 
-function remarkOn({ status, player }, isTicked) {
+function remarkOn({ name, status, player }, isTicked) {
   if (status === 'unfit') return GUEST_NAME_TEXT;
   if (status === 'new') return player && `Untick if this is ${player.label}`;
   if (status === 'aside') return 'Not part of the list';
   if (isTicked) return 'Will be added as a different person';
   if (status === 'repeated') return 'Listed twice. Tick if there are two.';
-  const who = player.active ? player.label : `${player.label}, no longer playing`;
-  return `Here as ${who}. Tick if this is someone else.`;
+  const alias = player.label === name ? '' : `Here as ${player.label}. `;
+  return `${alias}${player.active ? '' : 'No longer playing. '}Tick if this is someone else.`;
 }
 
 function Entry({ entry, isTicked, onToggle }) {
