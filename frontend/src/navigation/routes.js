@@ -80,6 +80,12 @@ export const ROUTES = {
       'Tournament',
       withGroup(lazyScreen('BracketScreen')),
     ),
+    route(
+      'EditTournament',
+      'tournaments/:tournamentId/edit',
+      'Change pairs',
+      withGroup(lazyScreen('EditTournamentScreen'), { forAdmins: true }),
+    ),
     route('Matchups', 'matchups', 'Suggested matchups', withGroup(lazyScreen('MatchupsScreen'))),
     route(
       'Attendance',

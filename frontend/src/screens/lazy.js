@@ -17,6 +17,6 @@ export { SeasonFormScreen } from './seasons/SeasonFormScreen';
 export { SeasonsScreen } from './seasons/SeasonsScreen';
 export { EditProfileScreen } from './settings/EditProfileScreen';
 export { BracketScreen } from './tournaments/BracketScreen';
-export { NewTournamentScreen } from './tournaments/NewTournamentScreen';
+export { EditTournamentScreen, NewTournamentScreen } from './tournaments/TournamentFormScreen';
 export { VideoReviewScreen } from './video/VideoReviewScreen';
 export { VideosScreen } from './video/VideosScreen';

@@ -14,19 +14,21 @@ import {
   isBlank,
   scoreProblem,
   setName,
-  toStoredSet,
+  storedSets,
 } from './draftSets';
 import { countText } from './numberText';
 
 // A match as the form holds it. `seats` is team A then team B, with null for an empty seat.
 // `seasonId` is undefined while the date chooses it. `version` is that of the match being edited.
+// `startId` is set when a button, such as a court's or a round's, filled the draft in.
 
-export const newDraft = ({ playedOn, seats, tournamentMatchId = null }) => ({
-  playedOn,
-  startedOn: playedOn,
-  seats,
+export const newDraft = (today, filledIn) => ({
+  startedOn: today,
+  seats: [null, null, null, null],
   sets: [blankSet()],
-  tournamentMatchId,
+  tournamentMatchId: null,
+  ...filledIn,
+  playedOn: filledIn.playedOn ?? today,
 });
 
 export const draftOf = ({
@@ -46,7 +48,14 @@ export const draftOf = ({
   version,
 });
 
+/** Matches that are entered within this long of each other belong to one sitting. */
+export const ONE_SITTING_MS = 6 * 3_600_000;
+
 export const hasScore = (draft) => !draft.sets.every(isBlank);
+
+/** A score is always worth going back to. Names alone are, if they were tapped in today. */
+export const isWorthResuming = (draft, today) =>
+  hasScore(draft) || (!draft.startId && draft.startedOn === today);
 
 export const teamsOf = ([a, b, c, d]) => ({ teamA: [a, b], teamB: [c, d] });
 
@@ -71,9 +80,10 @@ export function seasonOf({ seasonId, playedOn }, seasons) {
 export const entryOf = (draft, seasons) => ({
   playedOn: draft.playedOn,
   ...teamsOf(draft.seats),
-  sets: draft.sets.filter((set) => !isBlank(set)).map(toStoredSet),
+  sets: storedSets(draft.sets),
   seasonId: seasonOf(draft, seasons)?.id ?? null,
   tournamentMatchId: draft.tournamentMatchId,
+  ...(draft.courtId && { courtId: draft.courtId }),
 });
 
 /** What is still to be entered or corrected before there is a result, as a short phrase, or null. */

@@ -1,8 +1,6 @@
 import { useStartMatch } from '../../hooks/record/useStartMatch';
-import { swapPartners, teamsOf } from '../../utils/matchDraft';
+import { ONE_SITTING_MS, swapPartners, teamsOf } from '../../utils/matchDraft';
 import { Button } from '../ui';
-
-const ONE_SITTING_MS = 6 * 3_600_000;
 
 /** Starts a match of the same four with partners swapped. */
 export function NextMatchButton({ match }) {

@@ -1,36 +1,54 @@
 import { couldHavePlayed } from '@doubles/rules';
+import { useAttendeeIds } from '../../hooks/attendance/queries';
+import { useMatchesOn } from '../../hooks/record/queries';
 import { useGroup, useRoster } from '../../hooks/useGroup';
+import { useMe } from '../../store/account';
+import { benchOf } from '../../utils/bench';
 import { toggleSeat } from '../../utils/matchDraft';
-import { byRecentPlay } from '../../utils/roster';
-import { useAddGuest } from '../../hooks/players/useAddGuest';
 import { pickPlayer } from '../players/pickPlayer';
+import { useAddGuest } from '../players/useAddGuest';
 import { Avatar, Chip, Row } from '../ui';
 import { CourtSeats } from './CourtSeats';
 
-const BENCH_SIZE = 10;
+const fourOf = (match) => (match ? [...match.teamA, ...match.teamB] : []);
 
 /** The court, and under it the bench, whose names keep their places while the four are picked. */
-export function LineUp({ draft, change }) {
+export function LineUp({ form: { draft, original, round, change } }) {
   const groupId = useGroup().id;
-  const { players } = useRoster();
+  const { offered, offeredId } = useRoster();
   const { seats, playedOn } = draft;
-  const available = players
-    .filter((player) => couldHavePlayed(player, playedOn))
-    .sort(byRecentPlay);
-  const bench = available.filter((player) => player.active).slice(0, BENCH_SIZE);
+  const available = offered.filter((player) => couldHavePlayed(player, playedOn));
+  const present = [
+    useMe().id,
+    ...useMatchesOn(playedOn).flatMap(fourOf),
+    ...fourOf(round),
+    ...fourOf(original),
+  ];
+  const bench = benchOf(available, {
+    listedIds: useAttendeeIds(playedOn).map(offeredId),
+    presentIds: present.map(offeredId),
+  });
 
-  // A tournament round is between its own two pairs, so other players make it an ordinary match.
-  const reseat = (edit) =>
-    change((latest) => ({ seats: edit(latest.seats), tournamentMatchId: null }));
-  const toggle = (playerId) => reseat((latest) => toggleSeat(latest, playerId));
-  const addGuest = useAddGuest((guest) => toggle(guest.id));
+  // A member who has claimed a guest is offered once, but a round or a match may name the guest.
+  const seatIdOf = (id) =>
+    [...seats, ...fourOf(round), ...fourOf(original)].find((own) => own && offeredId(own) === id) ??
+    id;
+  const isSeated = ({ id }) => seats.includes(seatIdOf(id));
+
+  const reseat = (edit) => change((latest) => ({ seats: edit(latest.seats) }));
+  const toggle = (seatId) => reseat((latest) => toggleSeat(latest, seatId));
+  const addGuest = useAddGuest(
+    ({ id }) => isSeated({ id: offeredId(id) }) || toggle(seatIdOf(offeredId(id))),
+    { worksOffline: true },
+  );
 
   const find = (index) =>
     pickPlayer({
       title: 'Who played?',
       groupId,
-      players: available.filter(({ id }) => !seats.includes(id)),
-      onPick: ({ id }) => reseat((latest) => latest.map((seat, at) => (at === index ? id : seat))),
+      players: available.filter((player) => !isSeated(player)),
+      onPick: ({ id }) =>
+        reseat((latest) => latest.map((seat, at) => (at === index ? seatIdOf(id) : seat))),
     });
 
   return (
@@ -43,8 +61,8 @@ export function LineUp({ draft, change }) {
               key={player.id}
               label={player.label}
               leading={<Avatar player={player} size={22} />}
-              isOn={seats.includes(player.id)}
-              onPress={() => toggle(player.id)}
+              isOn={isSeated(player)}
+              onPress={() => toggle(seatIdOf(player.id))}
             />
           ))}
           {available.length > bench.length && (

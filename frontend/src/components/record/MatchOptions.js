@@ -2,43 +2,48 @@ import { isClosedToNewMatch, SEASON_CLOSED_TEXT, seasonsCovering } from '@double
 import { useToday } from '../../hooks/useToday';
 import { dayText, spanText } from '../../utils/dayText';
 import { seasonOf, swapPartners } from '../../utils/matchDraft';
-import { showActionSheet } from '../../store/overlay';
-import { Chip, Notice, Row } from '../ui';
+import { openSheet } from '../../store/overlay';
+import { Chip, Notice, Row, Text } from '../ui';
 import { promptForDay } from './promptForDay';
 import { RoundChip } from './RoundChip';
 
 /** The date, season and tournament round, and the button that swaps partners. */
-export function MatchOptions({ draft, seasons, isNew, change }) {
+export function MatchOptions({ form }) {
+  const { draft, seasons, isNew, change } = form;
   const today = useToday();
   const { playedOn } = draft;
   const covering = seasonsCovering(seasons, playedOn);
   const season = seasonOf(draft, seasons);
   const isClosed = isNew && isClosedToNewMatch(seasons, { playedOn, seasonId: season?.id });
   const day = dayText(playedOn, today);
-  const seasonName = (season ?? (isClosed ? covering[0] : null))?.name ?? 'No season';
+  const seasonName = (season ?? covering[0])?.name;
 
   const chooseDay = () =>
     promptForDay({
       initial: playedOn,
       today,
-      onPick: (picked) => change(() => ({ playedOn: picked, seasonId: undefined })),
+      seasons,
+      // The season and the court belonged to the old date.
+      onPick: (picked) =>
+        picked !== playedOn &&
+        change(() => ({ playedOn: picked, seasonId: undefined, courtId: undefined })),
     });
 
   const chooseSeason = () =>
-    showActionSheet('Season', [
-      ...covering.map((each) => ({
+    openSheet({
+      title: 'Season',
+      options: covering.map((each) => ({
         title: each.name,
         detail: each.status === 'closed' ? SEASON_CLOSED_TEXT : spanText(each),
-        isChosen: each.id === season?.id,
+        isChosen: each.id === (season ?? covering[0]).id,
         onPress: () => change(() => ({ seasonId: each.id })),
       })),
-      {
-        title: 'No season',
-        detail: 'A season’s table counts every match played on its dates.',
-        isChosen: !season,
-        onPress: () => change(() => ({ seasonId: null })),
-      },
-    ]);
+      content: (
+        <Text kind="small" tone="muted">
+          A match counts in every open season that covers its date.
+        </Text>
+      ),
+    });
 
   return (
     <>
@@ -51,7 +56,7 @@ export function MatchOptions({ draft, seasons, isNew, change }) {
             onPress={chooseSeason}
           />
         )}
-        {!draft.seats.includes(null) && !draft.tournamentMatchId && (
+        {!draft.seats.includes(null) && !form.round && (
           <Chip
             icon="swap"
             label="Swap"
@@ -59,7 +64,7 @@ export function MatchOptions({ draft, seasons, isNew, change }) {
             onPress={() => change(({ seats }) => ({ seats: swapPartners(seats) }))}
           />
         )}
-        {isNew && <RoundChip draft={draft} change={change} />}
+        <RoundChip form={form} />
       </Row>
       {isClosed && (
         <Notice

@@ -1,37 +1,27 @@
-import { matchWinner } from '@doubles/rules';
-import { useTournaments } from '../../hooks/tournaments/queries';
-import { useGroup, useRoster } from '../../hooks/useGroup';
-import { usePendingMatches } from '../../hooks/matches/usePending';
-import { roundText, slotTeams } from '../../utils/bracketText';
+import { useRoster } from '../../hooks/useGroup';
 import { showActionSheet } from '../../store/overlay';
+import { fitsRound, joinRound } from '../../utils/draftRound';
 import { Chip } from '../ui';
 
-/** Offers the open slots of running tournaments. Choosing one seats its two pairs. */
-export function RoundChip({ draft, change }) {
+/** Offers the open rounds of running tournaments. Choosing one seats its two pairs. */
+export function RoundChip({ form }) {
+  const { draft, original, rounds, round: chosen, change } = form;
   const roster = useRoster();
-  // A round whose result is waiting on this device is taken, though the server can't know it yet.
-  const taken = usePendingMatches(useGroup().id)
-    .filter(({ discarded, entry }) => !discarded && matchWinner(entry.sets) !== 'none')
-    .map(({ entry }) => entry.tournamentMatchId);
-  const isOffered = ({ id, open }) =>
-    open && (id === draft.tournamentMatchId || !taken.includes(id));
-  const slots = (useTournaments().data ?? []).flatMap((tournament) =>
-    tournament.matches.filter(isOffered).map((slot) => ({
-      id: slot.id,
-      name: `${tournament.name}: ${roundText(tournament, slot.round)}`,
-      ...slotTeams(tournament, slot),
-    })),
+  // An edit keeps its players, so it can join only a round of theirs.
+  const offered = rounds.filter(
+    (round) =>
+      [chosen?.id, original?.tournamentMatchId].includes(round.id) ||
+      (round.open && (!original || fitsRound(round, draft.seats))),
   );
-  if (slots.length === 0 && !draft.tournamentMatchId) return null;
+  if (offered.length === 0 && !draft.tournamentMatchId) return null;
 
-  const chosen = slots.find(({ id }) => id === draft.tournamentMatchId);
   const choose = () =>
     showActionSheet('Tournament round', [
-      ...slots.map(({ id, name, teamA, teamB }) => ({
-        title: name,
-        detail: `${roster.teamName(teamA)} v ${roster.teamName(teamB)}`,
-        isChosen: id === chosen?.id,
-        onPress: () => change(() => ({ tournamentMatchId: id, seats: [...teamA, ...teamB] })),
+      ...offered.map((round) => ({
+        title: round.name,
+        detail: `${roster.teamName(round.teamA)} v ${roster.teamName(round.teamB)}`,
+        isChosen: round === chosen,
+        onPress: () => change(({ seats }) => joinRound(round, seats)),
       })),
       {
         title: 'Not a tournament match',
@@ -40,7 +30,7 @@ export function RoundChip({ draft, change }) {
       },
     ]);
 
-  const label =
-    chosen?.name ?? (draft.tournamentMatchId ? 'A round already played' : 'Tournament round');
-  return <Chip icon="tournament" label={label} opens onPress={choose} />;
+  return (
+    <Chip icon="tournament" label={chosen?.name ?? 'Tournament round'} opens onPress={choose} />
+  );
 }

@@ -1,5 +1,12 @@
 import { LIMITS, setText } from '@doubles/rules';
-import { isBlank, scoreProblem, setName, toStoredSet, withScore } from '../../utils/draftSets';
+import {
+  isBlank,
+  scoreProblem,
+  setName,
+  toStoredSet,
+  withScore,
+  withStatus,
+} from '../../utils/draftSets';
 import { Card, Icon, Notice, Row, Segmented, Stack, Text } from '../ui';
 import { ScoreRow } from './ScoreRow';
 
@@ -18,10 +25,13 @@ function summary(set) {
     : setText(toStoredSet(set));
 }
 
+export const TIEBREAK_HINT =
+  'A match tiebreak is played in place of the deciding set. The tiebreak in a 7–6 set needs no entry.';
+
 /** One set: open for tapping in its games, or folded to a line. */
-export function SetEditor({ set, index, teamNames, isOpen, onOpen, onChange }) {
+export function SetEditor({ set, index, teamNames, afterUnfinished, isOpen, onOpen, onChange }) {
   const name = setName(set, index);
-  const setStatus = (status) => onChange((latest) => ({ ...latest, status }));
+  const setStatus = (status) => onChange((latest) => withStatus(latest, status));
 
   const editor = (
     <>
@@ -38,6 +48,11 @@ export function SetEditor({ set, index, teamNames, isOpen, onOpen, onChange }) {
           />
         )}
       </Row>
+      {set.isTiebreak && (
+        <Text kind="small" tone="muted">
+          {TIEBREAK_HINT}
+        </Text>
+      )}
       {['A', 'B'].map((side) => (
         <ScoreRow
           key={side}
@@ -45,7 +60,9 @@ export function SetEditor({ set, index, teamNames, isOpen, onOpen, onChange }) {
           accessibilityLabel={`${name}, ${teamNames[side]}`}
           count={set.isTiebreak ? pointsOffered(set) : LIMITS.gamesPerSet + 1}
           value={set[side]}
-          onChange={(score) => onChange((latest) => withScore(latest, side, score))}
+          onChange={(score) =>
+            onChange((latest) => withScore(latest, side, score, { afterUnfinished }))
+          }
         />
       ))}
     </>

@@ -1,12 +1,13 @@
 import { LIMITS } from '@doubles/rules';
 import { useState } from 'react';
 import { useRoster } from '../../hooks/useGroup';
-import { blankSet, isBlank, setName } from '../../utils/draftSets';
+import { blankSet, isBlank, isLevel, setName } from '../../utils/draftSets';
 import { teamsOf } from '../../utils/matchDraft';
-import { Chip, Row } from '../ui';
-import { SetEditor } from './SetEditor';
+import { Chip, Row, Text } from '../ui';
+import { SetEditor, TIEBREAK_HINT } from './SetEditor';
 
-export function SetList({ draft: { sets, seats }, change }) {
+/** `afterUnfinished` says that the last set entered before this match was unfinished. */
+export function SetList({ draft: { sets, seats }, afterUnfinished, change }) {
   const roster = useRoster();
   // Null follows the last set, which is the one being entered.
   const [opened, setOpened] = useState(null);
@@ -27,6 +28,7 @@ export function SetList({ draft: { sets, seats }, change }) {
 
   const begun = sets.filter((set) => !isBlank(set));
   const hasRoom = begun.length < LIMITS.setsPerMatch && !sets[lastIndex].isTiebreak;
+  const offersTiebreak = hasRoom && isLevel(sets);
 
   return (
     <>
@@ -36,6 +38,7 @@ export function SetList({ draft: { sets, seats }, change }) {
           set={set}
           index={index}
           teamNames={teamNames}
+          afterUnfinished={index > 0 ? sets[index - 1].status === 'unfinished' : afterUnfinished}
           isOpen={index === openIndex}
           onOpen={() => setOpened(index)}
           onChange={(edit) =>
@@ -47,10 +50,10 @@ export function SetList({ draft: { sets, seats }, change }) {
         {hasRoom && !isBlank(sets[lastIndex]) && (
           <Chip icon="add" label="Set" accessibilityLabel="Add a set" onPress={() => add(false)} />
         )}
-        {hasRoom && begun.length > 0 && (
+        {offersTiebreak && (
           <Chip
             icon="add"
-            label="Tiebreak"
+            label="Match tiebreak"
             accessibilityLabel="Add a match tiebreak"
             onPress={() => add(true)}
           />
@@ -68,6 +71,11 @@ export function SetList({ draft: { sets, seats }, change }) {
           />
         )}
       </Row>
+      {offersTiebreak && (
+        <Text kind="small" tone="muted">
+          {TIEBREAK_HINT}
+        </Text>
+      )}
     </>
   );
 }

@@ -1,6 +1,7 @@
-import { addDays, isDay } from '@doubles/rules';
+import { addDays, isDay, seasonsCovering, yearEndFrom } from '@doubles/rules';
 import { useState } from 'react';
-import { closeSheet, openSheet } from '../../store/overlay';
+import { closeSheet, confirm, openSheet } from '../../store/overlay';
+import { fullDayText } from '../../utils/dayText';
 import { Button, DateField, Row, Stack } from '../ui';
 
 function DayChooser({ initial, today, onPick }) {
@@ -28,5 +29,26 @@ function DayChooser({ initial, today, onPick }) {
   );
 }
 
-export const promptForDay = (props) =>
-  openSheet({ title: 'When did you play?', content: <DayChooser {...props} /> });
+/** Over a year ago and in none of the group's seasons, which is most often a slip in the year. */
+const isUnlikely = (day, today, seasons) =>
+  yearEndFrom(day) < today && seasonsCovering(seasons, day).length === 0;
+
+export function promptForDay({ initial, today, seasons, onPick }) {
+  async function check(day) {
+    const question = {
+      title: `Did you play in ${day.slice(0, 4)}?`,
+      message: `${fullDayText(day)} is over a year ago. Every rating since then would be worked out again.`,
+      confirmLabel: `Yes, in ${day.slice(0, 4)}`,
+      cancelLabel: 'Change the date',
+    };
+    if (day === initial || !isUnlikely(day, today, seasons) || (await confirm(question)))
+      onPick(day);
+    else show(day);
+  }
+  const show = (day) =>
+    openSheet({
+      title: 'When did you play?',
+      content: <DayChooser initial={day} today={today} onPick={check} />,
+    });
+  show(initial);
+}

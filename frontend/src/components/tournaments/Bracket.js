@@ -1,17 +1,19 @@
+import { roundName } from '@doubles/rules';
 import { useMatchList } from '../../hooks/matches/queries';
-import { roundText } from '../../utils/bracketText';
+import { useRounds } from '../../hooks/tournaments/queries';
 import { Section, Stack, Text } from '../ui';
 import { BracketSlot } from './BracketSlot';
 
 /** The draw, one round under another, so that it reads on a phone with no sideways scrolling. */
 export function Bracket({ tournament }) {
   const { matches } = useMatchList();
-  const rounds = [...new Set(tournament.matches.map((slot) => slot.round))];
+  const rounds = useRounds();
+  const numbers = [...new Set(tournament.matches.map((slot) => slot.round))];
 
-  return rounds.map((round) => {
-    const slots = tournament.matches.filter((slot) => slot.round === round);
+  return numbers.map((number) => {
+    const slots = tournament.matches.filter((slot) => slot.round === number);
     return (
-      <Section key={round} title={roundText(tournament, round)}>
+      <Section key={number} title={roundName(tournament.matches, number)}>
         {slots.map((slot) => (
           <Stack key={slot.id} gap="xs">
             {slots.length > 1 && (
@@ -19,7 +21,12 @@ export function Bracket({ tournament }) {
                 Match {slot.slot + 1}
               </Text>
             )}
-            <BracketSlot tournament={tournament} slot={slot} matches={matches} />
+            <BracketSlot
+              tournament={tournament}
+              slot={slot}
+              round={rounds.find(({ id }) => id === slot.id)}
+              matches={matches}
+            />
           </Stack>
         ))}
       </Section>

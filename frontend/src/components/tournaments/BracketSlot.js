@@ -1,17 +1,18 @@
+import { roundName } from '@doubles/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useMatch } from '../../hooks/matches/queries';
 import { useRoster } from '../../hooks/useGroup';
-import { useStartMatch } from '../../hooks/record/useStartMatch';
-import { roundText, slotTeams } from '../../utils/bracketText';
+import { asMatch } from '../../utils/pendingMatches';
 import { ResultCard } from '../matches/ResultCard';
 import { NetLine } from '../players/NetLine';
 import { Team } from '../players/Team';
-import { Button, Card, Pill, Row, Stack, Text } from '../ui';
+import { Card, Pill, Row, Stack, Text } from '../ui';
+import { RoundActions } from './RoundActions';
 
 /** A slot's two lines: each a team, or the match whose winners will fill it. */
 function Sides({ tournament, slot }) {
   const feeder = (side) =>
-    `${roundText(tournament, slot.round - 1)}, match ${slot.slot * 2 + side + 1}`;
+    `${roundName(tournament.matches, slot.round - 1)}, match ${slot.slot * 2 + side + 1}`;
   return [slot.teamIndexA, slot.teamIndexB].map((teamIndex, side) => (
     <Stack key={side} gap="sm">
       {side > 0 && <NetLine />}
@@ -26,37 +27,25 @@ function Sides({ tournament, slot }) {
   ));
 }
 
-/** A result too old to be on the first page of matches. Its winners show while its score loads. */
-function OlderResult({ tournament, slot }) {
+const Result = ({ round, match }) => (
+  <>
+    <ResultCard match={match} />
+    <RoundActions round={round} match={match} />
+  </>
+);
+
+/** A result too old to be on the first page of matches. Its teams show while its score loads. */
+function OlderResult({ round, matchId }) {
   const navigation = useNavigation();
   const { teamName } = useRoster();
-  const match = useMatch(slot.matchId).data;
-  if (match) return <ResultCard match={match} />;
+  const match = useMatch(matchId).data;
+  if (match) return <Result round={round} match={match} />;
   return (
     <Card
-      label={`Won by ${teamName(tournament.teams[slot.winnerTeamIndex])}`}
-      onPress={() => navigation.navigate('Match', { matchId: slot.matchId })}
+      label={`Result: ${teamName(round.teamA)} v ${teamName(round.teamB)}`}
+      onPress={() => navigation.navigate('Match', { matchId })}
     >
-      <Sides tournament={tournament} slot={slot} />
-    </Card>
-  );
-}
-
-function Fixture({ tournament, slot }) {
-  const { teamName } = useRoster();
-  const startMatch = useStartMatch();
-  const { teamA, teamB } = slotTeams(tournament, slot);
-  return (
-    <Card>
-      <Sides tournament={tournament} slot={slot} />
-      {slot.open && (
-        <Button
-          kind="secondary"
-          label="Record this match"
-          accessibilityLabel={`Record this match: ${teamName(teamA)} v ${teamName(teamB)}`}
-          onPress={() => startMatch({ teamA, teamB, tournamentMatchId: slot.id })}
-        />
-      )}
+      <Sides tournament={round.tournament} slot={round} />
     </Card>
   );
 }
@@ -70,17 +59,25 @@ const Bye = ({ team }) => (
   </Card>
 );
 
-// A result that waits on this device stands in, so that nobody enters it twice.
-const isResultOf = (slot) => (match) =>
-  slot.matchId
-    ? match.id === slot.matchId
-    : match.waiting && match.tournamentMatchId === slot.id && match.winner !== 'none';
-
-/** One place in the draw. `matches` are the group's latest, with those still on this device. */
-export function BracketSlot({ tournament, slot, matches }) {
-  const match = matches.find(isResultOf(slot));
-  if (match) return <ResultCard match={match} />;
+/** One place in the draw. It has a `round` once both its teams are known. `matches` are the latest. */
+export function BracketSlot({ tournament, slot, round, matches }) {
   if (slot.bye) return <Bye team={tournament.teams[slot.teamIndexA]} />;
-  const Body = slot.matchId ? OlderResult : Fixture;
-  return <Body tournament={tournament} slot={slot} />;
+  // A result that is pending on this device stands in, so that nobody enters it twice.
+  if (round?.pending) return <Result round={round} match={asMatch(round.pending)} />;
+
+  const matchId = slot.matchId ?? slot.partMatchId;
+  if (!matchId) {
+    return (
+      <Card>
+        <Sides tournament={tournament} slot={slot} />
+        {round && <RoundActions round={round} />}
+      </Card>
+    );
+  }
+  const match = matches.find(({ id }) => id === matchId);
+  return match ? (
+    <Result round={round} match={match} />
+  ) : (
+    <OlderResult round={round} matchId={matchId} />
+  );
 }

@@ -1,28 +1,11 @@
 import { LIMITS } from '@doubles/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useTournaments } from '../../hooks/tournaments/queries';
-import { useGroup, useRoster } from '../../hooks/useGroup';
-import { Button, Card, EmptyState, ListItem, QueryView, Pill } from '../ui';
-import { TOURNAMENT_STATUSES } from './statuses';
+import { useGroup } from '../../hooks/useGroup';
+import { Button, Card, EmptyState, QueryView } from '../ui';
+import { TournamentItem } from './TournamentItem';
 
 const { min, max } = LIMITS.tournamentTeams;
-
-function TournamentItem({ tournament: { id, name, status, teams, championIndex } }) {
-  const navigation = useNavigation();
-  const { teamName } = useRoster();
-  const detail =
-    status === 'finished' ? `Won by ${teamName(teams[championIndex])}` : `${teams.length} teams`;
-  return (
-    <ListItem
-      title={name}
-      detail={detail}
-      accessibilityLabel={`${name}, ${detail}, ${status}`}
-      onPress={() => navigation.navigate('Tournament', { tournamentId: id })}
-    >
-      <Pill {...TOURNAMENT_STATUSES[status]} />
-    </ListItem>
-  );
-}
 
 export function TournamentList() {
   const navigation = useNavigation();

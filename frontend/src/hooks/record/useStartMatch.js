@@ -1,16 +1,20 @@
 import { localDay } from '@doubles/rules';
 import { useNavigation } from '@react-navigation/native';
+import { randomId } from '../../services/device/randomId';
 import { readDraft, writeDraft } from '../../store/drafts';
 import { confirm } from '../../store/overlay';
 import { hasScore, newDraft } from '../../utils/matchDraft';
 import { useGroup } from '../useGroup';
 
-/** Returns a function that opens Record Match with `{ teamA, teamB, tournamentMatchId?, playedOn? }` filled in. */
+/**
+ * Returns a function that opens Record Match with `{ teamA, teamB }` filled in, and any of
+ * `playedOn`, `tournamentMatchId` and `courtId`.
+ */
 export function useStartMatch({ replacesScreen } = {}) {
   const navigation = useNavigation();
   const groupId = useGroup().id;
 
-  return async ({ teamA, teamB, tournamentMatchId, playedOn }) => {
+  return async ({ teamA, teamB, ...filledIn }) => {
     const unsaved = readDraft(groupId);
     if (unsaved && hasScore(unsaved)) {
       const isSure = await confirm({
@@ -22,9 +26,9 @@ export function useStartMatch({ replacesScreen } = {}) {
       });
       if (!isSure) return;
     }
-    const today = localDay(new Date());
-    const draft = newDraft({ playedOn: today, seats: [...teamA, ...teamB], tournamentMatchId });
-    writeDraft(groupId, null, { ...draft, playedOn: playedOn ?? today });
-    navigation[replacesScreen ? 'replace' : 'navigate']('RecordMatch');
+    const startId = randomId();
+    const seats = [...teamA, ...teamB];
+    writeDraft(groupId, null, newDraft(localDay(new Date()), { ...filledIn, seats, startId }));
+    navigation[replacesScreen ? 'replace' : 'navigate']('RecordMatch', { startId });
   };
 }

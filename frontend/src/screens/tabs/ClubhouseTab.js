@@ -9,6 +9,7 @@ import { ResultCard } from '../../components/matches/ResultCard';
 import { NoSeasonNotice } from '../../components/seasons/NoSeasonNotice';
 import { WINS_AND_LOSSES } from '../../components/standings/columns';
 import { StandingsTable } from '../../components/standings/StandingsTable';
+import { RunningTournaments } from '../../components/tournaments/RunningTournaments';
 import { QueryView, Section } from '../../components/ui';
 import { useCurrentStandings } from '../../hooks/stats/queries';
 import { useMatchList } from '../../hooks/matches/queries';
@@ -34,6 +35,7 @@ export function ClubhouseTab({ navigation }) {
       <Claims />
       <NoSeasonNotice />
       {isNewGroup && <FirstSteps />}
+      <RunningTournaments />
       <TodaysCourts />
       <LatestDay />
       {!isNewGroup && (

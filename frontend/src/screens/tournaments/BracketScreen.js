@@ -1,18 +1,21 @@
 import { Page } from '../../components/layout/Page';
+import { ShareCupButton } from '../../components/share/ShareButtons';
 import { Bracket } from '../../components/tournaments/Bracket';
 import { DraftEntries } from '../../components/tournaments/DraftEntries';
+import { MissingTournament } from '../../components/tournaments/MissingTournament';
 import { TOURNAMENT_STATUSES } from '../../components/tournaments/statuses';
-import { Button, EmptyState, Hero, QueryView, Skeleton, Text } from '../../components/ui';
-import { useTournaments } from '../../hooks/tournaments/queries';
-import { useAction, useGroupWrite } from '../../hooks/useAction';
+import { Button, Hero, Text } from '../../components/ui';
+import { useDeleteTournament, useTournament } from '../../hooks/tournaments/queries';
+import { useShowTournaments } from '../../hooks/tournaments/useShowTournaments';
+import { useAction } from '../../hooks/useAction';
 import { useGroup, useRoster } from '../../hooks/useGroup';
-import { deleteTournament } from '../../services/api/tournaments';
 import { confirm } from '../../store/overlay';
 
-function DeleteButton({ tournament, onDeleted }) {
-  const write = useGroupWrite(deleteTournament);
+function DeleteButton({ tournament }) {
+  const deleteTournament = useDeleteTournament();
+  const showAll = useShowTournaments();
   const remove = useAction('Couldn’t delete the tournament', () =>
-    write(tournament.id).then(onDeleted),
+    deleteTournament(tournament.id).then(showAll),
   );
   const question = {
     title: `Delete ${tournament.name}?`,
@@ -30,53 +33,42 @@ function DeleteButton({ tournament, onDeleted }) {
   );
 }
 
-function Overview({ tournament, onDeleted }) {
+function Overview({ tournament }) {
   const { isAdmin } = useGroup();
   const { teamName } = useRoster();
   const { name, status, teams, championIndex, matches } = tournament;
   return (
     <>
-      <Hero eyebrow={`${TOURNAMENT_STATUSES[status].label} · ${teams.length} teams`} title={name}>
+      <Hero
+        art={status === 'finished' ? 'cup' : undefined}
+        eyebrow={`${TOURNAMENT_STATUSES[status].label} · ${teams.length} teams`}
+        title={name}
+      >
         {status === 'finished' && (
           <Text kind="heading" tone="ball">
             Champions: {teamName(teams[championIndex])}
           </Text>
         )}
       </Hero>
+      {status === 'finished' && <ShareCupButton tournament={tournament} />}
       {status === 'draft' ? (
         <DraftEntries tournament={tournament} />
       ) : (
         <Bracket tournament={tournament} />
       )}
-      {isAdmin && !matches.some((slot) => slot.matchId) && (
-        <DeleteButton tournament={tournament} onDeleted={onDeleted} />
+      {isAdmin && !matches.some((slot) => slot.matchId ?? slot.partMatchId) && (
+        <DeleteButton tournament={tournament} />
       )}
     </>
   );
 }
 
-export function BracketScreen({ navigation, route }) {
-  const query = useTournaments();
-  const tournament = query.data?.find(({ id }) => id === route.params.tournamentId);
-  const showAll = () =>
-    navigation.popTo('Home', { screen: 'Standings', params: { view: 'tournaments' } });
-
-  const absent = query.isFetching ? (
-    <Skeleton />
-  ) : (
-    <EmptyState
-      title="No such tournament"
-      text="It may have been deleted, or belong to another of your groups."
-    >
-      <Button label="See all tournaments" onPress={showAll} />
-    </EmptyState>
-  );
-
+export function BracketScreen({ route }) {
+  const tournament = useTournament(route.params.tournamentId);
   return (
-    <Page title="Tournament">
-      <QueryView query={query}>
-        {() => (tournament ? <Overview tournament={tournament} onDeleted={showAll} /> : absent)}
-      </QueryView>
+    // The final is at the foot and the champions at the top, which a new key scrolls back to.
+    <Page key={tournament?.championIndex} title="Tournament">
+      {tournament ? <Overview tournament={tournament} /> : <MissingTournament />}
     </Page>
   );
 }
