@@ -85,13 +85,17 @@ export function namesakeFinder(players) {
 export function nameListReader(players) {
   const namesakesOf = namesakeFinder(players);
   const nearTo = nearNameFinder(players.filter(({ active }) => active));
+  // The whole text is read again at each keystroke, and this is the costly part.
+  const closest = new Map();
+  const closestTo = (name) =>
+    (closest.has(name) ? closest : closest.set(name, nearTo(name)[0])).get(name);
 
   function judge({ name, isAside }, earlier) {
     if (!isPersonName(name)) return { status: 'unfit' };
     const player = namesakesOf(name)[earlier];
     if (player) return { status: 'there', player };
     if (earlier > 0) return { status: 'repeated' };
-    return isAside ? { status: 'aside' } : { status: 'new', player: nearTo(name)[0] };
+    return isAside ? { status: 'aside' } : { status: 'new', player: closestTo(name) };
   }
 
   return (text) => {
