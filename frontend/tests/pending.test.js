@@ -8,7 +8,8 @@ import {
   regainSignal,
 } from './support/pending';
 import { phone, resetPhone, setAppState, setConnected } from './support/phone';
-import storedQueue from './fixtures/queue-format-1.json';
+import formatOne from './fixtures/queue-format-1.json';
+import formatTwo from './fixtures/queue-format-2.json';
 
 describe('when the reply is lost after the server has saved', () => {
   test('the resend makes no second match', async () => {
@@ -224,21 +225,44 @@ test('a full cache gives way to a save', async () => {
   expect((await launchStores()).pending()).toHaveLength(1);
 });
 
-test('a queue stored in format 1 opens whole and is delivered', async () => {
-  const { ann, bo, cy, di, group, saved } = await annAtTheCourt();
-  const ids = { ANN: ann.id, BO: bo.id, CY: cy.id, DI: di.id, GROUP: group.id };
+/** Launches on a phone that holds a released app's `stored` values, with this test's ids in them. */
+async function launchWithStored(stored, { ann, bo, cy, di, group }, moreIds) {
+  const ids = { ANN: ann.id, BO: bo.id, CY: cy.id, DI: di.id, GROUP: group.id, ...moreIds };
   const withIds = (text) => text.replace(/<(\w+)>/g, (_, name) => ids[name]);
   resetPhone();
   phone.keychain.set('token', ann.token);
-  for (const [key, value] of Object.entries(storedQueue))
+  for (const [key, value] of Object.entries(stored))
     phone.storage.set(withIds(key), withIds(JSON.stringify(value)));
+  return launchStores();
+}
 
-  const app = await launchStores();
+test('a queue stored in format 1 opens whole and is delivered', async () => {
+  const court = await annAtTheCourt();
+  const app = await launchWithStored(formatOne, court);
   expect(app.pending()).toHaveLength(4);
   await app.sendPending();
 
-  expect(await saved()).toEqual([3, 2]);
+  expect(await court.saved()).toEqual([3, 2]);
   expect(app.pending()).toMatchObject([
     { clientId: 'held-by-closed-season', refusal: { code: 'SEASON_CLOSED' } },
+  ]);
+});
+
+test('a queue stored in format 2 opens whole and is delivered', async () => {
+  const court = await annAtTheCourt();
+  const { ann, path } = court;
+  const gus = await ann.call('post', `${path}/guests`, { displayName: 'Gus' });
+  const app = await launchWithStored(formatTwo, court, { GUS: gus.id });
+  expect(app.pending()).toHaveLength(5);
+  await app.sendPending();
+
+  expect(await court.saved()).toEqual([2, 3]);
+  expect((await ann.call('get', `${path}/players`)).filter(({ guest }) => guest)).toMatchObject([
+    { displayName: 'Gus', matchCount: 1 },
+    { displayName: 'Hal', matchCount: 1 },
+  ]);
+  expect(await ann.call('get', '/me/session-logs')).toHaveLength(1);
+  expect(app.pending()).toMatchObject([
+    { clientId: 'held-as-a-duplicate', refusal: { code: 'POSSIBLE_DUPLICATE' } },
   ]);
 });

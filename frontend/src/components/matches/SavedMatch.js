@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCorrectionRefusal } from '../../hooks/matches/useCorrectionRefusal';
 import { useDeleteMatch } from '../../hooks/matches/useDeleteMatch';
+import { useLaterRound } from '../../hooks/tournaments/queries';
 import { useRoster } from '../../hooks/useGroup';
 import { ShareMatchButton } from '../share/ShareButtons';
+import { MatchRound } from '../tournaments/MatchRound';
 import { Button, Row, Stack, Text } from '../ui';
 import { EditHistory } from './EditHistory';
 import { MatchHero } from './MatchHero';
@@ -12,6 +14,8 @@ import { RatingChanges } from './RatingChanges';
 function Corrections({ match }) {
   const navigation = useNavigation();
   const remove = useDeleteMatch(match, () => navigation.isFocused() && navigation.goBack());
+  // MatchRound gives the reason, and links that round.
+  const laterRound = useLaterRound(match);
   return (
     <>
       <Button
@@ -19,7 +23,9 @@ function Corrections({ match }) {
         label="Edit"
         onPress={() => navigation.navigate('EditMatch', { matchId: match.id })}
       />
-      <Button kind="dangerLink" label="Delete" isBusy={remove.isBusy} onPress={remove.run} />
+      {!laterRound && (
+        <Button kind="dangerLink" label="Delete" isBusy={remove.isBusy} onPress={remove.run} />
+      )}
     </>
   );
 }
@@ -31,6 +37,7 @@ export function SavedMatch({ match }) {
   return (
     <>
       <MatchHero match={match} />
+      <MatchRound match={match} />
       <RatingChanges match={match} />
       <NextMatchButton match={match} />
       <ShareMatchButton match={match} />

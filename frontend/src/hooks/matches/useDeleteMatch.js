@@ -2,6 +2,7 @@ import { cacheSavedMatch } from '../../cache/matches';
 import { confirmedWrite } from '../../services/api/lostReply';
 import { deleteMatch, listDeletedMatches } from '../../services/api/matches';
 import { confirm, showToast } from '../../store/overlay';
+import { useLaterRoundDialog } from '../tournaments/useLaterRoundDialog';
 import { useAction } from '../useAction';
 import { useRestoreMatch } from './useRestoreMatch';
 
@@ -15,8 +16,14 @@ export const deleteConfirmed = (match) =>
 /** `run()` asks, and then deletes the match and calls `onDeleted`. */
 export function useDeleteMatch(match, onDeleted) {
   const restore = useRestoreMatch();
+  const explainLaterRound = useLaterRoundDialog();
   const { run, isBusy } = useAction('Couldn’t delete the match', async () => {
-    await deleteConfirmed(match);
+    try {
+      await deleteConfirmed(match);
+    } catch (error) {
+      if (explainLaterRound(error)) return;
+      throw error;
+    }
     onDeleted();
     cacheSavedMatch({ ...match, deleted: true });
     showToast('Match deleted.', { label: 'Undo', onPress: () => restore.run(match) });
