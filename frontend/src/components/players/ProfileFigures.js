@@ -37,6 +37,7 @@ function Company({ title, records, onPick }) {
   return (
     <Section title={title}>
       <PlayerList
+        keepOrder
         players={records.map((record) => ({ ...roster.get(record.playerId), record }))}
         detail={({ record }) => breakdownText(record)}
         onPick={({ id }) => onPick(id)}

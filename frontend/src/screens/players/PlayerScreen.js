@@ -1,4 +1,5 @@
 import { ratingText } from '@doubles/rules';
+import { ProfileClaim } from '../../components/claims/ProfileClaim';
 import { Page } from '../../components/layout/Page';
 import { ProfileFigures } from '../../components/players/ProfileFigures';
 import { Avatar, Button, EmptyState, Hero, QueryView, Row } from '../../components/ui';
@@ -73,6 +74,7 @@ export function PlayerScreen({ navigation, route }) {
           }
         />
       </Row>
+      <ProfileClaim player={player} />
       <QueryView query={query}>
         {(profile) => <ProfileFigures profile={profile} onCompare={compare} />}
       </QueryView>
