@@ -1,5 +1,3 @@
-import { choiceField, recordOf } from './schemas/fields.js';
-
 export const STROKES = ['forehand', 'backhand', 'serve'];
 
 export const CLIP_LIMITS = {
@@ -26,7 +24,3 @@ export function clipLengthProblem(seconds) {
   const remedy = length > max ? 'trim it to one stroke' : 'film a little more around the stroke';
   return `${lasts} It must be ${min} to ${max} seconds long, so ${remedy}.`;
 }
-
-export const clipInput = recordOf({
-  stroke: choiceField(STROKES, 'Choose forehand, backhand or serve.'),
-});

@@ -53,6 +53,21 @@ export const EXERCISES = [
     ],
   },
   {
+    id: 'shadow-strokes',
+    title: 'Shadow forehands and backhands',
+    focus: 'footwork',
+    summary: 'Step, turn and swing with no ball. You need a racket and room to swing it.',
+    steps: [
+      ...ACTIVE_WARM_UP,
+      ...rounds(3, 45, [
+        step(40, 'Backhand: turn your shoulders, step across and swing slowly from low to high.'),
+        step(40, 'Forehand: turn, step out, meet the ball in front and finish over your shoulder.'),
+        step(40, 'Swing one of each in turn, with a split step between them.'),
+      ]),
+      COOL_DOWN,
+    ],
+  },
+  {
     id: 'legs-for-low-balls',
     title: 'Legs for low balls',
     focus: 'strength',

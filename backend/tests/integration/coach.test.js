@@ -43,6 +43,7 @@ describe('with a history', () => {
       `Bo is ${figures(theirs, 'has')}`,
       `Head-to-head, you have won ${met.opponents.won} and lost ${met.opponents.lost}.`,
       `As partners, you have won ${met.partners.won} and lost ${met.partners.lost}.`,
+      'These results are for all time.',
       PRACTICE_NOTE,
     ]);
     for (const other of ['Bo?', 'Should I partner Bo?', 'What is Bo’s rating?']) {
@@ -87,6 +88,8 @@ describe('with a history', () => {
     ['footwork exercises', 'split-step-and-go'],
     ['How should I warm up?', 'before-you-play'],
     ['Which stretches?', 'after-the-match'],
+    ['My backhand keeps going in the net', 'shadow-strokes'],
+    ['My serve keeps going in the net', 'trunk-and-shoulders'],
     ['tips for low balls', 'legs-for-low-balls'],
   ])('“%s” points at %s', async (question, id) => {
     const { text, sessionId } = await ask(scene.ann, scene.group, question);
@@ -184,6 +187,15 @@ test('a deleted account loses its chats, and its name in other people’s replie
   await bo.delete('/me');
   expect(await stored({ userId: bo.id })).toBe(0);
   expect((await threadOf(ann, group))[1].text).toContain('Former player is rated 1500');
+});
+
+test('a question that was made by picking a player loses their name too', async () => {
+  const { ann, bo, group } = await groupOfFour(server);
+  const { question } = await ask(ann, group, 'How do I compare with Bo?', { playerId: bo.id });
+  expect(question.text).toBe('How do I compare with Bo?');
+  await bo.delete('/me');
+  expect((await threadOf(ann, group))[0].text).toBe('How do I compare with Former player?');
+  expect(await stored({ userId: ann.id, $or: [{ text: /Bo/ }, { memory: /Bo/ }] })).toBe(0);
 });
 
 test('a deleted group loses its chats, even those sent as it goes', async () => {

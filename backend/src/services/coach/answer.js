@@ -1,61 +1,76 @@
-import { PRACTICE_NOTE } from '@doubles/rules';
-import { readPlayerProfile } from '../stats.service.js';
-import { bestPartner, comparison, form, ratingChange } from './figures.js';
-import { mention, playersNamed } from './players.js';
-import { practice } from './practice.js';
-import { topicOf } from './topics.js';
-import { wordsOf } from './words.js';
+import { PRACTICE_NOTE, profileOf, seasonToShow, utcDay } from '@doubles/rules';
+import { foldOf } from '../scorebook/results.js';
+import { courts, DOUBTS, greeting, health, help, thanks } from './answers/conversation.js';
+import { wordsFor } from './answers/phrases.js';
+import { practice } from './answers/practice.js';
+import * as ranks from './answers/ranks.js';
+import * as ratings from './answers/ratings.js';
+import { comparison, form, headToHead, lastMatch, record, together } from './answers/records.js';
+import * as rivals from './answers/rivals.js';
+import { mention } from './mentions.js';
+import { resultsIn } from './question/periods.js';
+import { readQuestion } from './question/read.js';
 
-const MOST_CHOICES = 8;
+const ANSWERS = {
+  ...{ comparison, form, headToHead, lastMatch, record, together },
+  ...{ courts, greeting, health, help, practice, thanks },
+  ...ranks,
+  ...ratings,
+  ...rivals,
+};
 
-const HEALTH =
-  'I can’t give medical advice. If something hurts or you feel unwell, stop playing and see a doctor or physiotherapist. If it is sudden or severe, get urgent help.';
-const NOBODY =
-  'I can’t find another player by that name in this group. Give a first or full name, or pick a player to compare with.';
-const CANNOT_ANSWER = 'I can’t answer that from this group’s scores.';
-const CAN_ANSWER =
-  'I can tell you how you compare with another player, how your form is, who your best partner is, why your rating changed and what to practise.';
+/** A table is the current season's unless another is asked for, as on the Standings tab. */
+function defaultPeriod(topic, { seasons, results }, today) {
+  const season = topic in ranks && seasonToShow(seasons, today);
+  const period = season ? { seasonId: season.id } : {};
+  return resultsIn(period, { seasons, results }).results.length > 0 ? period : {};
+}
 
-const ABOUT_ME = { form, partner: bestPartner, rating: ratingChange };
-const listFormat = new Intl.ListFormat('en-GB', { type: 'disjunction' });
+function withFigures(reading, { scorebook, userId }, today) {
+  const period = reading.period ?? defaultPeriod(reading.topic, scorebook, today);
+  const { results, ...scope } = resultsIn(period, scorebook);
+  const profile = (id) => ({
+    id,
+    isAsker: id === userId,
+    rating: foldOf(scorebook.results).ratingOf(id),
+    ...wordsFor(id, userId),
+    ...profileOf(results, foldOf(results), id),
+  });
+  const { subjectId = userId, otherId } = reading;
+  const subject = profile(subjectId);
+  return { ...reading, ...scope, scorebook, results, subject, other: otherId && profile(otherId) };
+}
 
-function askWhich(playerIds) {
-  if (playerIds.length > MOST_CHOICES) {
-    return { lines: ['Many players fit that. Which one do you mean? Pick one to compare with.'] };
-  }
-  const names = listFormat.format(playerIds.map(mention));
+/** A guest who was being discussed may have been linked to a member, or deleted, since. */
+function isStillTrue({ subjectId, otherId, playerIds = [], choices = [] }, { roster }) {
+  const ids = [subjectId, otherId, ...playerIds, ...choices].filter(Boolean);
+  return ids.every((id) => roster.find(id)?.id === id);
+}
+
+/**
+ * The coach's `{ text, memory, choices?, suggestions?, sessionId?, link? }`, from the group's own
+ * results alone. `last` is the `memory` of the answer before.
+ */
+export async function answerQuestion(access, { text, pickedId, last = {} }) {
+  const { scorebook, userId } = access;
+  const { roster, seasons } = scorebook;
+  const today = utcDay(Date.now());
+  const asker = { roster, seasons, today, userId, pickedId };
+  const reading = readQuestion(text, { ...asker, last: isStillTrue(last, scorebook) ? last : {} });
+  const { lines, playerId, ...links } = reading.doubt
+    ? DOUBTS[reading.doubt](reading)
+    : await ANSWERS[reading.topic](withFigures(reading, access, today));
+
+  const guesses = reading.subjectId ? [...new Set(reading.guessedIds)] : [];
+  const guessLine =
+    guesses.length > 0 && `I take that to mean ${guesses.map(mention).join(' and ')}.`;
+  // The player whom an answer names is the one being discussed from then on.
+  const named = [reading.subjectId, playerId].filter((id) => id && id !== userId);
+  const memory =
+    playerId && named.length > 0 ? { ...reading.memory, playerIds: named } : reading.memory;
   return {
-    lines: [`I compare you with one player at a time. Which do you mean: ${names}?`],
-    choices: playerIds,
+    text: [guessLine, ...lines, PRACTICE_NOTE].filter(Boolean).join('\n'),
+    memory,
+    ...links,
   };
-}
-
-async function chooseAnswer(question, pickedId) {
-  const { scorebook, me, words } = question;
-  const topic = topicOf(words);
-  if (topic === 'health') return { lines: [HEALTH] };
-  if (topic === 'practice') return practice(question);
-
-  const named = playersNamed(words, scorebook.roster, me.id);
-  if (topic === 'ratingChange') {
-    return { lines: ratingChange(question, named.length === 1 && named[0]) };
-  }
-  if (ABOUT_ME[topic] && named.length === 0) return { lines: ABOUT_ME[topic](question) };
-
-  const others = pickedId ? [pickedId] : named;
-  if (others.length > 1) return askWhich(others);
-  if (others.length === 1)
-    return { lines: comparison(question, await readPlayerProfile(scorebook, others[0])) };
-  return { lines: [topic === 'comparison' ? NOBODY : CANNOT_ANSWER, CAN_ANSWER] };
-}
-
-/** The coach's `{ text, choices?, sessionId? }`, from the group's own results alone. */
-export async function answerQuestion({ scorebook, userId }, text, pickedId) {
-  const question = {
-    scorebook,
-    me: await readPlayerProfile(scorebook, userId),
-    words: wordsOf(text),
-  };
-  const { lines, ...links } = await chooseAnswer(question, pickedId);
-  return { text: [...lines.filter(Boolean), PRACTICE_NOTE].join('\n'), ...links };
 }

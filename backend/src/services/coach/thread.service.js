@@ -6,7 +6,7 @@ import { changeAccount } from '../account/lock.js';
 import { createOnce } from '../createOnce.js';
 import { withinDailyQuota } from '../dailyQuota.js';
 import { answerQuestion } from './answer.js';
-import { withNames } from './players.js';
+import { firstMentioned, withMention, withNames } from './mentions.js';
 
 const SHOWN_MESSAGES = 2 * COACH_LIMITS.messagesPerDay;
 
@@ -17,24 +17,34 @@ const MESSAGES = {
   code: 'COACH_LIMIT',
 };
 
+function textOf({ role, text, playerId }, roster) {
+  if (role === 'coach') return withNames(text, roster);
+  return playerId ? withNames(text, roster, playerId) : text;
+}
+
 const messageView = (message, { roster }) => ({
   id: message._id,
   userId: message.userId,
   groupId: message.groupId,
   role: message.role,
-  text: message.role === 'coach' ? withNames(message.text, roster) : message.text,
+  text: textOf(message, roster),
   choices: message.choices,
+  suggestions: (message.suggestions ?? []).map((text) => ({
+    text: withNames(text, roster),
+    playerId: firstMentioned(text) ?? null,
+  })),
   sessionId: message.sessionId,
+  link: message.link ?? null,
   createdAt: message.createdAt,
 });
 
+const latestMessages = ({ userId, groupId }, count) =>
+  CoachMessage.find({ userId, groupId }).sort({ createdAt: -1, _id: -1 }).limit(count).lean();
+
 /** The latest messages of the caller's thread in a group, oldest first. */
-export async function readThread({ scorebook, groupId, userId }) {
-  const latest = await CoachMessage.find({ userId, groupId })
-    .sort({ createdAt: -1, _id: -1 })
-    .limit(SHOWN_MESSAGES)
-    .lean();
-  return latest.reverse().map((message) => messageView(message, scorebook));
+export async function readThread(access) {
+  const latest = await latestMessages(access, SHOWN_MESSAGES);
+  return latest.reverse().map((message) => messageView(message, access.scorebook));
 }
 
 function pickedPlayerId({ scorebook, userId }, playerId) {
@@ -42,6 +52,17 @@ function pickedPlayerId({ scorebook, userId }, playerId) {
   const player = scorebook.roster.find(playerId);
   if (player && player.id !== userId) return player.id;
   throw invalid('context', 'Choose another of this group’s players to compare with.');
+}
+
+async function exchangeFor(access, typed, playerId) {
+  const text = playerId ? withMention(typed, access.scorebook.roster, playerId) : typed;
+  const [previous] = await latestMessages(access, 1);
+  const last = JSON.parse(previous?.memory ?? '{}');
+  const answer = await answerQuestion(access, { text, pickedId: playerId, last });
+  return [
+    { role: 'user', text, playerId },
+    { role: 'coach', ...answer, memory: JSON.stringify(answer.memory) },
+  ];
 }
 
 async function holdMembership({ groupId, userId }, session) {
@@ -86,10 +107,7 @@ export async function askCoach(access, { text, context, clientId }) {
   try {
     const pickedId = pickedPlayerId(access, context?.playerId);
     const saved = await withinDailyQuota(userId, MESSAGES, async () =>
-      saveExchange(key, [
-        { role: 'user', text },
-        { role: 'coach', ...(await answerQuestion(access, text, pickedId)) },
-      ]),
+      saveExchange(key, await exchangeFor(access, text, pickedId)),
     );
     return reply(saved, true);
   } catch (error) {

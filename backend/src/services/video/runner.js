@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { isDatabaseOutage } from '../../utils/outage.js';
+import { logBackgroundFault } from '../../utils/logger.js';
 import { analyseClip } from './analysis/analyseClip.js';
 import { FAILURES } from './analysis/failures.js';
 import { STALLED_MS, clipFileOf, sweepUploads } from './clipFiles.js';
@@ -9,14 +9,11 @@ const TICK_MS = 1000;
 // A clip that keeps taking its server down must not hold up the queue for ever.
 const MOST_ATTEMPTS = 3;
 
-function report(error) {
-  if (!isDatabaseOutage(error)) console.error('Video analysis met a fault.', error);
-}
-
 /** Runs `step` until `signal` aborts, with a pause after each run that gives nothing back. */
 async function repeat(step, pauseMs, signal) {
   while (!signal.aborted) {
-    if (!(await step().catch(report))) await sleep(pauseMs, null, { signal }).catch(() => {});
+    if (!(await step().catch(logBackgroundFault)))
+      await sleep(pauseMs, null, { signal }).catch(() => {});
   }
 }
 
