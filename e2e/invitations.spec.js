@@ -1,9 +1,10 @@
 import sharp from 'sharp';
 import { newEmail, signIn } from '../backend/tests/support/people.js';
-import { groupOfFour, newGroup } from '../backend/tests/support/groups.js';
+import { addGuests, groupOfFour, joinAll, newGroup } from '../backend/tests/support/groups.js';
 import {
   control,
   field,
+  loseNextReply,
   requestCode,
   see,
   setUpProfile,
@@ -35,7 +36,7 @@ test('a newcomer goes from the link to the Clubhouse, through restarts on the wa
   await page.reload();
   await setUpProfile(page, 'Eli');
 
-  await see(page, '4 members');
+  await see(page, '4 players');
   await tap(page, 'Join Monday Group');
   await see(page, /^Good \w+, Eli$/);
   await see(organiser, 'Eli');
@@ -105,7 +106,7 @@ test('the shared message, pasted whole, names the group and joins it', async ({
 
   await code.clear();
   await page.keyboard.insertText(message);
-  await see(page, '4 members');
+  await see(page, '4 players');
   await tap(page, 'Join Monday Group');
   await isActive(page, 'Monday Group');
 });
@@ -138,7 +139,7 @@ test('rotating asks first, and ends the old link at once', async ({ server, open
     as: await signIn(server, 'Eli'),
     path: `/join/${group.inviteCode}`,
   });
-  await see(latecomer, '4 members');
+  await see(latecomer, '4 players');
 
   await tap(organiser, 'New code');
   await tapInSheet(organiser, 'Cancel');
@@ -156,13 +157,118 @@ test('rotating asks first, and ends the old link at once', async ({ server, open
   await isActive(latecomer, 'Monday Group');
 });
 
-test('an admin’s own code just switches to that group', async ({ server, openPhone }) => {
-  const { ann } = await groupOfFour(server);
+test('a member’s own link switches to that group, once', async ({ server, openPhone }) => {
+  const { ann, bo } = await groupOfFour(server);
   const second = await newGroup(ann, 'Thursday Four');
-  const page = await openPhone({ as: ann, path: `/join/${second.inviteCode}` });
-
-  await tap(page, 'Join Thursday Four');
+  await joinAll(second, [bo]);
+  const page = await openPhone({ as: bo, path: `/join/${second.inviteCode}` });
 
   await see(page, 'You’re already in Thursday Four.');
   await isActive(page, 'Thursday Four');
+  await expect(page).toHaveURL(second.path);
+
+  await page.goto('/');
+  await isActive(page, 'Thursday Four');
+  await expect(text(page, 'You’re invited to')).toHaveCount(0);
+});
+
+test('a member who types their own group’s code is offered a switch', async ({
+  server,
+  openPhone,
+}) => {
+  const { ann } = await groupOfFour(server);
+  const second = await newGroup(ann, 'Thursday Four');
+  const page = await openPhone({ as: ann, path: '/join' });
+
+  await field(page, 'Invitation code').fill(second.inviteCode);
+  await tap(page, 'Switch to Thursday Four');
+
+  await isActive(page, 'Thursday Four');
+});
+
+test('the first response shows the group as text, and counts its guests', async ({
+  server,
+  openPhone,
+}) => {
+  const name = `<img src=x> "Aces" $& Co’s`;
+  const ann = await signIn(server, 'Ann');
+  const group = await newGroup(ann, name);
+  await addGuests(ann, group, 2);
+  const path = `/join/${group.inviteCode}`;
+
+  const painted = await openPhone({ path, javaScriptEnabled: false });
+  await see(painted, name);
+  await see(painted, /3 players/);
+  await expect(painted.locator('img')).toHaveCount(0);
+  const tag = (property) => painted.locator(`meta[property="${property}"]`).getAttribute('content');
+  expect(await tag('og:title')).toBe(`Join ${name}`);
+  const picture = await painted.request.get(new URL(await tag('og:image')).pathname);
+  expect(await sharp(await picture.body()).metadata()).toMatchObject({ width: 1200, height: 630 });
+});
+
+test('an invitation needs only the first download, and typing outlasts the second', async ({
+  server,
+  openPhone,
+}) => {
+  const { group } = await groupOfFour(server);
+  const page = await openPhone({ path: '/manifest.json', serviceWorkers: 'block' });
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  await page.route(/\/main-|\/api\/invites\//, (route) => released.then(() => route.continue()));
+
+  await page.goto(`/join/${group.inviteCode}`, { waitUntil: 'commit' });
+  const email = newEmail();
+  await field(page, 'Email address').fill(email);
+  await see(page, 'Monday Group');
+  await see(page, '4 players');
+  const arrival = page.waitForResponse(/\/main-/);
+  release();
+  await (await arrival).finished();
+
+  await expect(field(page, 'Email address')).toBeFocused();
+  await tap(page, 'Email me a code');
+  await see(page, email);
+});
+
+for (const [kind, code, notice] of [
+  ['a dead link', '22222222', 'Code not recognised'],
+  ['a link cut short', 'K7MP2QX', 'This link is incomplete'],
+]) {
+  test(`signed out, ${kind} says so, and can be dismissed`, async ({ openPhone }) => {
+    const page = await openPhone({ path: `/join/${code}` });
+    await see(page, notice);
+
+    await tap(page, 'Dismiss');
+    await see(page, /^Every match/);
+    await page.reload();
+
+    await see(page, /^Every match/);
+    await expect(text(page, notice)).toHaveCount(0);
+  });
+
+  test(`signed in, ${kind} says so, and does not come back`, async ({ server, openPhone }) => {
+    const page = await openPhone({ as: await signIn(server, 'Eli'), path: `/join/${code}` });
+    await see(page, notice);
+    await expect(field(page, 'Invitation code')).toHaveValue(code);
+
+    await page.goto('/');
+    await see(page, 'No groups yet');
+    await expect(text(page, notice)).toHaveCount(0);
+  });
+}
+
+test('a joiner whose reply is lost is welcomed, and asked which guest they are', async ({
+  server,
+  openPhone,
+}) => {
+  const { ann, group } = await groupOfFour(server);
+  await addGuests(ann, group, 2);
+  const path = `/join/${group.inviteCode}`;
+  const page = await openPhone({ as: await signIn(server, 'Eli'), path });
+  await loseNextReply(page, 'POST', '**/api/groups/join');
+
+  await tap(page, 'Join Monday Group');
+
+  await see(page, 'Welcome to Monday Group.');
+  await expect(page).toHaveURL(`${group.path}/claim`);
 });

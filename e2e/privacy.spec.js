@@ -1,6 +1,16 @@
 import { signIn } from '../backend/tests/support/people.js';
 import { groupOfFour } from '../backend/tests/support/groups.js';
-import { control, enterWin, field, openTab, see, tap, tapInSheet } from './support/actions.js';
+import {
+  control,
+  doubleTap,
+  enterWin,
+  field,
+  loseNextReply,
+  openTab,
+  see,
+  tap,
+  tapInSheet,
+} from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
 
 const toggle = (page) => control(page, /^Analytics and marketing measurement/, 'switch');
@@ -128,4 +138,84 @@ test('deleting an account asks first, clears the device and leaves "Former playe
   for (const trace of [ann.id, ann.email, ann.token, 'Ann']) expect(stored).not.toContain(trace);
   await see(await openPhone({ as: bo }), 'Former player & Bo');
   expect(await bo.get(`${path}/players/${bo.id}`)).toMatchObject({ rating: 1516 });
+});
+
+test('"Delete account" tapped twice leaves the warning up', async ({ server, openPhone }) => {
+  const { ann } = await groupOfFour(server);
+  const viewport = { width: 375, height: 812 };
+  const page = await openPhone({ as: ann, path: '/settings', viewport });
+  await see(page, 'Leave group');
+
+  await doubleTap(control(page, 'Delete account'));
+
+  await tapInSheet(page, 'Cancel');
+  expect((await ann.attempt.get('/me')).status).toBe(200);
+});
+
+test('"Continue" tapped twice leaves the second question up', async ({ server, openPhone }) => {
+  const ann = await signIn(server, 'Ann');
+  const page = await openPhone({ as: ann, path: '/settings' });
+  await toggle(page).tap();
+
+  await doubleTap(control(page, 'Continue'));
+
+  await see(page, 'Allow tracking?');
+  await control(page, 'Allow').tap({ trial: true });
+  expect(await ann.get('/me')).toMatchObject({ trackingStatus: 'notAsked' });
+});
+
+async function askToDelete(page) {
+  await tap(page, 'Delete account');
+  await tapInSheet(page, 'Delete my account');
+}
+
+async function expectDeleted(page, person) {
+  await see(page, 'Your account is deleted.');
+  await expect(field(page, 'Email address')).toBeVisible();
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(person.id);
+}
+
+test('a deletion whose reply is lost is reported as done', async ({ server, openPhone }) => {
+  const { ann } = await groupOfFour(server);
+  const page = await openPhone({ as: ann, path: '/settings' });
+  await loseNextReply(page, 'DELETE', '**/api/me');
+
+  await askToDelete(page);
+
+  await expectDeleted(page, ann);
+});
+
+test('if the signal goes with the reply, the next visit finishes the deletion', async ({
+  server,
+  openPhone,
+}) => {
+  const { ann } = await groupOfFour(server);
+  const page = await openPhone({ as: ann, path: '/settings' });
+  await see(page, 'Leave group');
+  await page.route('**/api/**', (route) => route.abort());
+  await loseNextReply(page, 'DELETE', '**/api/me');
+
+  await askToDelete(page);
+  await see(page, /may or may not be deleted/);
+  await page.unrouteAll();
+  await page.reload();
+
+  await expectDeleted(page, ann);
+});
+
+test('a deletion refused because the sign-in had ended is not reported as done', async ({
+  server,
+  openPhone,
+}) => {
+  const ann = await signIn(server, 'Ann');
+  const page = await openPhone({ as: ann, path: '/settings' });
+  await page.route('**/api/me', async (route) => {
+    if (route.request().method() === 'DELETE') await ann.post('/auth/sign-out');
+    await route.continue();
+  });
+
+  await askToDelete(page);
+
+  await see(page, /^Please sign in again/);
+  expect((await signIn(server, undefined, ann.email)).id).toBe(ann.id);
 });

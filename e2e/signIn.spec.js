@@ -56,6 +56,44 @@ test('Back from Code Entry returns to Welcome for good', async ({ openPhone }) =
   await expect(control(page, 'Email me a code')).toBeVisible();
 });
 
+test('a code can still be entered after going back, by either Back button', async ({
+  server,
+  openPhone,
+}) => {
+  const { email } = await signIn(server, 'Ann');
+  const page = await openPhone();
+  await requestCode(page, email);
+  const code = server.mailbox.codeFor(email);
+
+  await page.goBack();
+  await expect(field(page, 'Email address')).toHaveValue(email);
+  await tap(page, 'Enter the code we sent');
+  await tap(page, 'Back');
+  await expect(page).toHaveURL('/welcome');
+  await page.reload();
+  await expect(field(page, 'Email address')).toHaveValue(email);
+  await tap(page, 'Enter the code we sent');
+  await field(page, 'Sign-in code').fill(code);
+
+  await see(page, 'No groups yet');
+});
+
+test('signing in on one browser tab signs in another that shows Welcome', async ({
+  server,
+  openPhone,
+}) => {
+  const { email } = await signIn(server, 'Ann');
+  const waiting = await openPhone();
+  await expect(control(waiting, 'Email me a code')).toBeVisible();
+  const page = await waiting.context().newPage();
+  await page.goto('/');
+
+  await requestCode(page, email);
+  await field(page, 'Sign-in code').fill(server.mailbox.codeFor(email));
+
+  await see(waiting, 'No groups yet');
+});
+
 test('a photo chosen at Profile Setup is uploaded and shown', async ({ server, openPhone }) => {
   const ann = await signIn(server);
   const page = await openPhone({ as: ann });

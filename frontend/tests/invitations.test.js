@@ -61,3 +61,32 @@ test('the share sheet gets the message, and the QR card as a file', async () => 
     ),
   );
 });
+
+test('a link to a group’s screen waits for a sign-in, and then opens in that group', async () => {
+  const { bo, group } = await groupOfFour();
+  phone.launchLink = `doublestennis://groups/${group.id}/record`;
+  const { see, tap, type } = launchApp();
+  await see('Sign in, and your link will open.');
+
+  await type('Email address', bo.user.email);
+  await tap('Email me a code');
+  await see('Check your email');
+  await type('Sign-in code', await emailedCode(bo.user.email));
+
+  expect(await see('Save match')).toBeTruthy();
+});
+
+test('a link to another of the player’s groups switches the running app to it', async () => {
+  const { ann } = await groupOfFour();
+  signInOnPhone(ann);
+  const { see } = launchApp();
+  await see('Monday Group');
+  const body = { name: 'Thursday Four', seasonName: '2025', today: '2025-01-01' };
+  const other = await ann.call('post', '/groups', body);
+
+  const url = `doublestennis://groups/${other.id}/settings`;
+  phone.linkListeners.forEach((listener) => listener({ url }));
+
+  expect(await see('Privacy')).toBeTruthy();
+  expect(await see('Thursday Four')).toBeTruthy();
+});

@@ -3,6 +3,10 @@ import { LIMITS } from './limits.js';
 const INVITE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 export const INVITE_LENGTH = 8;
 export const CODE_NOT_RECOGNISED_TEXT = 'Code not recognised';
+export const INCOMPLETE_LINK = {
+  title: 'This link is incomplete',
+  text: `It should end with a code of ${INVITE_LENGTH} characters. Open the whole link, or ask for it again.`,
+};
 
 const CODE = new RegExp(`^[${INVITE_ALPHABET}]{${INVITE_LENGTH}}$`);
 const HALF = `[${INVITE_ALPHABET}]{4}`;

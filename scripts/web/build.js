@@ -14,7 +14,7 @@ const NOT_SOURCE = /^(\.|dist|node_modules$|tests$|ios$|android$|jest\.)/;
 
 function sourceHash() {
   const app = readdirSync(frontendDir).filter((name) => !NOT_SOURCE.test(name));
-  const rest = ['rules/src', 'scripts/web', 'package-lock.json'];
+  const rest = ['rules/src', 'scripts/web', 'backend/src/web', 'package-lock.json'];
   return contentHash(rootDir, [...app.sort().map((name) => `frontend/${name}`), ...rest]);
 }
 
@@ -35,6 +35,8 @@ async function buildInto(dir) {
   });
   // Loaded late, because workbox would add a second to every start.
   const { addCompressedCopies, addServiceWorker } = await import('./finish.js');
+  const { finishPage } = await import('./page.js');
+  await finishPage(dir);
   console.error('Adding the offline copy and compressing.');
   await addServiceWorker(dir);
   await addCompressedCopies(dir);

@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import { readdirSync, readFileSync, statSync } from 'node:fs';
+import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 /** Every file at or below a path, in a fixed order, leaving out hidden ones. */
@@ -19,4 +20,12 @@ export function contentHash(baseDir, entries) {
     hash.update(`${path.relative(baseDir, file)}\0${content.length}\0`).update(content);
   }
   return hash.digest('hex');
+}
+
+/** Writes a file under a name that changes with its content, and gives that name. */
+export async function writeHashed(dir, name, content) {
+  const hash = createHash('md5').update(content).digest('hex');
+  const hashedName = name.replace(/\.\w+$/, `-${hash}$&`);
+  await writeFile(path.join(dir, hashedName), content);
+  return hashedName;
 }

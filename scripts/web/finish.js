@@ -3,18 +3,19 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 import { generateSW } from 'workbox-build';
+import { PREVIEW_IMAGE } from '../../backend/src/web/invitationPage.js';
 import { HASHED_NAME } from '../../backend/src/web/webApp.js';
 import { filesUnder } from './files.js';
 
-const COMPRESSIBLE = /\.(js|css|html|json|svg|ttf|ico)$/;
+const COMPRESSIBLE = /\.(js|css|html|json|svg|ico)$/;
 
 export async function addServiceWorker(dir) {
   const { warnings } = await generateSW({
     swDest: path.join(dir, 'sw.js'),
     globDirectory: dir,
     globPatterns: ['**/*'],
-    // The default list leaves out fonts, which Expo puts under a node_modules path.
-    globIgnores: ['metadata.json'],
+    // The default list leaves out pictures that Expo puts under a node_modules path.
+    globIgnores: ['metadata.json', PREVIEW_IMAGE.path.slice(1)],
     maximumFileSizeToCacheInBytes: 10_000_000,
     // Lets the worker take these from the browser's cache, so a first visit downloads them once.
     dontCacheBustURLsMatching: HASHED_NAME,

@@ -1,31 +1,24 @@
-import featherFont from '@react-native-vector-icons/feather/fonts/Feather.ttf';
-import { useFonts } from 'expo-font';
-import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
-import { Platform } from 'react-native';
-import titleFont from '../../assets/fonts/Fraunces-SemiBold.ttf';
-import { registerServiceWorker } from '../services/device/serviceWorker';
+import { useAreFontsSettled } from '../services/device/fonts';
+import { hideSplashScreen, keepSplashScreen } from '../services/device/splashScreen';
 import { launchStores } from '../store/launch';
-import { TITLE_FONT } from '../styles/tokens';
+import { expireAwaitedCode } from '../store/onboarding';
 
-SplashScreen.preventAutoHideAsync();
+keepSplashScreen();
 
-/** True once the first screen can be drawn. */
+/** True once a phone can draw its first screen, for which it must have its fonts. */
 export function useLaunch() {
-  const [areFontsLoaded, fontError] = useFonts({ [TITLE_FONT]: titleFont, Feather: featherFont });
   const [areStoresLoaded, setStoresLoaded] = useState(false);
-  // A browser swaps fonts in as they arrive; a phone must have them before it lays text out.
-  const isReady =
-    areStoresLoaded && (Platform.OS === 'web' || areFontsLoaded || Boolean(fontError));
+  const isReady = useAreFontsSettled() && areStoresLoaded;
 
   useEffect(() => {
-    launchStores().finally(() => setStoresLoaded(true));
+    launchStores()
+      .then(expireAwaitedCode)
+      .finally(() => setStoresLoaded(true));
   }, []);
 
   useEffect(() => {
-    if (!isReady) return;
-    SplashScreen.hide();
-    registerServiceWorker();
+    if (isReady) hideSplashScreen();
   }, [isReady]);
 
   return isReady;

@@ -1,6 +1,5 @@
 import { withGroup } from '../components/groups/withGroup';
 import { CodeEntryScreen } from '../screens/onboarding/CodeEntryScreen';
-import { HoldInvitationScreen } from '../screens/onboarding/HoldInvitationScreen';
 import { ProfileSetupScreen } from '../screens/onboarding/ProfileSetupScreen';
 import { WelcomeScreen } from '../screens/onboarding/WelcomeScreen';
 import { CreateGroupScreen } from '../screens/groups/CreateGroupScreen';
@@ -12,22 +11,17 @@ import { HomeTabs, TABS } from './HomeTabs';
 import { lazyScreen } from './lazyScreen';
 
 const route = (name, path, title, component) => ({ name, path, title, component });
-const invitation = (component) => route('Join', 'join/:code?', 'Join a group', component);
 
 /** The screens that exist at each stage of signing in. The first of each is where it starts. */
 export const ROUTES = {
   signedOut: [
     route('Welcome', 'welcome', 'Welcome', WelcomeScreen),
     route('CodeEntry', 'code', 'Enter your code', CodeEntryScreen),
-    invitation(HoldInvitationScreen),
   ],
-  needsProfile: [
-    route('ProfileSetup', 'setup', 'Your profile', ProfileSetupScreen),
-    invitation(HoldInvitationScreen),
-  ],
+  needsProfile: [route('ProfileSetup', 'setup', 'Your profile', ProfileSetupScreen)],
   ready: [
     route('Home', undefined, undefined, HomeTabs),
-    invitation(JoinGroupScreen),
+    route('Join', 'join/:code?', 'Join a group', JoinGroupScreen),
     route('CreateGroup', 'new-group', 'Create a group', CreateGroupScreen),
     route(
       'Invite',

@@ -1,5 +1,7 @@
 import { create } from 'zustand';
 
+export const ACCOUNT_KEY = 'account';
+
 /** Who is signed in. `session.js` changes it, and keeps it on the device. */
 export const useAccount = create(() => ({ token: null, user: null }));
 

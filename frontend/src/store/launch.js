@@ -1,14 +1,16 @@
 import { focusManager } from '@tanstack/react-query';
 import { watchRequests } from '../services/api/client';
+import { explainRefusal } from '../services/api/serverRelease';
 import { onNetwork, onVisibility } from '../services/device/lifecycle';
 import { onOtherTabWrite } from '../services/device/otherTabs';
-import { currentUserId, useAccount } from './account';
+import { ACCOUNT_KEY, currentUserId, useAccount } from './account';
+import { confirmsDeletion, finishDeletion } from './accountDeletion';
 import { noteNetwork, noteReach, onReconnect } from './connection';
 import { loadPending, PENDING_PREFIX } from './pending/items';
 import { PERSISTED_PREFIX, reloadStores } from './persisted';
 import { noteGroupWrite } from '../cache/groups';
 import { cacheKeys, queryClient } from '../cache/queryClient';
-import { ACCOUNT_KEY, handleRefusedToken, resumeSession } from './session';
+import { handleRefusedToken, resumeSession } from './session';
 
 function followOtherTab(key) {
   if (key === ACCOUNT_KEY) resumeSession();
@@ -21,7 +23,9 @@ export async function launchStores() {
   watchRequests({
     currentToken: () => useAccount.getState().token,
     onReach: noteReach,
-    onTokenRefused: handleRefusedToken,
+    onTokenRefused: (token, error) =>
+      confirmsDeletion(error) ? finishDeletion() : handleRefusedToken(token),
+    explainRefusal,
     onGroupWrite: noteGroupWrite,
   });
   onNetwork(noteNetwork);

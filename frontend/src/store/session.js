@@ -1,14 +1,12 @@
 import { getAccount, revokeToken } from '../services/api/account';
 import { storage } from '../services/device/storage';
 import { tokenStorage } from '../services/device/tokenStorage';
-import { currentUserId, useAccount } from './account';
-import { holdInvitation, stopAwaitingCode } from './onboarding';
+import { ACCOUNT_KEY, currentUserId, useAccount } from './account';
+import { holdInvitation, holdLink, stopAwaitingCode } from './onboarding';
 import { eraseCache, openCache } from '../cache/persistence';
 import { dropDraftsOf } from './drafts';
 import { dropReceipts, loadPending } from './pending/items';
 import { closeSheet, showToast } from './overlay';
-
-export const ACCOUNT_KEY = 'account';
 
 const saveUser = (user) => storage.setItem(ACCOUNT_KEY, JSON.stringify({ version: 1, user }));
 
@@ -48,7 +46,12 @@ export async function updateUser(user) {
 }
 
 /** Offline, the stored profile stands. */
-export const refreshUser = () => getAccount().then(updateUser, () => {});
+export async function refreshUser() {
+  const known = useAccount.getState().user;
+  const latest = await getAccount().catch(() => null);
+  // A change made meanwhile is newer than this reply.
+  if (latest && useAccount.getState().user === known) await updateUser(latest);
+}
 
 /** Pending matches stay on the device, for the next time that their owner signs in. */
 async function endSession() {
@@ -62,6 +65,7 @@ export async function signOut() {
   // Signing out works with no signal too: the only copy of the token is gone either way.
   revokeToken(token).catch(() => {});
   holdInvitation(null);
+  holdLink(null);
   dropDraftsOf(user.id);
   await Promise.all([endSession(), dropReceipts(user.id)]);
 }

@@ -7,7 +7,12 @@ import { lockAccount } from '../account/lock.js';
 import { scorebookOf, latestScorebook } from '../scorebook/cache.js';
 import { UNCHANGED, changeGroupWithoutRoleCheck } from '../scorebook/writes.js';
 import { checkQuotas, spendQuotas } from '../quota.service.js';
-import { checkAccountCanJoin, checkRoomInGroup, activateMember } from './memberships.js';
+import {
+  checkAccountCanJoin,
+  checkRoomForNewPlayers,
+  checkRoomInGroup,
+  activateMember,
+} from './memberships.js';
 
 const GUESSES = { windowMs: 15 * 60_000, reason: 'Too many codes have been tried.' };
 
@@ -66,7 +71,8 @@ async function admit({ scorebook, revision, session }, userId, inviteCode) {
     );
   }
   await checkAccountCanJoin(await lockAccount(userId, session), session);
-  checkRoomInGroup(scorebook);
+  if (known) checkRoomInGroup(scorebook);
+  else checkRoomForNewPlayers(scorebook, 1);
   return activateMember({
     groupId: scorebook.group._id,
     userId,

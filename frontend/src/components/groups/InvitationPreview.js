@@ -1,5 +1,4 @@
-import { spacedCode } from '@doubles/rules';
-import { countText } from '../../utils/numberText';
+import { playerCountText, spacedCode } from '@doubles/rules';
 import { Hero, Row, Text } from '../ui';
 
 /** The group behind a code. `group` is undefined until the server has named it. */
@@ -8,7 +7,7 @@ export function InvitationPreview({ code, group }) {
     <Hero eyebrow="You’re invited to" title={group?.name ?? 'A doubles group'}>
       <Row spread wrap>
         <Text kind="small" tone="heroMuted">
-          {group ? countText(group.memberCount, 'member') : 'Invitation code'}
+          {group?.playerCount ? playerCountText(group.playerCount) : 'Invitation code'}
         </Text>
         <Text tone="ball" strong selectable>
           {spacedCode(code)}

@@ -1,7 +1,7 @@
-import Constants from 'expo-constants';
+import { openInPhoneApp } from '../../services/device/phoneApp.web';
 import { Button } from '../ui';
 
 export function OpenInApp({ code }) {
-  const open = () => location.assign(`${Constants.expoConfig.scheme}://join/${code}`);
+  const open = () => openInPhoneApp(`/join/${code}`);
   return <Button kind="link" icon="openApp" label="Have the app? Open it there" onPress={open} />;
 }

@@ -1,4 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
+import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { usePlayers } from '../../hooks/players/queries';
 import { useGroups } from '../../hooks/groups/queries';
 import { useGroup, useRoster } from '../../hooks/useGroup';
@@ -28,11 +29,30 @@ function NoGroup() {
 
 const AwaitingPlayers = () => <QueryView query={usePlayers()}>{() => <Skeleton />}</QueryView>;
 
+const withoutRoute = (key) => (state) => {
+  const routes = state.routes.filter((route) => route.key !== key);
+  return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
+};
+
+/** A screen above the tabs closes when its group is no longer the active one. True from then on. */
+function useClosesWithGroup({ navigation, route }, groupId) {
+  const [openedFor, setOpenedFor] = useState(groupId);
+  if (!openedFor && groupId) setOpenedFor(groupId);
+  const isClosing =
+    Boolean(openedFor) && groupId !== openedFor && navigation.getState().type === 'stack';
+
+  useEffect(() => {
+    if (isClosing) navigation.dispatch(withoutRoute(route.key));
+  }, [isClosing, navigation, route.key]);
+  return isClosing;
+}
+
 /** Shows a screen only once the active group and its players are known, afresh for each group. */
 export function withGroup(Screen, { forAdmins } = {}) {
   function GroupScreen(props) {
     const group = useGroup();
     const roster = useRoster();
+    if (useClosesWithGroup(props, group?.id)) return null;
     const isAllowed = !forAdmins || group?.isAdmin;
     if (group && roster && isAllowed) return <Screen key={group.id} {...props} />;
 

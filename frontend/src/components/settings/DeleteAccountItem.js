@@ -2,7 +2,7 @@ import { FORMER_PLAYER } from '@doubles/rules';
 import { useAction } from '../../hooks/useAction';
 import { usePendingMatches } from '../../hooks/matches/usePending';
 import { eraseAccount } from '../../store/accountDeletion';
-import { confirm, showToast } from '../../store/overlay';
+import { confirm } from '../../store/overlay';
 import { matchesText } from '../../utils/numberText';
 import { ListItem } from '../ui';
 
@@ -12,10 +12,7 @@ Where you are the only admin, the longest-standing member takes over. A group wi
 
 export function DeleteAccountItem() {
   const pendingCount = usePendingMatches().length;
-  const erase = useAction('Couldn’t delete your account', async () => {
-    await eraseAccount();
-    showToast('Your account is deleted.');
-  });
+  const erase = useAction('Couldn’t confirm the deletion', eraseAccount);
 
   async function ask() {
     const pending = `\n\n${matchesText(pendingCount)} on this device will never be sent.`;

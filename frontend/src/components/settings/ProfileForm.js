@@ -1,11 +1,10 @@
 import { profileInput } from '@doubles/rules';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useFreshUser } from '../../hooks/account/queries';
 import { useAction } from '../../hooks/useAction';
 import { useForm } from '../../hooks/useForm';
-import { changeAccount, deletePhoto, uploadPhoto } from '../../services/api/account';
 import { pickPhoto } from '../../services/device/photoPicker';
 import { useMe } from '../../store/account';
-import { updateUser } from '../../store/session';
 import { Page } from '../layout/Page';
 import { Avatar, Button, FieldFrame, Notice, Row, Segmented, Text, TextField } from '../ui';
 
@@ -14,8 +13,12 @@ const HANDS = [
   { value: 'right', label: 'Right' },
 ];
 
-export function ProfileForm({ intro, action, submitLabel, onSaved }) {
+const fieldsOf = (user) => ({ displayName: user.displayName ?? '', hand: user.hand ?? 'right' });
+
+/** `onSave` gets only what was changed here, so that it undoes nothing done on another device. */
+export function ProfileForm({ intro, action, submitLabel, onSave }) {
   const me = useMe();
+  useFreshUser();
   // Undefined keeps the stored photo, and null removes it.
   const [photo, setPhoto] = useState(undefined);
   const choosePhoto = useAction('Couldn’t use that photo', async () =>
@@ -25,14 +28,24 @@ export function ProfileForm({ intro, action, submitLabel, onSaved }) {
 
   const form = useForm({
     schema: profileInput,
-    initialValues: { displayName: me.displayName ?? '', hand: me.hand ?? 'right' },
-    async onSubmit(values) {
-      if (photo) await uploadPhoto(photo);
-      else if (photo === null) await deletePhoto();
-      await updateUser(await changeAccount(values));
-      onSaved?.();
+    initialValues: fieldsOf(me),
+    onSubmit(values) {
+      const changed = Object.entries(values).filter(([name, value]) => value !== me[name]);
+      return onSave({ ...Object.fromEntries(changed), photo });
     },
   });
+
+  // A field that has not been edited here follows the account.
+  const followed = useRef(fieldsOf(me));
+  const follow = useEffectEvent((latest) => {
+    for (const [name, value] of Object.entries(latest)) {
+      const isUnedited = form.values[name] === followed.current[name];
+      if (isUnedited && value !== form.values[name]) form.field(name).onChange(value);
+    }
+    followed.current = latest;
+  });
+  useEffect(() => follow(fieldsOf(me)), [me]);
+
   const hand = form.field('hand');
 
   return (

@@ -1,4 +1,4 @@
-import { Feather } from '@react-native-vector-icons/feather';
+import { Feather } from '@react-native-vector-icons/feather/static';
 import { usePalette } from '../../styles/scheme';
 
 const GLYPHS = {

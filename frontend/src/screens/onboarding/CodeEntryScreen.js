@@ -1,12 +1,9 @@
-import { checkInput, SIGN_IN_CODE_LENGTH, signInInput, tidySignInCode } from '@doubles/rules';
-import { useMutation } from '@tanstack/react-query';
+import { SIGN_IN_CODE_LENGTH, tidySignInCode } from '@doubles/rules';
 import { useEffect, useState } from 'react';
 import { Page } from '../../components/layout/Page';
 import { Button, Notice, Text, TextField } from '../../components/ui';
-import { verifySignInCode } from '../../services/api/account';
-import { userError, errorMessageOf } from '../../services/api/client';
-import { sendSignInCode, stopAwaitingCode, useOnboarding } from '../../store/onboarding';
-import { startSession } from '../../store/session';
+import { useResendCode, useSignIn } from '../../hooks/onboarding/queries';
+import { leaveCodeEntry, resumeCodeEntry, useOnboarding } from '../../store/onboarding';
 
 const NEEDS_NEW_CODE = ['CODE_LOCKED', 'CODE_EXPIRED'];
 // The whole of a pasted subject line works too.
@@ -14,22 +11,13 @@ const CODE_IN_TEXT = new RegExp(`(?:^|\\D)(\\d{${SIGN_IN_CODE_LENGTH}})(?!\\d)`)
 
 const codeIn = (text) => (CODE_IN_TEXT.exec(text) ?? CODE_IN_TEXT.exec(tidySignInCode(text)))?.[1];
 
-async function signIn(input) {
-  const { value, problem } = checkInput(signInInput, input);
-  if (problem) throw userError(problem.message);
-  await startSession(await verifySignInCode(value));
-}
-
 export function CodeEntryScreen({ navigation }) {
   const [email] = useState(() => useOnboarding.getState().awaitedCode?.email);
   const [code, setCode] = useState('');
-  const verify = useMutation({ mutationFn: signIn });
-  const resend = useMutation({
-    mutationFn: () => sendSignInCode(email),
-    onSuccess() {
-      setCode('');
-      verify.reset();
-    },
+  const verify = useSignIn();
+  const resend = useResendCode(email, () => {
+    setCode('');
+    verify.reset();
   });
   const needsNewCode =
     NEEDS_NEW_CODE.includes(verify.error?.code) || verify.error?.details?.attemptsLeft === 0;
@@ -37,7 +25,9 @@ export function CodeEntryScreen({ navigation }) {
 
   useEffect(() => {
     if (!email) navigation.popTo('Welcome');
-    return navigation.addListener('beforeRemove', stopAwaitingCode);
+    // The browser's Forward button leads here too.
+    resumeCodeEntry();
+    return navigation.addListener('beforeRemove', leaveCodeEntry);
   }, [email, navigation]);
 
   function onChange(text) {
@@ -59,7 +49,7 @@ export function CodeEntryScreen({ navigation }) {
         inputMode="numeric"
         autoComplete="one-time-code"
         value={code}
-        error={verify.error && errorMessageOf(verify.error)}
+        error={verify.problem}
         onChange={onChange}
         onSubmit={() => submit(code)}
       />
@@ -72,7 +62,7 @@ export function CodeEntryScreen({ navigation }) {
         isBusy={resend.isPending}
         onPress={resend.mutate}
       />
-      <Notice isProblem text={resend.error && errorMessageOf(resend.error)} />
+      <Notice isProblem text={resend.problem} />
       <Notice
         text={
           resend.isSuccess &&

@@ -1,13 +1,12 @@
 import { ProfileForm } from '../../components/settings/ProfileForm';
+import { saveProfile } from '../../hooks/account/queries';
 import { showToast } from '../../store/overlay';
-import { cacheKeys, queryClient } from '../../cache/queryClient';
 
 export function EditProfileScreen({ navigation }) {
-  function onSaved() {
-    // A new name or photo moves the revision of every group that shows it.
-    queryClient.invalidateQueries({ queryKey: cacheKeys.groups });
+  async function save(changes) {
+    await saveProfile(changes);
     navigation.goBack();
     showToast('Profile saved.');
   }
-  return <ProfileForm submitLabel="Save profile" onSaved={onSaved} />;
+  return <ProfileForm submitLabel="Save profile" onSave={save} />;
 }

@@ -7,6 +7,7 @@ import { Page } from '../../components/layout/Page';
 import { HeldNotice } from '../../components/matches/HeldNotice';
 import { ResultCard } from '../../components/matches/ResultCard';
 import { NoSeasonNotice } from '../../components/seasons/NoSeasonNotice';
+import { DeviceNotices } from '../../components/settings/DeviceNotices';
 import { WINS_AND_LOSSES } from '../../components/standings/columns';
 import { StandingsTable } from '../../components/standings/StandingsTable';
 import { RunningTournaments } from '../../components/tournaments/RunningTournaments';
@@ -33,6 +34,7 @@ export function ClubhouseTab({ navigation }) {
       <Greeting season={season} rows={rows} />
       <HeldNotice />
       <Claims />
+      <DeviceNotices />
       <NoSeasonNotice />
       {isNewGroup && <FirstSteps />}
       <RunningTournaments />

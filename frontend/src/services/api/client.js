@@ -9,7 +9,13 @@ const NO_CONNECTION = 'This needs a connection. Check your signal and try again.
 
 const http = create({ baseURL: `${SERVER_ORIGIN}/api`, timeout: 15_000, validateStatus: null });
 
-let watcher = { currentToken: () => null, onReach() {}, onTokenRefused() {}, onGroupWrite() {} };
+let watcher = {
+  currentToken: () => null,
+  onReach() {},
+  onTokenRefused() {},
+  onGroupWrite() {},
+  explainRefusal: (error) => error,
+};
 
 /** Lets the stores supply the token and hear outcomes without this module importing them. */
 export function watchRequests(hooks) {
@@ -41,6 +47,8 @@ export async function request(
   if (written) watcher.onGroupWrite(JSON.parse(written));
   if (reply.data.success) return reply.data.data;
 
-  if (reply.status === 401) watcher.onTokenRefused(token);
-  throw new RequestError(reply.status, reply.data.error, Number(reply.headers['retry-after']) || 0);
+  const retryAfterSeconds = Number(reply.headers['retry-after']) || 0;
+  const error = new RequestError(reply.status, reply.data.error, retryAfterSeconds);
+  if (reply.status === 401) watcher.onTokenRefused(token, error);
+  throw await watcher.explainRefusal(error);
 }

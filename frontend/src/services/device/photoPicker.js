@@ -1,10 +1,12 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
-import { userError } from '../api/client';
+import { userError } from '../../utils/errors';
 
 const UPLOAD_WIDTH = 640;
+// A JPEG would turn their transparent parts black. The server puts them on white.
+const MAY_BE_TRANSPARENT = /png|webp|gif|avif|svg/;
 
-/** Lets the player choose a picture, and shrinks it to a JPEG that uploads on a weak signal. */
+/** Lets the player choose a picture, and shrinks it so that it uploads on a weak signal. */
 export async function pickPhoto() {
   try {
     const picked = await launchImageLibraryAsync({
@@ -13,11 +15,17 @@ export async function pickPhoto() {
       aspect: [1, 1],
     });
     if (picked.canceled) return null;
-    const image = await ImageManipulator.manipulate(picked.assets[0].uri)
+    const [asset] = picked.assets;
+    const format = MAY_BE_TRANSPARENT.test(asset.mimeType) ? SaveFormat.PNG : SaveFormat.JPEG;
+    const image = await ImageManipulator.manipulate(asset.uri)
       .resize({ width: UPLOAD_WIDTH })
       .renderAsync();
-    const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.85 });
-    return { uri, name: 'photo.jpg', type: 'image/jpeg' };
+    const { uri } = await image.saveAsync({ format, compress: 0.85 });
+    return {
+      uri,
+      name: format === SaveFormat.PNG ? 'photo.png' : 'photo.jpg',
+      type: `image/${format}`,
+    };
   } catch {
     throw userError('That file can’t be opened as a picture. Choose a JPEG or PNG.');
   }

@@ -1,0 +1,3 @@
+import Constants from 'expo-constants';
+
+export const APP_RELEASE = Constants.expoConfig.version;

@@ -1,0 +1,4 @@
+import { createURL } from 'expo-linking';
+
+/** What a link that opens this app starts with. */
+export const appLinkPrefix = () => createURL('/');

@@ -1,0 +1,2 @@
+/** Only a web page can arrive with its invitation inside. */
+export const embeddedInvitation = () => undefined;

@@ -1,2 +1,0 @@
-/** A phone app's code is already on the device. */
-export function registerServiceWorker() {}

@@ -1,0 +1,4 @@
+export {
+  hide as hideSplashScreen,
+  preventAutoHideAsync as keepSplashScreen,
+} from 'expo-splash-screen';

@@ -1,0 +1,3 @@
+import { persistedStore } from './persisted';
+
+export const useHomeScreenOffer = persistedStore('homeScreenOffer', { wasMade: false });
