@@ -1,5 +1,5 @@
 import { groupOfFour, matchBody } from '../backend/tests/support/groups.js';
-import { enterWin, see, tap, tapGames, tapInSheet } from './support/actions.js';
+import { enterWin, see, tap, tapGames, tapInSheet, text } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
 import { today } from './support/today.js';
 
@@ -65,6 +65,7 @@ test('"discard mine" saves mine when the other copy has been deleted', async ({
   await enterWin(page, [3]);
   await tap(page, 'Save match');
   await see(page, 'Is this a different match?');
+  await expect(text(page, /needs your attention/)).toHaveCount(0, { timeout: 1000 });
   await deleteTheirs();
   await tap(page, 'Same match, discard mine');
 

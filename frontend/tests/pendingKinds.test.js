@@ -90,7 +90,7 @@ describe('a guest added with no signal', () => {
     const { app, saved } = await gusAddedOffline();
     phone.intercept = async ({ url }, send) => {
       if (url.endsWith('/health')) {
-        return { status: 200, headers: {}, data: { success: true, data: { status: 'ok' } } };
+        return { status: 200, headers: {}, data: { success: true, data: { release: '0.0.1' } } };
       }
       const message = '“clientId” is not something that can be set here.';
       return url.endsWith('/guests')

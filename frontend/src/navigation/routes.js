@@ -41,12 +41,7 @@ export const ROUTES = {
       'Deleted matches',
       withGroup(lazyScreen('DeletedMatchesScreen')),
     ),
-    route(
-      'PendingMatches',
-      'unsent-matches',
-      'Pending matches',
-      lazyScreen('PendingMatchesScreen'),
-    ),
+    route('PendingMatches', 'unsent-matches', 'Pending', lazyScreen('PendingMatchesScreen')),
     route('Day', 'days/:date', 'The day', withGroup(lazyScreen('DayScreen'))),
     route('Player', 'players/:playerId', 'Player', withGroup(lazyScreen('PlayerScreen'))),
     route('HeadToHead', 'head-to-head', 'Head-to-head', withGroup(lazyScreen('HeadToHeadScreen'))),

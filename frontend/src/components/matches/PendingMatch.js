@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { usePendingItems } from '../../hooks/matches/usePending';
+import { useQuietAboutHeld } from '../../hooks/matches/useQuietAboutHeld';
 import { guestsAwaitedBy } from '../../utils/pendingGuests';
 import { asMatch } from '../../utils/pendingMatches';
 import { Button, Notice, Row } from '../ui';
@@ -15,7 +16,7 @@ function pendingText(item, guests) {
   }
   const postponed = [item, ...guests].find((each) => each.postponed)?.postponed;
   return postponed
-    ? `${postponed} This match is saved on your device, and sends itself then.`
+    ? `${postponed} This match is kept on your device, and sends itself after the update.`
     : 'Saved on this device. It sends itself as soon as there is a signal, and ratings move then.';
 }
 
@@ -36,6 +37,7 @@ export function PendingMatch({ item }) {
   const navigation = useNavigation();
   const items = usePendingItems();
   const match = asMatch(item, items);
+  useQuietAboutHeld(match.waiting === 'held');
 
   return (
     <>

@@ -33,13 +33,10 @@ export const ResultCard = memo(function ResultCard({ match, withoutDay, still, c
       {(!withoutDay || badges.length > 0 || mine) && (
         <Row wrap>
           {!withoutDay && (
-            <Text kind="small" tone="muted">
+            <Text kind="small" tone="muted" style={styles.day}>
               {day}
             </Text>
           )}
-          {badges.map((badge) => (
-            <Pill key={badge.label} {...badge} />
-          ))}
           {mine && (
             <Text
               kind="small"
@@ -50,6 +47,9 @@ export const ResultCard = memo(function ResultCard({ match, withoutDay, still, c
               {myChange}
             </Text>
           )}
+          {badges.map((badge) => (
+            <Pill key={badge.label} {...badge} />
+          ))}
         </Row>
       )}
       <ScoreLines match={match} />
@@ -58,4 +58,7 @@ export const ResultCard = memo(function ResultCard({ match, withoutDay, still, c
   );
 });
 
-const styles = StyleSheet.create({ change: { marginLeft: 'auto', fontVariant: ['tabular-nums'] } });
+const styles = StyleSheet.create({
+  day: { flexGrow: 1 },
+  change: { fontVariant: ['tabular-nums'] },
+});

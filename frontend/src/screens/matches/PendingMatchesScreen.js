@@ -5,6 +5,7 @@ import { HeldGuest } from '../../components/matches/HeldGuest';
 import { Button, Card, EmptyState, ListItem } from '../../components/ui';
 import { useGroups } from '../../hooks/groups/queries';
 import { useUndeliveredItems } from '../../hooks/matches/usePending';
+import { useQuietAboutHeld } from '../../hooks/matches/useQuietAboutHeld';
 import { chooseGroup } from '../../store/activeGroup';
 import { fullDayText } from '../../utils/dayText';
 
@@ -43,6 +44,7 @@ export function PendingMatchesScreen({ navigation }) {
   const items = useUndeliveredItems();
   const groupOf = ({ groupId }) => groups.find(({ id }) => id === groupId);
   const heldGuest = items.find((item) => item.kind === 'guest' && item.refusal && groupOf(item));
+  useQuietAboutHeld(true);
 
   function open({ groupId, clientId }) {
     chooseGroup(groupId);

@@ -4,7 +4,7 @@ import { AnalyticsSetting } from '../../components/settings/AnalyticsSetting';
 import { DeleteAccountItem } from '../../components/settings/DeleteAccountItem';
 import { Avatar, Card, ListItem, Section } from '../../components/ui';
 import { useGroup, useRoster } from '../../hooks/useGroup';
-import { usePendingMatches } from '../../hooks/matches/usePending';
+import { usePendingCount, usePendingMatches } from '../../hooks/matches/usePending';
 import { useMe } from '../../store/account';
 import { confirm } from '../../store/overlay';
 import { signOut } from '../../store/session';
@@ -33,6 +33,7 @@ export function SettingsTab({ navigation }) {
   const group = useGroup();
   const order = useRoster()?.get(me.id).order;
   const pendingCount = usePendingMatches().length;
+  const pendingInAll = usePendingCount();
   const open = (screen) => () => navigation.navigate(screen);
 
   async function askToSignOut() {
@@ -56,11 +57,11 @@ export function SettingsTab({ navigation }) {
           detail={me.email}
           onPress={open('EditProfile')}
         />
-        {pendingCount > 0 && (
+        {pendingInAll > 0 && (
           <ListItem
             icon="pending"
-            title="Pending matches"
-            detail={`${matchesText(pendingCount)} on this device`}
+            title="Pending"
+            detail={`${pendingInAll} on this device, not sent yet`}
             onPress={open('PendingMatches')}
           />
         )}
