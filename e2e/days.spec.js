@@ -1,8 +1,9 @@
 import sharp from 'sharp';
 import { groupOfFour } from '../backend/tests/support/groups.js';
-import { control, see, tap, text } from './support/actions.js';
+import { control, enterWin, openTab, see, tap, text } from './support/actions.js';
 import { clubOfFourteen } from './support/evening.js';
 import { expect, test } from './support/fixtures.js';
+import { today } from './support/today.js';
 
 const results = (page) => control(page, /^(?!Biggest).* (beat|v) /);
 
@@ -73,6 +74,32 @@ test('a day from before the cached list is fetched, and a wrong date says so', a
   await see(page, 'No matches on 7 Jan 2025');
   await page.goto('/days/soon');
   await see(page, 'That isn’t a date');
+});
+
+test('a day in Matches opens its page, where a Pending match counts once it is saved', async ({
+  server,
+  openPhone,
+}) => {
+  const { ann, bo, cy, di, record } = await groupOfFour(server);
+  await record('6-1', { playedOn: today() }, [ann, cy, bo, di]);
+  const page = await openPhone({ as: ann });
+  await see(page, 'Latest day');
+  await page.route('**/matches', (route) => route.abort());
+  await enterWin(page);
+  await tap(page, 'Save match');
+  await see(page, 'Pending');
+  await tap(page, 'Back');
+
+  await openTab(page, 'Matches');
+  await tap(page, /^Today/);
+  await see(page, '1 Pending match is not counted yet.');
+  await expect(results(page)).toHaveCount(2);
+  await expect(control(page, 'Ann: Won 1, Lost 0, Rating change +16')).toBeVisible();
+
+  await page.unroute('**/matches');
+  await page.reload();
+  await expect(control(page, 'Ann: Won 2, Lost 0, Rating change +32')).toBeVisible();
+  await expect(text(page, /not counted yet/)).toHaveCount(0);
 });
 
 test('the evening is in the chat in three taps, the last being the chat itself', async ({

@@ -76,7 +76,12 @@ export async function awkwardGroup(server) {
       '/deleted-matches',
       '/unsent-matches',
     ],
-    ...[`/players/${admin.id}`, `/head-to-head?playerB=${ids[1]}`, '/profile'],
+    ...[
+      `/players/${admin.id}`,
+      `/head-to-head?playerB=${ids[1]}`,
+      `/days/${daysAgo(0)}`,
+      '/profile',
+    ],
     ...['/new-group', '/join', `/join/${group.inviteCode}`, '/invite', '/group'],
     ...[
       '/seasons',

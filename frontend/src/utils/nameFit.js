@@ -27,8 +27,8 @@ function partsOf(label) {
 /** "Dave K.", "Dave", "D. Kent" and "Kent", for "Dave Kent". */
 function shortFormsOf(name) {
   const words = name.split(' ');
-  if (words.length === 1) return [];
   const [first, last] = [words[0], words.at(-1)];
+  if (words.length === 1 || !/^\p{L}/u.test(last)) return [];
   const initial = (word) => `${lettersOf(word)[0]}.`;
   return [`${first} ${initial(last)}`, first, `${initial(first)} ${last}`, last];
 }

@@ -1,6 +1,8 @@
 import { StyleSheet } from 'react-native';
+import { useRoster } from '../../hooks/useGroup';
 import { textRoom } from '../../styles/typeScale';
 import { partnershipText, rivalryText } from '../../utils/figureText';
+import { fittedName } from '../../utils/nameFit';
 import { Card, Row, Text } from '../ui';
 
 /** A record's wins, sets and games, each as `[name, for, against]`. */
@@ -10,10 +12,17 @@ export const recordLines = (record) => [
   ['Games', record.gamesWon, record.gamesLost],
 ];
 
+const NAME_EMS = 7;
+
+/** The headings of a record's two sides. */
+export const sideNames = (roster, { a, b, as }) =>
+  as === 'opponents'
+    ? [a, b].map(({ id }) => fittedName(roster, id, NAME_EMS)[0])
+    : ['For', 'Against'];
+
 /** How two players have done `as` opponents or partners. */
 export function MeetingRecord({ a, b, as, record }) {
-  const isRivalry = as === 'opponents';
-  const [left, right] = isRivalry ? [a.label, b.label] : ['For', 'Against'];
+  const [left, right] = sideNames(useRoster(), { a, b, as });
   return (
     <Card>
       <Row gap="lg" style={styles.names}>
@@ -53,7 +62,7 @@ export function MeetingRecord({ a, b, as, record }) {
         </Row>
       ))}
       <Text kind="small" tone="muted">
-        {isRivalry ? rivalryText(record, a, b) : partnershipText(record)}
+        {as === 'opponents' ? rivalryText(record, a, b) : partnershipText(record)}
       </Text>
     </Card>
   );

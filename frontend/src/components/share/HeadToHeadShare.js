@@ -2,13 +2,10 @@ import { StyleSheet, View } from 'react-native';
 import { useRoster } from '../../hooks/useGroup';
 import { headToHeadMessage } from '../../utils/chatText';
 import { partnershipText, rivalryText } from '../../utils/figureText';
-import { fittedName } from '../../utils/nameFit';
-import { recordLines } from '../players/MeetingRecord';
+import { recordLines, sideNames } from '../players/MeetingRecord';
 import { PosterText } from './Poster';
 import { PosterColumns } from './PosterColumns';
 import { ShareSheet } from './ShareSheet';
-
-const NAME_EMS = 6.5;
 
 function Contest({ name, left, right, size }) {
   const side = (own, other, style) => (
@@ -54,8 +51,7 @@ const Record = ({ record, heads }) => (
 /** The picture is of the record on show, `as` opponents or partners. The text has both. */
 export function HeadToHeadShare({ as, ...subject }) {
   const { a, b, season } = subject;
-  const roster = useRoster();
-  const names = [a, b].map(({ id }) => fittedName(roster, id, NAME_EMS)[0]);
+  const heads = sideNames(useRoster(), { a, b, as });
   const isRivalry = as === 'opponents';
   const record = subject[as];
   return (
@@ -70,7 +66,7 @@ export function HeadToHeadShare({ as, ...subject }) {
         detail: `As ${as} · ${season?.name ?? 'All time'}`,
       }}
     >
-      <Record record={record} heads={isRivalry ? names : ['For', 'Against']} />
+      <Record record={record} heads={heads} />
       <PosterText>{isRivalry ? rivalryText(record, a, b) : partnershipText(record)}</PosterText>
     </ShareSheet>
   );

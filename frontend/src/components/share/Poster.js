@@ -104,7 +104,7 @@ const styles = StyleSheet.create({
   head: { gap: 3, padding: MARGIN, paddingTop: 10 },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingBottom: 2 },
   titles: { flex: 1 },
-  group: { letterSpacing: 0.8, textTransform: 'uppercase' },
+  group: { textTransform: 'uppercase' },
   vignette: { width: 200, borderRadius: 10, overflow: 'hidden' },
   body: { gap: 10, padding: MARGIN, paddingBottom: 10, backgroundColor: INK.page },
   foot: { flexDirection: 'row', alignItems: 'flex-end', gap: 10 },

@@ -7,11 +7,12 @@ import { useGroup, useRoster } from '../../hooks/useGroup';
 import { useScreenLink } from '../../hooks/useScreenLink';
 import { captureView } from '../../services/device/pictures';
 import { usePalette } from '../../styles/scheme';
+import { RADIUS, SPACE } from '../../styles/tokens';
 import { Button, Notice, Stack } from '../ui';
 import { Poster } from './Poster';
 import { sendMessage, sendPicture } from './send';
 
-const PREVIEW_SHARE = 0.46;
+const PREVIEW_SHARE = 0.48;
 
 /**
  * Offers something as a picture or as text. The picture is a Poster of `poster` and `children`, and
@@ -23,7 +24,7 @@ export function ShareSheet({ name, poster, write, screen, params, notice, childr
     roster: useRoster(),
     link: useScreenLink()(screen, params),
   });
-  const { muted } = usePalette();
+  const { muted, line } = usePalette();
   const height = useWindowDimensions().height * PREVIEW_SHARE;
   const view = useRef(null);
   // Taken before the tap, since a browser shares only in the moment after one.
@@ -33,13 +34,13 @@ export function ShareSheet({ name, poster, write, screen, params, notice, childr
   return (
     <Stack>
       <Notice text={notice} />
-      <View style={[styles.preview, { height }]}>
+      <View style={[styles.preview, { height, backgroundColor: line }]}>
         {picture.data && (
           <Image
             source={picture.data}
             accessibilityLabel="The picture to share"
             contentFit="contain"
-            style={StyleSheet.absoluteFill}
+            style={styles.picture}
           />
         )}
         {picture.isError && (
@@ -78,6 +79,7 @@ export function ShareSheet({ name, poster, write, screen, params, notice, childr
 }
 
 const styles = StyleSheet.create({
-  preview: { justifyContent: 'center' },
+  preview: { justifyContent: 'center', padding: SPACE.sm, borderRadius: RADIUS.card },
+  picture: { flex: 1 },
   offScreen: { position: 'absolute', bottom: 0, left: -2000 },
 });

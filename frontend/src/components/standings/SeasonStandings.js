@@ -2,6 +2,7 @@ import { SEASON_CLOSED_TEXT, leadersOf } from '@doubles/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useStandings } from '../../hooks/stats/queries';
 import { useRoster } from '../../hooks/useGroup';
+import { useIsRoomy } from '../../styles/typeScale';
 import { spanText } from '../../utils/dayText';
 import { winnerOf } from '../../utils/figureText';
 import { fittedName } from '../../utils/nameFit';
@@ -13,7 +14,7 @@ import { pickSeason } from './pickSeason';
 import { StandingsTable } from './StandingsTable';
 import { UndecidedNote } from './UndecidedNote';
 
-const TILE_EMS = 4.6;
+const TILE_EMS = 4.8;
 
 function leaderText(leaders, roster) {
   if (leaders.length === 0) return '–';
@@ -24,6 +25,8 @@ function leaderText(leaders, roster) {
 
 function SeasonHero({ season, table, onPress }) {
   const roster = useRoster();
+  // A narrow phone needs the third tile's room for the leader's name.
+  const hasThreeTiles = useIsRoomy();
   const title = season?.name ?? 'All time';
   const isClosed = season?.status === 'closed';
   const rows = table?.rows ?? [];
@@ -37,7 +40,7 @@ function SeasonHero({ season, table, onPress }) {
       stats={[
         !isClosed && { label: 'Leader', value: leaderText(leadersOf(rows), roster) },
         { label: 'Matches', value: table?.matchCount ?? '–' },
-        { label: 'Players', value: table?.rows.length ?? '–' },
+        (isClosed || hasThreeTiles) && { label: 'Players', value: table?.rows.length ?? '–' },
       ].filter(Boolean)}
     >
       {isClosed && (

@@ -2,6 +2,7 @@ import { Page } from '../../components/layout/Page';
 import { resultList } from '../../components/matches/resultList';
 import { HeadToHeadFilters } from '../../components/players/HeadToHeadFilters';
 import { MeetingRecord } from '../../components/players/MeetingRecord';
+import { useHeroName } from '../../hooks/players/useHeroName';
 import { HeadToHeadShare } from '../../components/share/HeadToHeadShare';
 import { shareAction } from '../../components/share/ShareButtons';
 import { EmptyState, Hero, QueryView, Segmented } from '../../components/ui';
@@ -26,6 +27,7 @@ const kindToShow = (as, records) =>
 function Comparison({ a, b, season, as, onKind, children }) {
   const filters = { playerA: a.id, playerB: b.id, seasonId: season?.id };
   const query = useHeadToHead(filters);
+  const nameOf = useHeroName();
   const records = query.data;
   const kind = kindToShow(as, records);
   const record = records?.[kind.value];
@@ -49,8 +51,8 @@ function Comparison({ a, b, season, as, onKind, children }) {
           <>
             <Hero
               art="rivals"
-              eyebrow={`Won–lost for ${a.label}`}
-              title={`${a.label} and ${b.label}`}
+              eyebrow={`Won–lost for ${nameOf(a)}`}
+              title={`${nameOf(a)} and ${nameOf(b)}`}
               stats={[
                 { label: 'Against', value: recordText(opponents) },
                 { label: 'Together', value: recordText(partners) },

@@ -2,12 +2,15 @@ import { ratingText } from '@doubles/rules';
 import { ProfileClaim } from '../../components/claims/ProfileClaim';
 import { Page } from '../../components/layout/Page';
 import { ProfileFigures } from '../../components/players/ProfileFigures';
-import { Avatar, Button, EmptyState, Hero, QueryView, Row } from '../../components/ui';
+import { useHeroName } from '../../hooks/players/useHeroName';
+import { Avatar, Button, EmptyState, Hero, QueryView, Row, Text } from '../../components/ui';
 import { usePlayerProfile } from '../../hooks/stats/queries';
 import { useRoster } from '../../hooks/useGroup';
 import { useMe } from '../../store/account';
 import { useIsRoomy } from '../../styles/typeScale';
 import { recordText } from '../../utils/numberText';
+
+const FACE_AND_BALL = 104;
 
 function standingText({ active, guest, role }) {
   if (!active) return 'No longer playing';
@@ -19,6 +22,7 @@ export function PlayerScreen({ navigation, route }) {
   const myId = useMe().id;
   const player = useRoster().get(route.params.playerId);
   const query = usePlayerProfile(player.id);
+  const title = useHeroName(FACE_AND_BALL)(player);
   const isRoomy = useIsRoomy();
   const stats = query.data?.stats;
   const compare = (playerB, as) =>
@@ -49,13 +53,19 @@ export function PlayerScreen({ navigation, route }) {
       <Hero
         leading={<Avatar player={player} size={52} />}
         eyebrow={standingText(player) + (player.ratedCount === 0 ? ' · Unranked' : '')}
-        title={player.label}
+        title={title}
         stats={[
           { label: 'Rating', value: ratingText(player.rating) },
           { label: 'Win %', value: stats?.winPercent ?? '–' },
           { label: 'Won–lost', value: stats ? recordText(stats) : '–' },
         ]}
-      />
+      >
+        {title !== player.label && (
+          <Text kind="small" tone="heroMuted">
+            {player.label}
+          </Text>
+        )}
+      </Hero>
       <Row wrap>
         <Button
           grow
