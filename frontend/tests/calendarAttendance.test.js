@@ -196,14 +196,10 @@ test('a calendar that Android hides is reported, and its lists stay', async () =
 
 test('Expo Go, whose calendar is a stub, says that it can’t read one', async () => {
   signInOnPhone((await groupOfFour()).ann);
-  globalThis.expo.modules.ExpoGo = { expoVersion: '57.0.0' };
-  try {
-    const { see, tap } = launchApp();
-    await tap(/^Connect attendance/);
-    expect(await see(/^Needs the phone app itself/)).toBeTruthy();
-  } finally {
-    delete globalThis.expo.modules.ExpoGo;
-  }
+  phone.isExpoGo = true;
+  const { see, tap } = launchApp();
+  await tap(/^Connect attendance/);
+  expect(await see(/^Needs the phone app itself/)).toBeTruthy();
 });
 
 test('another phone never uploads, even with an event of the same id', async () => {

@@ -12,6 +12,7 @@ beforeEach(() => {
   Object.assign(phone, {
     calendar: newCalendar(),
     clipboard: null,
+    isExpoGo: false,
     picked: null,
     images: new Map(),
     tracking: { status: 'undetermined', answer: 'denied' },
@@ -64,6 +65,12 @@ jest.mock('expo-network', () => {
     addNetworkStateListener: (listener) => subscribe('networkListeners', listener),
   };
 });
+
+// The preset passes itself off as Expo Go, where some libraries swap in a stub.
+jest.mock('expo/src/environment/ExpoGo', () => ({
+  isRunningInExpoGo: () => Boolean(require('./phone').phone.isExpoGo),
+  getExpoGoProjectConfig: () => null,
+}));
 
 jest.mock('expo-clipboard', () => ({
   async setStringAsync(text) {

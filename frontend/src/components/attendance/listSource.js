@@ -9,10 +9,9 @@ import { useAction } from '../../hooks/useAction';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useRoster } from '../../hooks/useGroup';
 import { useToday } from '../../hooks/useToday';
-import { byLabel } from '../../utils/roster';
-import { useAddGuest } from '../../hooks/players/useAddGuest';
 import { Page } from '../layout/Page';
 import { PlayerList } from '../players/PlayerList';
+import { useAddGuest } from '../players/useAddGuest';
 import { Button, Card, Icon, ListItem, QueryView, Section } from '../ui';
 import { DisconnectButton } from './DisconnectButton';
 
@@ -35,17 +34,20 @@ function Connected() {
   const navigation = useNavigation();
   const date = useToday();
   const query = useAttendance(date);
-  const players = useRoster()
-    .players.filter(({ active }) => active)
-    .sort(byLabel);
+  const { players: everyone, offeredId } = useRoster();
   const wasComing = (id) => Boolean(query.data?.attendees.includes(id));
+  // A guest whom a member has claimed is that member, and is listed only to be taken off.
+  const players = everyone.filter(
+    ({ id, active }) => active && (offeredId(id) === id || wasComing(id)),
+  );
+
   // Only this admin's changes are held and sent, so another's ticks come through and survive.
   const [taps, setTaps] = useState({});
   const tick = (id, isTicked) =>
     setTaps(({ [id]: _earlier, ...others }) =>
       isTicked === wasComing(id) ? others : { ...others, [id]: isTicked },
     );
-  const addGuest = useAddGuest(({ id }) => tick(id, true));
+  const addGuest = useAddGuest(({ id }) => tick(offeredId(id), true));
 
   const isComing = (id) => taps[id] ?? wasComing(id);
   const attendees = players.map(({ id }) => id).filter(isComing);
