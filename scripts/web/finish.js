@@ -15,7 +15,12 @@ export async function addServiceWorker(dir) {
     globDirectory: dir,
     globPatterns: ['**/*'],
     // The default list leaves out pictures that Expo puts under a node_modules path.
-    globIgnores: ['metadata.json', PREVIEW_IMAGE.path.slice(1)],
+    globIgnores: [
+      'metadata.json',
+      PREVIEW_IMAGE.path.slice(1),
+      // Large, and only an upload, which needs a connection, ever fetches it.
+      '**/clipReader-*.js',
+    ],
     maximumFileSizeToCacheInBytes: 10_000_000,
     // Lets the worker take these from the browser's cache, so a first visit downloads them once.
     dontCacheBustURLsMatching: HASHED_NAME,
