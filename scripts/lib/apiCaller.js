@@ -23,7 +23,11 @@ export function apiCaller(serverUrl, token, extraHeaders) {
       body,
       headers: { ...headers, ...extraHeaders, ...(token && { Authorization: `Bearer ${token}` }) },
     });
-    return { status: response.status, headers: response.headers, ...(await response.json()) };
+    // An export is a bare file.
+    const answer = response.headers.has('content-disposition')
+      ? { success: true, data: Buffer.from(await response.arrayBuffer()) }
+      : await response.json();
+    return { status: response.status, headers: response.headers, ...answer };
   }
 
   async function dataOf(method, path, body) {

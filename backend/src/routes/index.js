@@ -8,6 +8,7 @@ import attendance from './attendance.routes.js';
 import coach from './coach.routes.js';
 import exercise from './exercise.routes.js';
 import group from './group.routes.js';
+import imports from './import.routes.js';
 import match from './match.routes.js';
 import player from './player.routes.js';
 import { route } from './route.js';
@@ -23,6 +24,7 @@ export const API_ROUTES = [
   ...group,
   ...player,
   ...match,
+  ...imports,
   ...stats,
   ...season,
   ...tournament,

@@ -2,6 +2,7 @@ import { AnalyticsEvent } from '../models/analyticsEvent.model.js';
 import { Attendance } from '../models/attendance.model.js';
 import { CoachMessage } from '../models/coachMessage.model.js';
 import { Group } from '../models/group.model.js';
+import { Import } from '../models/import.model.js';
 import { Login } from '../models/login.model.js';
 import { Match } from '../models/match.model.js';
 import { Membership } from '../models/membership.model.js';
@@ -14,7 +15,7 @@ import { removePhotoFile } from './account/photoFiles.js';
 import { removeClipsOf } from './video/clipFiles.js';
 
 // Everything that goes with a group or an account is listed here.
-const BY_GROUP_ID = [Attendance, CoachMessage, Match, Membership, Season, Tournament];
+const BY_GROUP_ID = [Attendance, CoachMessage, Import, Match, Membership, Season, Tournament];
 const BY_USER_ID = [AnalyticsEvent, CoachMessage, Login, ExerciseLog, VideoReview];
 
 export async function deleteGroupRecords(groupId, session) {

@@ -42,6 +42,13 @@ export const ROUTES = {
       withGroup(lazyScreen('DeletedMatchesScreen')),
     ),
     route('PendingMatches', 'unsent-matches', 'Pending', lazyScreen('PendingMatchesScreen')),
+    route(
+      'Import',
+      'import',
+      'Import past matches',
+      withGroup(lazyScreen('ImportScreen'), { forAdmins: true }),
+    ),
+    route('Export', 'export', 'Export history', withGroup(lazyScreen('ExportScreen'))),
     route('Day', 'days/:date', 'The day', withGroup(lazyScreen('DayScreen'))),
     route('Player', 'players/:playerId', 'Player', withGroup(lazyScreen('PlayerScreen'))),
     route('HeadToHead', 'head-to-head', 'Head-to-head', withGroup(lazyScreen('HeadToHeadScreen'))),

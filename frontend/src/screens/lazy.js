@@ -9,6 +9,8 @@ export { AddGuestsScreen } from './groups/AddGuestsScreen';
 export { ClaimScreen } from './groups/ClaimScreen';
 export { GroupSettingsScreen } from './groups/GroupSettingsScreen';
 export { InviteScreen } from './groups/InviteScreen';
+export { ExportScreen } from './imports/ExportScreen';
+export { ImportScreen } from './imports/ImportScreen';
 export { DeletedMatchesScreen } from './matches/DeletedMatchesScreen';
 export { PendingMatchesScreen } from './matches/PendingMatchesScreen';
 export { HeadToHeadScreen } from './players/HeadToHeadScreen';

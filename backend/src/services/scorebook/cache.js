@@ -35,7 +35,8 @@ export const evictScorebook = (groupId) => scorebooks.delete(groupId);
 
 // `group` was read before anything here is fetched, so the scorebook is at least as new as it claims.
 async function catchUp(group) {
-  const old = scorebooks.get(group._id);
+  // Erased matches leave no tombstones, so a scorebook from before them is of no use.
+  const old = cachedScorebook(group._id, group.erasedAtRevision ?? 0);
   const sameSetup = old?.group.setupRevision === group.setupRevision;
   const { roster, seasons, tournaments } = sameSetup ? old : await loadSetup(group._id);
   const changes = await loadChanges(group, old?.group.revision ?? 0, roster);

@@ -38,6 +38,14 @@ export function FirstSteps() {
         label="Add guests"
         onPress={() => navigation.navigate('AddGuests')}
       />
+      {isAdmin && (
+        <Button
+          kind="secondary"
+          icon="upload"
+          label="Import past matches"
+          onPress={() => navigation.navigate('Import')}
+        />
+      )}
     </EmptyState>
   );
 }

@@ -15,6 +15,7 @@ const GLYPHS = {
   coach: 'message-circle',
   copy: 'copy',
   delete: 'trash-2',
+  download: 'download',
   edit: 'edit-2',
   exercise: 'activity',
   expand: 'chevron-down',
@@ -44,6 +45,7 @@ const GLYPHS = {
   tournament: 'git-merge',
   undo: 'rotate-ccw',
   unticked: 'square',
+  upload: 'upload',
   video: 'video',
 };
 

@@ -43,6 +43,7 @@ export function GroupSettingsScreen({ navigation }) {
             detail={group.attendanceSource ? 'Connected' : 'Not connected'}
             onPress={open('Attendance')}
           />
+          <ListItem icon="upload" title="Import past matches" onPress={open('Import')} />
         </Card>
       )}
       <MemberList />

@@ -22,6 +22,7 @@ function GroupItems({ open }) {
           onPress={open('GroupSettings')}
         />
         <ListItem icon="undo" title="Deleted matches" onPress={open('DeletedMatches')} />
+        <ListItem icon="download" title="Export history" onPress={open('Export')} />
         <ListItem icon="close" tone="loss" title="Leave group" onPress={leave.run} />
       </Card>
     </Section>
