@@ -6,10 +6,15 @@ import { generateSW } from 'workbox-build';
 import { PREVIEW_IMAGE } from '../../backend/src/web/invitationPage.js';
 import { HASHED_NAME } from '../../backend/src/web/webApp.js';
 import { filesUnder } from './files.js';
+import { withMainScript } from './scripts.js';
 
 const COMPRESSIBLE = /\.(js|css|html|json|svg|ico)$/;
 
+const STORED_PAGE = 'stored.html';
+
 export async function addServiceWorker(dir) {
+  const page = await readFile(path.join(dir, 'index.html'), 'utf8');
+  await writeFile(path.join(dir, STORED_PAGE), await withMainScript(dir, page));
   const { warnings } = await generateSW({
     swDest: path.join(dir, 'sw.js'),
     globDirectory: dir,
@@ -24,7 +29,8 @@ export async function addServiceWorker(dir) {
     maximumFileSizeToCacheInBytes: 10_000_000,
     // Lets the worker take these from the browser's cache, so a first visit downloads them once.
     dontCacheBustURLsMatching: HASHED_NAME,
-    navigateFallback: '/index.html',
+    directoryIndex: STORED_PAGE,
+    navigateFallback: `/${STORED_PAGE}`,
     navigateFallbackDenylist: [/^\/api\//],
     skipWaiting: true,
     clientsClaim: true,

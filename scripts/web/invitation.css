@@ -6,7 +6,11 @@
   max-width: 560px;
   margin: 0 auto;
   font:
-    1rem/1.375 system-ui,
+    1rem/1.375 -apple-system,
+    'Segoe UI',
+    Roboto,
+    Helvetica,
+    Arial,
     sans-serif;
   --sky: #f3d99b, #faf0d2 60%;
   color: #566259;

@@ -7,11 +7,13 @@ import { addFonts } from './fonts.js';
 import { regroupScripts } from './scripts.js';
 
 const SKY = '#F7E5B7';
+const ABOVE_THE_FLAG = 180;
 
 function addPreviewImage(dir, artwork) {
   const { path: name, width, height } = PREVIEW_IMAGE;
   return sharp(Buffer.from(artwork), { density: 300 })
-    .resize(width, height)
+    .resize(width)
+    .extract({ left: 0, top: ABOVE_THE_FLAG, width, height })
     .flatten({ background: SKY })
     .png({ palette: true })
     .toFile(path.join(dir, name));

@@ -4,6 +4,22 @@ import { writeHashed } from './files.js';
 
 const FOLDER = '/_expo/static/js/web/';
 const SCRIPT_TAG = /<script src="[^"]*\/([^"/]+)" defer><\/script>\s*/g;
+const START_CALLS = /(^__r\(\d+\);\n?)+(?![^]*^__r\()/m;
+
+// Started from the script's top level, the first Error that a library makes would have V8 parse the
+// whole file again for its stack trace. This also lets any later script in the page arrive first.
+const startedLater = (code) =>
+  code.replace(START_CALLS, 'addEventListener("DOMContentLoaded",()=>{$&});');
+
+const scriptTag = (name) => `<script src="${FOLDER}${name}" defer></script>`;
+const findMain = async (dir) =>
+  (await readdir(path.join(dir, FOLDER))).find((name) => /^main-.*\.js$/.test(name));
+
+/** The page for a browser that has the whole app stored, and so gains nothing by waiting for `main`. */
+export async function withMainScript(dir, page) {
+  const main = await findMain(dir);
+  return page.replace('</head>', `${scriptTag(main)}</head>`);
+}
 
 /**
  * Expo makes the page load whatever two later downloads share, which here is most of the app. This
@@ -19,12 +35,14 @@ export async function regroupScripts(dir, page) {
   };
   const inPage = [...page.matchAll(SCRIPT_TAG)].map(([, name]) => name);
   const shared = inPage.filter((name) => name.startsWith('__common-'));
-  const oldMain = (await readdir(folder)).find((name) => name.startsWith('main-'));
+  const oldMain = await findMain(dir);
 
   const main = await writeHashed(folder, 'main.js', await take([...shared, oldMain]));
   const firstCode = await take(inPage.filter((name) => !shared.includes(name)));
-  const first = await writeHashed(folder, 'index.js', firstCode.replaceAll(oldMain, main));
-  return page
-    .replace(SCRIPT_TAG, '')
-    .replace('</head>', `<script src="${FOLDER}${first}" defer></script></head>`);
+  const first = await writeHashed(
+    folder,
+    'index.js',
+    startedLater(firstCode.replaceAll(oldMain, main)),
+  );
+  return page.replace(SCRIPT_TAG, '').replace('</head>', `${scriptTag(first)}</head>`);
 }

@@ -9,8 +9,14 @@ import { temporaryFolders } from './folders.js';
 
 const HASH = '0123456789abcdef0123456789abcdef';
 const SCRIPT = `/_expo/static/js/web/index-${HASH}.js`;
+const MAIN = `/_expo/static/js/web/main-${HASH}.js`;
 const FONT = `/assets/__node_modules/node_modules/icons/Feather.${HASH}.ttf`;
-const FILES = { '/index.html': '<p>The app</p>', [SCRIPT]: 'start();', [FONT]: 'glyphs' };
+const FILES = {
+  '/index.html': '<head></head><p>The app</p>',
+  [MAIN]: 'more();',
+  [SCRIPT]: 'start();',
+  [FONT]: 'glyphs',
+};
 
 const newFolder = temporaryFolders();
 const serving = (webDir) => request(express().use(webAppRouter({ webDir })));
@@ -61,6 +67,11 @@ describe('a built web app', () => {
     await serving(dir).get('/sw.js').expect(200).expect('Cache-Control', 'no-cache');
     const worker = readFileSync(path.join(dir, 'sw.js'), 'utf8');
     for (const name of Object.keys(FILES)) expect(worker).toContain(`"${name.slice(1)}"`);
+  });
+
+  test('stores a page that loads the second download at once', async () => {
+    expect(readFileSync(path.join(dir, 'sw.js'), 'utf8')).toContain('"/stored.html"');
+    expect((await serving(dir).get('/stored.html')).text).toContain(`<script src="${MAIN}" defer>`);
   });
 });
 

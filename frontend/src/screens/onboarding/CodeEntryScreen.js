@@ -6,10 +6,12 @@ import { useResendCode, useSignIn } from '../../hooks/onboarding/queries';
 import { leaveCodeEntry, resumeCodeEntry, useOnboarding } from '../../store/onboarding';
 
 const NEEDS_NEW_CODE = ['CODE_LOCKED', 'CODE_EXPIRED'];
-// The whole of a pasted subject line works too.
-const CODE_IN_TEXT = new RegExp(`(?:^|\\D)(\\d{${SIGN_IN_CODE_LENGTH}})(?!\\d)`);
 
-const codeIn = (text) => (CODE_IN_TEXT.exec(text) ?? CODE_IN_TEXT.exec(tidySignInCode(text)))?.[1];
+/** The whole of a pasted subject line works too. */
+function codeIn(text) {
+  const pattern = new RegExp(`(?:^|\\D)(\\d{${SIGN_IN_CODE_LENGTH}})(?!\\d)`);
+  return (pattern.exec(text) ?? pattern.exec(tidySignInCode(text)))?.[1];
+}
 
 export function CodeEntryScreen({ navigation }) {
   const [email] = useState(() => useOnboarding.getState().awaitedCode?.email);

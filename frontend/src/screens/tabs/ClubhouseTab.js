@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { TodaysCourts } from '../../components/attendance/TodaysCourts';
 import { Claims } from '../../components/claims/Claims';
 import { FirstSteps } from '../../components/clubhouse/FirstSteps';
@@ -23,6 +24,8 @@ export function ClubhouseTab({ navigation }) {
   const { season, rows } = useCurrentStandings(useGroup().id);
   const { query, matches } = useMatchList();
   const isNewGroup = query.data && matches.length === 0;
+  // The table is below the fold, so the first paint does not wait for it.
+  const isPainted = useDeferredValue(true, false);
   const seeAll = (tab) => ({
     label: 'All',
     accessibilityLabel: `All ${tab.toLowerCase()}`,
@@ -48,7 +51,7 @@ export function ClubhouseTab({ navigation }) {
           ))}
         </Section>
       )}
-      {rows?.length > 0 && (
+      {isPainted && rows?.length > 0 && (
         <Section title="Top five" action={seeAll('Standings')}>
           <StandingsTable rows={rows.slice(0, TOP_PLAYERS)} columns={WINS_AND_LOSSES} />
         </Section>
