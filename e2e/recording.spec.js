@@ -160,15 +160,13 @@ test('the same teams and day with another score shows the earlier result, with n
   await page.context().setOffline(true);
 
   await enterWin(page);
-  await expect(
-    text(page, /^Cy already entered .*: Bo & Ann beat Di & Cy 6–4, 6–3\.$/),
-  ).toBeInViewport();
+  await expect(text(page, /^Cy already entered .*: Bo & Ann won 6–4, 6–3\.$/)).toBeInViewport();
   await tap(page, 'Swap partners');
   await expect(text(page, /already entered/)).toHaveCount(0);
 
   await tap(page, 'Save and add another');
   await seatPlayers(page, ['Bo', 'Di', 'Cy', 'Ann']);
-  await see(page, /^You already entered .*: Ann & Cy beat Di & Bo 6–3, 6–4\.$/);
+  await see(page, /^You already entered .*: Ann & Cy won 6–3, 6–4\.$/);
 });
 
 test('an earlier result is found on a day behind the first page of matches', async ({
@@ -181,7 +179,7 @@ test('an earlier result is found on a day behind the first page of matches', asy
   const page = await openPhone({ as: ann });
   await enterWin(page);
   await chooseDay(page, '2025-02-01');
-  await see(page, /^You already entered .*: Ann & Bo beat Cy & Di 6–1\.$/);
+  await see(page, /^You already entered .*: Ann & Bo won 6–1\.$/);
 });
 
 test('a match tiebreak is offered only at level sets, and says what it is', async ({
@@ -265,4 +263,16 @@ test('a guest seated with no signal keeps the seat when the signal returns', asy
   await tap(page, 'Save match');
   await see(page, 'Why 16?');
   expect((await ann.get(`${path}/matches`)).items[0].teamB[0]).toBe((await eve()).id);
+});
+
+test('long names that start alike can be told apart on the bench and the court', async ({
+  server,
+  openPhone,
+}) => {
+  const { ann, path } = await groupOfFour(server);
+  const names = ['Christopher-Alexander Smithson', 'Christopher-Alexander Jonasson'];
+  for (const displayName of names) await ann.post(`${path}/guests`, { displayName });
+  const page = await openPhone({ as: ann, path: '/record', viewport: { width: 320, height: 640 } });
+  await seatPlayers(page, ['C. Smithson', 'C. Jonasson']);
+  await expect(control(page, 'Take C. Jonasson off team B')).toContainText(/^C\.\s+Jonasson/);
 });

@@ -292,7 +292,7 @@ test('a draft names a player who has left, and a guest added in their place is e
   const { ann, bo, path, address } = await groupWithDraft(server);
   await bo.post(`${path}/leave`);
   const page = await openPhone({ as: ann, path: address });
-  await see(page, 'Bo is no longer in the group. Change the pairs first.');
+  await see(page, 'No longer in the group: Bo. Change the pairs first.');
   await tap(page, 'Change pairs');
   await tap(page, 'Bo Team 1, no longer in the group');
   await tap(page, 'Add a guest');

@@ -81,8 +81,7 @@ export const roundName = (slots, round) =>
 /** Why these players can't be entered in a tournament, or null. `nameOf(player)` gives a name. */
 export function departedProblem(players, nameOf) {
   const names = players.filter(({ active }) => !active).map(nameOf);
-  if (names.length === 0) return null;
-  const [last, verb] = [names.pop(), names.length > 0 ? 'are' : 'is'];
-  const who = names.length > 0 ? `${names.join(', ')} and ${last}` : last;
-  return `${who} ${verb} no longer in the group. Change the pairs first.`;
+  return names.length > 0
+    ? `No longer in the group: ${names.join(', ')}. Change the pairs first.`
+    : null;
 }

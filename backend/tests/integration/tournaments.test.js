@@ -151,7 +151,7 @@ test('a draft names those who have left, and starts once its pairs are changed',
   const address = `${path}/tournaments/${cup.id}`;
   for (const id of cup.teams[3]) await ann.patch(`${path}/guests/${id}`, { active: false });
   expect((await ann.attempt.post(`${address}/start`)).error.message).toBe(
-    'Guest 6 and Guest 7 are no longer in the group. Change the pairs first.',
+    'No longer in the group: Guest 6, Guest 7. Change the pairs first.',
   );
 
   const changed = { name: 'Plate', teams: [...pairs(3), [bo.id, cy.id]] };

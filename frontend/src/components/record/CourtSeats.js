@@ -1,14 +1,21 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useRoster } from '../../hooks/useGroup';
 import { themedStyles } from '../../styles/scheme';
-import { RADIUS, SPACE, TOUCH } from '../../styles/tokens';
-import { useIsRoomy } from '../../styles/typeScale';
+import { COLUMN, RADIUS, SPACE, TOUCH } from '../../styles/tokens';
+import { textRoom, useIsRoomy } from '../../styles/typeScale';
+import { fittedName } from '../../utils/nameFit';
 import { Avatar, Icon, Row, Stack, Touchable, Text } from '../ui';
+
+// What half the page's width loses to margins, padding and the cross, and to a face.
+const AROUND_NAME = 80;
+const FACE = 32;
 
 function Seat({ playerId, team, isNext, onStand, onFind }) {
   const styles = useStyles();
   const roster = useRoster();
   const isRoomy = useIsRoomy();
+  const half = Math.min(useWindowDimensions().width, COLUMN.maxWidth) / 2;
+  const nameEms = (half - AROUND_NAME - (isRoomy ? FACE : 0)) / textRoom(14);
   if (!playerId) {
     const prompt = isNext ? 'Tap a name' : 'Player';
     return (
@@ -24,15 +31,16 @@ function Seat({ playerId, team, isNext, onStand, onFind }) {
     );
   }
   const player = roster.get(playerId);
+  const lines = fittedName(roster, playerId, nameEms, 2);
   return (
     <Touchable
-      label={`Take ${player.label} off team ${team}`}
+      label={`Take ${lines.join(' ')} off team ${team}`}
       onPress={() => onStand(playerId)}
       style={styles.seat}
     >
       {isRoomy && <Avatar player={player} size={26} />}
       <Text kind="small" strong grow numberOfLines={2}>
-        {player.label}
+        {lines.join('\n')}
       </Text>
       <Icon name="close" size={14} tone="muted" />
     </Touchable>

@@ -1,9 +1,9 @@
-import { pairingKey } from '@doubles/rules';
+import { pairingKey, scoreText } from '@doubles/rules';
 import { useMatchesOn } from '../../hooks/record/queries';
 import { useRoster } from '../../hooks/useGroup';
 import { useMe } from '../../store/account';
 import { teamsOf } from '../../utils/matchDraft';
-import { matchSentence } from '../../utils/resultText';
+import { matchSentence, sidesOf } from '../../utils/resultText';
 import { Notice } from '../ui';
 
 /** What the scorebook or this device already has for the same teams on the same day. */
@@ -21,10 +21,11 @@ export function EarlierResults({ draft: { playedOn, seats }, clientId }) {
   if (!latest) return null;
 
   const recorder = latest.recordedBy === myId ? 'You' : roster.get(latest.recordedBy).label;
+  // The teams are on the court already, so naming the winners is enough.
+  const result =
+    latest.winner === 'none'
+      ? matchSentence(latest, roster)
+      : `${roster.teamName(sidesOf(latest).winners)} won ${scoreText(latest.sets, latest.winner)}`;
   const more = others.length > 0 ? `, and ${others.length} more` : '';
-  return (
-    <Notice
-      text={`${recorder} already entered these teams for this day: ${matchSentence(latest, roster)}${more}.`}
-    />
-  );
+  return <Notice text={`${recorder} already entered these teams: ${result}${more}.`} />;
 }

@@ -5,17 +5,21 @@ import { useGroup, useRoster } from '../../hooks/useGroup';
 import { useMe } from '../../store/account';
 import { benchOf } from '../../utils/bench';
 import { toggleSeat } from '../../utils/matchDraft';
+import { fittedName } from '../../utils/nameFit';
 import { pickPlayer } from '../players/pickPlayer';
 import { useAddGuest } from '../players/useAddGuest';
 import { Avatar, Chip, Row } from '../ui';
 import { CourtSeats } from './CourtSeats';
+
+const CHIP_EMS = 10;
 
 const fourOf = (match) => (match ? [...match.teamA, ...match.teamB] : []);
 
 /** The court, and under it the bench, whose names keep their places while the four are picked. */
 export function LineUp({ form: { draft, original, round, change } }) {
   const groupId = useGroup().id;
-  const { offered, offeredId } = useRoster();
+  const roster = useRoster();
+  const { offered, offeredId } = roster;
   const { seats, playedOn } = draft;
   const available = offered.filter((player) => couldHavePlayed(player, playedOn));
   const present = [
@@ -59,7 +63,7 @@ export function LineUp({ form: { draft, original, round, change } }) {
           {bench.map((player) => (
             <Chip
               key={player.id}
-              label={player.label}
+              label={fittedName(roster, player.id, CHIP_EMS)[0]}
               leading={<Avatar player={player} size={22} />}
               isOn={isSeated(player)}
               onPress={() => toggle(seatIdOf(player.id))}
