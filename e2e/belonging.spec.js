@@ -153,6 +153,9 @@ test('a sole member deletes the group after a count of its matches, and their ot
   await loseNextReply(page, 'DELETE', `**/api${group.path}`);
   await tap(page, 'Delete group');
   await see(page, /its 1 match will be deleted for good/);
+  const download = page.waitForEvent('download');
+  await tapInSheet(page, 'Export the history first');
+  expect((await download).suggestedFilename()).toMatch(/\.xlsx$/);
   await tapInSheet(page, 'Delete group');
 
   await see(page, 'Monday Group is deleted.');

@@ -18,7 +18,10 @@ export function openSheet(sheet) {
   useOverlay.setState({ sheet: { ...sheet, id: ++lastId } });
 }
 
-/** Asks `{ title, message, confirmLabel, cancelLabel?, destructive? }`; resolves to true or false. */
+/**
+ * Asks `{ title, message, confirmLabel, cancelLabel?, destructive? }`; resolves to true or false. An
+ * `alternative` of `{ label, onPress }` is a third answer, which counts as false.
+ */
 export const confirm = (question) =>
   new Promise((resolve) => {
     const onConfirm = () => {

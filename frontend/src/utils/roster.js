@@ -88,7 +88,6 @@ export function buildRoster(list, queuedGuests = []) {
 
   return {
     players,
-    pendingGuests: everyone.slice(list.length),
     /** Each `{ member, guest }` that waits for an admin. */
     claims,
     /** Those to choose from for a match, and the id among them that any id stands for. */

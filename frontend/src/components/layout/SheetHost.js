@@ -8,10 +8,19 @@ import { Button, Icon, IconButton, KeyboardAvoider, ListItem, Row, Stack, Text }
 import { GestureRoot, BottomSheet } from '../ui/motion';
 import { shieldTap, TapShield } from '../ui/TapShield';
 
-function Question({ message, confirmLabel, cancelLabel = 'Cancel', destructive, onConfirm }) {
+function Question({ message, confirmLabel, cancelLabel = 'Cancel', destructive, alternative, onConfirm }) {
   return (
     <Stack>
       <Text tone="muted">{message}</Text>
+      {alternative && (
+        <Button
+          label={alternative.label}
+          onPress={() => {
+            closeSheet();
+            alternative.onPress();
+          }}
+        />
+      )}
       <Button kind={destructive ? 'danger' : 'primary'} label={confirmLabel} onPress={onConfirm} />
       {cancelLabel && <Button kind="secondary" label={cancelLabel} onPress={closeSheet} />}
     </Stack>

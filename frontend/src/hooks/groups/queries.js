@@ -16,16 +16,6 @@ export function useGroups(pollMs) {
   });
 }
 
-export function useInvitationPreview(code) {
-  return useQuery({
-    queryKey: cacheKeys.invitation(code),
-    queryFn: () => api.previewInvitation(code),
-    enabled: Boolean(code),
-    gcTime: 0,
-    meta: { onDisk: false },
-  });
-}
-
 /** Gives a function that creates a group and makes it the active one. */
 export const useCreateGroup = () => async (values) => {
   const send = () => api.createGroup(values);

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useAction } from '../useAction';
 import { useGroup, useRoster } from '../useGroup';
+import { useExport } from '../imports/useExport';
 import { usePendingMatches } from '../matches/usePending';
 import { goHome } from '../../utils/goHome';
 import { getStandings } from '../../services/api/stats';
@@ -19,6 +20,7 @@ export function useLeaveGroup() {
   const group = useGroup();
   const leaveGroup = useLeaveGroupMutation();
   const deleteGroup = useDeleteGroupMutation();
+  const exporter = useExport();
   const admins =
     useRoster()?.players.filter(({ active, role }) => active && role === 'admin') ?? [];
   const warning = pendingWarning(usePendingMatches(group.id).length);
@@ -42,8 +44,13 @@ export function useLeaveGroup() {
   const destroy = useAction('Couldn’t delete the group', async () => {
     const { matchCount } = await getStandings(group.id, null);
     const message = `You are its only member. The group and its ${matchesText(matchCount)} will be deleted for good.${warning}`;
+    // The question comes back only once the file has arrived.
+    const alternative = matchCount > 0 && {
+      label: 'Export the history first',
+      onPress: () => exporter.run('xlsx', { onSuccess: () => destroy.run() }),
+    };
     await exitAfter(
-      { title: `Delete ${group.name}?`, message, confirmLabel: 'Delete group' },
+      { title: `Delete ${group.name}?`, message, confirmLabel: 'Delete group', alternative },
       deleteGroup,
       `${group.name} is deleted.`,
     );

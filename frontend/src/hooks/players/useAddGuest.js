@@ -1,1 +1,0 @@
-export { useAddGuest } from '../../components/players/useAddGuest';
