@@ -41,20 +41,24 @@ export function useLeaveGroup() {
     if (wantsTo) navigation.navigate('GroupSettings');
   }
 
-  const destroy = useAction('Couldn’t delete the group', async () => {
+  async function offerDeletion() {
     const { matchCount } = await getStandings(group.id, null);
     const message = `You are its only member. The group and its ${matchesText(matchCount)} will be deleted for good.${warning}`;
-    // The question comes back only once the file has arrived.
+    let exporting;
     const alternative = matchCount > 0 && {
       label: 'Export the history first',
-      onPress: () => exporter.run('xlsx', { onSuccess: () => destroy.run() }),
+      onPress: () => (exporting = exporter.runAsync('xlsx')),
     };
     await exitAfter(
       { title: `Delete ${group.name}?`, message, confirmLabel: 'Delete group', alternative },
       deleteGroup,
       `${group.name} is deleted.`,
     );
-  });
+    // The question comes back only once the file has arrived.
+    await exporting?.then(offerDeletion);
+  }
+
+  const destroy = useAction('Couldn’t delete the group', offerDeletion);
 
   const leave = useAction('Couldn’t leave the group', async () => {
     if (group.memberCount === 1) return destroy.run();
