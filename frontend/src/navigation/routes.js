@@ -11,6 +11,9 @@ import { HomeTabs, TABS } from './HomeTabs';
 import { lazyScreen } from './lazyScreen';
 
 const route = (name, path, title, component) => ({ name, path, title, component });
+const groupRoute = (name, path, title, screen) => route(name, path, title, withGroup(screen));
+const adminRoute = (name, path, title, screen) =>
+  route(name, path, title, withGroup(screen, { forAdmins: true }));
 
 /** The screens that exist at each stage of signing in. The first of each is where it starts. */
 export const ROUTES = {
@@ -23,73 +26,48 @@ export const ROUTES = {
     route('Home', undefined, undefined, HomeTabs),
     route('Join', 'join/:code?', 'Join a group', JoinGroupScreen),
     route('CreateGroup', 'new-group', 'Create a group', CreateGroupScreen),
-    route(
-      'Invite',
-      'invite',
-      'Invite players',
-      withGroup(lazyScreen('InviteScreen'), { forAdmins: true }),
-    ),
-    route('GroupSettings', 'group', 'Group', withGroup(lazyScreen('GroupSettingsScreen'))),
-    route('AddGuests', 'add-guests', 'Add guests', withGroup(lazyScreen('AddGuestsScreen'))),
-    route('Claim', 'claim', 'Find your name', withGroup(lazyScreen('ClaimScreen'))),
-    route('RecordMatch', 'record', 'Record match', withGroup(RecordMatchScreen)),
-    route('Match', 'matches/:matchId', 'Match', withGroup(MatchScreen)),
-    route('EditMatch', 'matches/:matchId/edit', 'Edit match', withGroup(EditMatchScreen)),
-    route(
+    adminRoute('Invite', 'invite', 'Invite players', lazyScreen('InviteScreen')),
+    groupRoute('GroupSettings', 'group', 'Group', lazyScreen('GroupSettingsScreen')),
+    groupRoute('AddGuests', 'add-guests', 'Add guests', lazyScreen('AddGuestsScreen')),
+    groupRoute('Claim', 'claim', 'Find your name', lazyScreen('ClaimScreen')),
+    groupRoute('RecordMatch', 'record', 'Record match', RecordMatchScreen),
+    groupRoute('Match', 'matches/:matchId', 'Match', MatchScreen),
+    groupRoute('EditMatch', 'matches/:matchId/edit', 'Edit match', EditMatchScreen),
+    groupRoute(
       'DeletedMatches',
       'deleted-matches',
       'Deleted matches',
-      withGroup(lazyScreen('DeletedMatchesScreen')),
+      lazyScreen('DeletedMatchesScreen'),
     ),
     route('PendingMatches', 'unsent-matches', 'Pending', lazyScreen('PendingMatchesScreen')),
-    route(
-      'Import',
-      'import',
-      'Import past matches',
-      withGroup(lazyScreen('ImportScreen'), { forAdmins: true }),
-    ),
-    route('Export', 'export', 'Export history', withGroup(lazyScreen('ExportScreen'))),
-    route('Day', 'days/:date', 'The day', withGroup(lazyScreen('DayScreen'))),
-    route('Player', 'players/:playerId', 'Player', withGroup(lazyScreen('PlayerScreen'))),
-    route('HeadToHead', 'head-to-head', 'Head-to-head', withGroup(lazyScreen('HeadToHeadScreen'))),
-    route(
-      'Seasons',
-      'seasons',
-      'Seasons',
-      withGroup(lazyScreen('SeasonsScreen'), { forAdmins: true }),
-    ),
-    route(
-      'SeasonForm',
-      'seasons/:seasonId',
-      'Season',
-      withGroup(lazyScreen('SeasonFormScreen'), { forAdmins: true }),
-    ),
-    route(
+    adminRoute('Import', 'import', 'Import past matches', lazyScreen('ImportScreen')),
+    groupRoute('Export', 'export', 'Export history', lazyScreen('ExportScreen')),
+    groupRoute('Day', 'days/:date', 'The day', lazyScreen('DayScreen')),
+    groupRoute('Player', 'players/:playerId', 'Player', lazyScreen('PlayerScreen')),
+    groupRoute('HeadToHead', 'head-to-head', 'Head-to-head', lazyScreen('HeadToHeadScreen')),
+    adminRoute('Seasons', 'seasons', 'Seasons', lazyScreen('SeasonsScreen')),
+    adminRoute('SeasonForm', 'seasons/:seasonId', 'Season', lazyScreen('SeasonFormScreen')),
+    adminRoute(
       'NewTournament',
       'new-tournament',
       'New tournament',
-      withGroup(lazyScreen('NewTournamentScreen'), { forAdmins: true }),
+      lazyScreen('NewTournamentScreen'),
     ),
-    route(
+    groupRoute(
       'Tournament',
       'tournaments/:tournamentId',
       'Tournament',
-      withGroup(lazyScreen('BracketScreen')),
+      lazyScreen('BracketScreen'),
     ),
-    route(
+    adminRoute(
       'EditTournament',
       'tournaments/:tournamentId/edit',
       'Change pairs',
-      withGroup(lazyScreen('EditTournamentScreen'), { forAdmins: true }),
+      lazyScreen('EditTournamentScreen'),
     ),
-    route('Matchups', 'matchups', 'Suggested matchups', withGroup(lazyScreen('MatchupsScreen'))),
-    route(
-      'Attendance',
-      'attendance',
-      'Attendance',
-      withGroup(lazyScreen('AttendanceScreen'), { forAdmins: true }),
-    ),
-    route('CoachChat', 'coach/chat', 'Ask the coach', withGroup(lazyScreen('CoachChatScreen'))),
+    groupRoute('Matchups', 'matchups', 'Suggested matchups', lazyScreen('MatchupsScreen')),
+    adminRoute('Attendance', 'attendance', 'Attendance', lazyScreen('AttendanceScreen')),
+    groupRoute('CoachChat', 'coach/chat', 'Ask the coach', lazyScreen('CoachChatScreen')),
     route('Videos', 'videos', 'Video review', lazyScreen('VideosScreen')),
     route('Video', 'videos/:videoId', 'Video review', lazyScreen('VideoReviewScreen')),
     route('Exercises', 'exercises', 'Exercises', lazyScreen('ExercisesScreen')),
