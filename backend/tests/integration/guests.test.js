@@ -64,7 +64,9 @@ test('queued and deleted matches follow a link', async () => {
   expect((await record('6-1', {}, lineUp)).teamA).toEqual([ann.id, di.id]);
   expect((await ann.post(`${path}/matches/${match.id}/restore`)).teamA).toEqual([ann.id, di.id]);
   await expect(record('6-3', {}, lineUp.with(1, di))).rejects.toThrow('POSSIBLE_DUPLICATE');
-  await expect(record('6-2', {}, [ann, gil, bo, di])).rejects.toThrow('four different');
+  await expect(record('6-2', {}, [ann, gil, bo, di])).rejects.toThrow(
+    'The guest Gil has been linked to the member Di',
+  );
 });
 
 test('two who share a match or a tournament can’t be linked', async () => {
