@@ -85,7 +85,7 @@ test('pasted cells: the admin is asked about columns, dates and names', async ({
     await tap(page, `Column ${choice}`, 'checkbox');
   }
   await tapInSheet(page, 'Use these columns');
-  await tap(page, '3 May 2026', 'radio');
+  await tap(page, 'Day first: 3 May 2026');
 
   await expect(control(page, 'Dave is Dave Kent')).toBeVisible();
   await tap(page, 'Dave is Dave Wilson');

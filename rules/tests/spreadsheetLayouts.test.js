@@ -112,6 +112,15 @@ describe.each([
     `Date|Player|Partner|Opponent 1|Opponent 2|W/L|Score
      2026-03-02|Ann|Bo|Cy|Di|W|6-3 6-4
      2026-03-16|Ann|Cy|Bo|Di|L|4-6 7-5 10-8`,
+    `Score|Team B|Team A|Date
+     6-3 6-4|Cy/Di|Ann/Bo|2026-03-02
+     6-4 5-7 8-10|Bo/Di|Ann/Cy|2026-03-16`,
+    `Set 3 B|Set 3 A|Set 2 B|Set 2 A|Set 1 B|Set 1 A|playerB2|playerB1|playerA2|playerA1|Date
+     ||4|6|3|6|Di|Cy|Bo|Ann|2026-03-02
+     10|8|7|5|4|6|Di|Bo|Cy|Ann|2026-03-16`,
+    `Date|Team 2|Team 1|Set 1||Set 2||Set 3|
+     2026-03-02|Cy/Di|Ann/Bo|3|6|4|6
+     2026-03-16|Bo/Di|Ann/Cy|4|6|7|5|10|8`,
     `Date|Team||Team|Score
      2026-03-02|Ann & Bo|def.|Cy & Di|6-3 6-4
      2026-03-16|Ann & Cy|lost to|Bo & Di|4-6 7-5 10-8`,
@@ -150,12 +159,16 @@ describe('winners and losers', () => {
   });
 });
 
-test.each(['Games 1|Games 2', 'Score A|Score B', 'Team 1 score|Team 2 score', 'Score|Score'])(
-  'one set a match, under %s',
-  (header) =>
-    expect(
-      read(`${FOUR}|${header}|Points A|Points B\n2026-03-02|Ann|Bo|Cy|Di|4|6|0|2`).lines,
-    ).toEqual(['2026-03-02 Ann Bo v Cy Di 4–6']),
+test.each([
+  'Games 1|Games 2',
+  'Games won|Games lost',
+  'Score A|Score B',
+  'Team 1 score|Team 2 score',
+  'Score|Score',
+])('one set a match, under %s', (header) =>
+  expect(
+    read(`${FOUR}|${header}|Points A|Points B\n2026-03-02|Ann|Bo|Cy|Di|4|6|0|2`).lines,
+  ).toEqual(['2026-03-02 Ann Bo v Cy Di 4–6']),
 );
 
 test('a set’s own tiebreak columns are not sets', () => {

@@ -14,7 +14,8 @@ const mongodFlags = ({ dataDir, keyFile, port }) => [
   ...['--dbpath', databaseDir(dataDir), '--replSet', REPLICA_SET, '--keyFile', keyFile],
   ...['--bind_ip', '127.0.0.1', '--port', String(port), '--quiet'],
   ...(process.platform === 'win32' ? [] : ['--nounixsocket']),
-  ...['--oplogSize', '128', '--wiredTigerCacheSizeGB', '0.25'],
+  // A ceiling. A transaction must fit in a tenth of it, and the largest import is one transaction.
+  ...['--oplogSize', '128', '--wiredTigerCacheSizeGB', '1'],
   // Without these two, an empty database takes 200 MB and diagnostics grow to 250 MB more.
   ...['--wiredTigerEngineConfigString', 'log=(file_max=10MB,prealloc=false)'],
   ...['--setParameter', 'diagnosticDataCollectionEnabled=false'],

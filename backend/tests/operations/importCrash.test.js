@@ -11,7 +11,8 @@ jest.setTimeout(180_000);
 const newFolder = temporaryFolders();
 const { start } = serverProcesses();
 
-const COUNT = 10_000;
+// The largest import, which must fit in one transaction.
+const COUNT = 20_000;
 
 test('kill -9 half way through an import leaves none of it, and it can be sent again', async () => {
   const env = { DATA_DIR: newFolder(), MONGODB_URI: emptyDatabaseUri() };

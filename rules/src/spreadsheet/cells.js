@@ -28,7 +28,7 @@ export function gridRow(number, texts) {
 export const cellsAt = (row, columns) => columns.map((column) => row.cells[column] ?? '');
 
 /** Empty, or what people and formulas put in a cell that has nothing to say. */
-export const isBlank = (text) => /^(?:[-–—_.\s]*|x|n\/?a|null|nan|#n\/a)$/i.test(text);
+export const isBlank = (text) => /^(?:[-–—_.\s]*|[xX]|#?N\/?A|n\/a|null|NULL|NaN|nan)$/.test(text);
 
 export const quoted = (text) => `“${text.length > 40 ? `${text.slice(0, 40)}…` : text}”`;
 

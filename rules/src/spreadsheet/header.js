@@ -67,7 +67,8 @@ function guessColumns(described, body) {
   if (!teams) return null;
   const without = (...taken) => described.filter(({ index }) => !taken.flat().includes(index));
   const { teamA, teamB } = teams;
-  const score = guessScoreColumns(without(teamA, teamB), described[teamA[0]], sample);
+  const firstOfA = { ...described[teamA[0]], isOnRight: teamA[0] > teamB[0] };
+  const score = guessScoreColumns(without(teamA, teamB), firstOfA, sample);
   if (!score) return null;
   const date = guessDateColumn(without(teamA, teamB, score));
   return { date: date ? [date.index] : [], teamA, teamB, score };

@@ -5,6 +5,7 @@ import { IN_TIEBREAK_COLUMN, readScore } from './scoreCells.js';
 
 const isTiebreak = (column) => says(column, 'tiebreak', 'decider');
 const numberOf = (column) => column.setNumber ?? column.marks.find((mark) => /\d/.test(mark));
+const bySetNumber = (a, b) => numberOf(a) - numberOf(b) || 0;
 
 /** What a column's heading says about its cells, as `readScore` takes it. */
 export function markOf(column) {
@@ -32,6 +33,7 @@ function decidersAfter(sets, columns) {
 /** Puts team A's column first. Winners' and losers' games beside plain teams stay winners first. */
 function inTeamOrder(pair, teamA) {
   const side = sideNamedBy(pair[0]);
+  if (!side) return teamA.isOnRight ? [pair[1], pair[0]] : pair;
   const sideOfA = teamA.side ?? 'first';
   const isResult = (each) => each === 'winner' || each === 'loser';
   const leading = isResult(side) && !isResult(sideOfA) ? 'winner' : sideOfA;
@@ -50,7 +52,7 @@ function paired(columns, teamA) {
     const set = isOnePair ? 0 : (numberOf(column) ?? `turn ${turn}`);
     bySet.set(set, [...(bySet.get(set) ?? []), column]);
   }
-  const pairs = [...bySet.values()];
+  const pairs = [...bySet.values()].sort(([a], [b]) => bySetNumber(a, b));
   return pairs.every((pair) => pair.length === 2)
     ? pairs.flatMap((pair) => inTeamOrder(pair, teamA))
     : null;
@@ -93,7 +95,9 @@ function textGuesses(columns) {
   const plain = text.filter((column) => !isTiebreak(column));
   const named = plain.filter((column) => says(column, 'set', 'sets', 'games', 'score', 'result'));
   const numbered = (word) =>
-    named.filter((column) => says(column, word) && numberOf(column) && column.kind !== 'names');
+    named
+      .filter((column) => says(column, word) && numberOf(column) && column.kind !== 'names')
+      .sort(bySetNumber);
   const alone = named.filter((column) => !column.isMerged && !numberOf(column));
   // "Score" merged across a cell for each set.
   const spread = (first) =>
@@ -107,7 +111,10 @@ function textGuesses(columns) {
   ].map(withDeciders);
 }
 
-/** The numbers of the columns that hold the score, or null. `teamA` is that team's first column. */
+/**
+ * The numbers of the columns that hold the score, or null. `teamA` is that team's first
+ * column, with whether it `isOnRight` of the other team.
+ */
 export function guessScoreColumns(described, teamA, sample) {
   const known = described.filter(({ isKnown }) => isKnown);
   const guesses = [...textGuesses(known), ...pairedGuesses(known, teamA)].filter(Boolean);

@@ -30,27 +30,33 @@ function bySide(people, side, otherSide) {
   return NARROWINGS.map((keep) => [own.filter(keep), on(otherSide).filter(keep)]);
 }
 
-/** Whether four columns run team by team, unlike "A1, B1, A2, B2", which could be either way. */
-function runTeamByTeam(four) {
-  const partners = four.map((column) => Number(says(column, 'partner'))).join('');
-  if (partners !== '0000') return partners === '0101';
-  const marks = four.map((column) => column.marks.join(''));
-  const repeats = marks[0] === marks[2] && marks[1] === marks[3];
-  return repeats || marks.join() === [...marks].sort().join();
+const markOf = (column) => column.marks.join('');
+const halves = (columns) => [
+  columns.slice(0, columns.length / 2),
+  columns.slice(columns.length / 2),
+];
+
+/** Two or four columns as two teams, or null for an order such as "A1, B1, A2, B2", which could be either. */
+function asTeams(columns) {
+  if (columns.length !== 2 && columns.length !== 4) return null;
+  const partners = columns.map((column) => Number(says(column, 'partner'))).join('');
+  if (partners.includes('1')) return partners === '0101' ? halves(columns) : null;
+  const [left, right] = halves(columns);
+  if (String(left.map(markOf)) === String(right.map(markOf))) return [left, right];
+  const sorted = halves([...columns].sort((a, b) => markOf(a).localeCompare(markOf(b))));
+  return sorted.some((team) => team.every((column) => left.includes(column))) ? sorted : null;
 }
 
 function byPosition(people) {
   const unsided = people.filter((column) => !column.side);
-  return NARROWINGS.map((keep) => unsided.filter(keep))
-    .filter((columns) => columns.length === 2 || (columns.length === 4 && runTeamByTeam(columns)))
-    .map((columns) => [columns.slice(0, columns.length / 2), columns.slice(columns.length / 2)]);
+  return NARROWINGS.map((keep) => asTeams(unsided.filter(keep))).filter(Boolean);
 }
 
 const isLineUp = ([first, second]) =>
   first.length === second.length &&
   (first.length === 1 || (first.length === 2 && arePartners(...first) && arePartners(...second)));
 
-/** `{ teamA, teamB }`, each a list of column numbers, or null. Team A is the one on the left. */
+/** `{ teamA, teamB }`, each a list of column numbers, or null. */
 export function guessTeamColumns(described, sample) {
   const people = described
     .filter(holdsPeople)
@@ -67,7 +73,9 @@ export function guessTeamColumns(described, sample) {
   ]
     .filter(isLineUp)
     .map((sides) => {
-      const teams = sides.map((side) => side.map(({ index }) => index)).sort((a, b) => a[0] - b[0]);
+      const teams = sides.map((side) => side.map(({ index }) => index));
+      // Letters and numbers say which team is first. Otherwise it is the one on the left.
+      if (says(sides[1][0], 'second', 'loser')) teams.sort((a, b) => a[0] - b[0]);
       const isDoubles = (row) => teams.every((team) => readTeam(cellsAt(row, team)).names);
       return { teamA: teams[0], teamB: teams[1], fits: countOf(sample, isDoubles) };
     });

@@ -66,7 +66,7 @@ function isFromWinnersSide({ described, columns }, entries, winnerOf) {
   const [first, second] = columns.score.map((index) => described[index]);
   const side = first && sideNamedBy(first);
   if (FIXED_WINNER[described[columns.teamA[0]]?.side]) return !second || first?.kind !== 'games';
-  if (side) return side === 'winner';
+  if (side === 'first' || side === 'second') return false;
   const wonByB = entries.filter((entry) => winnerOf(entry).winner === 'B');
   const led = (team) => countOf(wonByB, ({ sets }) => matchWinner(sets) === team);
   return led('A') > 0 && led('A') >= led('B');
@@ -78,6 +78,8 @@ export function settleWinners(table, entries) {
   if (!winnerOf) {
     const [first, second] = table.columns.score.map((index) => table.described[index]);
     if (first?.side !== 'winner' || second?.side !== 'loser') return;
+    // "Games won" and "Games lost" are the first team's own, if it ever loses.
+    if (entries.some(({ sets }) => matchWinner(sets) === 'B')) return;
     for (const entry of entries) entry.problem = 'This row doesn’t say which team won.';
     return;
   }

@@ -3,7 +3,7 @@ import { newId } from '../../models/define.js';
 import { Group } from '../../models/group.model.js';
 import { Import } from '../../models/import.model.js';
 import { Match } from '../../models/match.model.js';
-import { conflict } from '../../utils/HttpError.js';
+import { conflict, tooLarge } from '../../utils/HttpError.js';
 import { checkRoomForNewPlayers, insertGuests } from '../group/memberships.js';
 import { newMatch } from '../match/content.js';
 import { createInGroup } from '../scorebook/writes.js';
@@ -13,6 +13,8 @@ import { importView, previewView, summaryView } from './views.js';
 // Small enough that other groups' saves get a turn between batches.
 const BATCH = 250;
 const IMPORTS_LISTED = 200;
+// MongoDB must hold a whole transaction in a tenth of its cache.
+const TOO_LARGE_FOR_CACHE = 388;
 
 export async function listImports({ groupId }) {
   const records = await Import.find({ groupId, undoneAt: null, added: { $gt: 0 } })
@@ -64,13 +66,18 @@ async function addMatches(write, added, playerIds, importId) {
     const input = { playedOn, teamA: [a1, a2], teamB: [b1, b2], sets, seasonId, importId };
     return newMatch(
       { ...write, revision: revision + place },
-      { ...input, clientId: `import-${importId}-${place}` },
+      { ...input, clientId: `${importId}-${place}` },
     );
   };
   for (let start = 0; start < added.length; start += BATCH) {
     const batch = added.slice(start, start + BATCH);
     const documents = batch.map((match, index) => documentOf(match, start + index));
     await Match.collection.insertMany(documents, { session }).catch((error) => {
+      if (error.code === TOO_LARGE_FOR_CACHE) {
+        throw tooLarge(
+          'This server’s database can’t take so many matches at once. Split the file.',
+        );
+      }
       // The driver's bulk error would hide a lost connection behind a 500.
       throw error.errorResponse instanceof Error ? error.errorResponse : error;
     });

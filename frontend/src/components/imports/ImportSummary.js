@@ -13,7 +13,6 @@ export function ImportSummary({ fileName, preview }) {
         stats={[
           { label: 'Already here', value: alreadyThere },
           { label: 'No winner', value: withoutWinner },
-          { label: 'Problems', value: problems.length },
         ]}
       >
         {added > 0 && (
@@ -23,6 +22,11 @@ export function ImportSummary({ fileName, preview }) {
           </Text>
         )}
       </Hero>
+      {problems.length > 0 && (
+        <Notice
+          text={`${countText(problems.length, 'row')} can’t be imported. The causes are below.`}
+        />
+      )}
       {withoutWinner * 2 > added && (
         <Notice text="Most of these matches would have no winner, so they would move no rating. Only a set that ends 6–0 to 6–4, 7–5 or 7–6 counts. Check that the score’s columns hold games." />
       )}

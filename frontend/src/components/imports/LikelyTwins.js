@@ -39,6 +39,15 @@ function Twin({ person: { name, matchCount, offers }, onChoose }) {
           <Text kind="small" tone="muted">
             {matchesText(matchCount)} in the file
           </Text>
+          <Row>
+            {' '}
+            <Button
+              kind="link"
+              label="Someone else"
+              accessibilityLabel={`${name} is someone else`}
+              onPress={() => onChoose(name, null)}
+            />
+          </Row>
         </Stack>
         <Stack gap="sm" grow>
           {offers.map(({ choice, label, where }) => (
@@ -56,12 +65,6 @@ function Twin({ person: { name, matchCount, offers }, onChoose }) {
           ))}
         </Stack>
       </Row>
-      <Button
-        kind="link"
-        label="Someone else"
-        accessibilityLabel={`${name} is someone else`}
-        onPress={() => onChoose(name, null)}
-      />
     </Card>
   );
 }

@@ -9,20 +9,20 @@ import { countText } from '../../utils/numberText';
 import { Button, Card, DateField, FieldFrame, Icon, ListItem, Section, Segmented } from '../ui';
 import { ColumnPicker } from './ColumnPicker';
 
-function DateOrder({ value, example, onChange }) {
-  const label = example ? `${example.text} is` : 'Dates are written';
-  const options = [
-    ['dmy', 'Day first'],
-    ['mdy', 'Month first'],
-  ].map(([order, words]) => ({
-    value: order,
-    label: example?.dmy && example.mdy ? fullDayText(example[order]) : words,
-  }));
-  return (
-    <FieldFrame label={label}>
-      <Segmented label={label} options={options} value={value} onChange={onChange} />
-    </FieldFrame>
-  );
+const DATE_ORDERS = [
+  { value: 'dmy', label: 'Day first' },
+  { value: 'mdy', label: 'Month first' },
+];
+
+function DateOrderQuestion({ example, onChange }) {
+  return DATE_ORDERS.map(({ value, label }) => (
+    <Button
+      key={value}
+      kind="secondary"
+      label={example[value] ? `${label}: ${fullDayText(example[value])}` : label}
+      onPress={() => onChange(value)}
+    />
+  ));
 }
 
 function PlayedOn({ value, onChange }) {
@@ -72,6 +72,8 @@ export function ReadingChoices({ review }) {
   const chosen = options.sheets ?? sheets.filter(({ isRead }) => isRead).map(({ name }) => name);
   const shown = sheets.length === 1 ? sheets : sheets.filter(({ name }) => chosen.includes(name));
 
+  const setDateOrder = (dateOrder) => review.setDates({ dateOrder });
+
   function pickColumns(sheet) {
     const onDone = (columns) => {
       closeSheet();
@@ -86,12 +88,16 @@ export function ReadingChoices({ review }) {
 
   return (
     <Section title="How it is read">
-      {(needs === 'dateOrder' || preview?.dateOrder) && (
-        <DateOrder
-          value={options.dateOrder ?? preview?.dateOrder}
-          example={example}
-          onChange={(dateOrder) => review.setDates({ dateOrder })}
-        />
+      {needs === 'dateOrder' && <DateOrderQuestion example={example} onChange={setDateOrder} />}
+      {preview?.dateOrder && (
+        <FieldFrame label="Dates are written">
+          <Segmented
+            label="Dates are written"
+            options={DATE_ORDERS}
+            value={options.dateOrder ?? preview.dateOrder}
+            onChange={setDateOrder}
+          />
+        </FieldFrame>
       )}
       {(needs === 'playedOn' || preview?.playedOn) && (
         <PlayedOn value={options.playedOn} onChange={(playedOn) => review.setDates({ playedOn })} />
