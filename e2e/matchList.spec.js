@@ -1,4 +1,5 @@
 import { groupOfFour } from '../backend/tests/support/groups.js';
+import { importForm, ONE_MATCH } from '../backend/tests/support/imports.js';
 import { control, see, tap } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
 
@@ -44,4 +45,12 @@ test('a score never wraps after its dash, at any width', async ({ server, openPh
     });
   });
   expect(broken).toEqual([]);
+});
+
+test('an imported match says so', async ({ server, openPhone }) => {
+  const { ann, bo, path } = await groupOfFour(server);
+  await ann.post(`${path}/imports`, importForm(ONE_MATCH));
+  const page = await openPhone({ as: bo, path: '/matches' });
+  await tap(page, / beat /);
+  await see(page, 'Imported by Ann');
 });

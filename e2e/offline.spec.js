@@ -1,4 +1,4 @@
-import { groupOfFour } from '../backend/tests/support/groups.js';
+import { groupOfFour, newGroup } from '../backend/tests/support/groups.js';
 import {
   control,
   enterWin,
@@ -284,4 +284,21 @@ test('a match held by a closed season is offered the open one that covers its da
   await tap(page, 'Save in Winter');
   await see(page, 'Rating changes');
   expect((await ann.get(`${path}/matches`)).items).toMatchObject([{ seasonId: winter.id }]);
+});
+
+test('Settings lists what is pending, and opens a match in its own group', async ({
+  server,
+  openPhone,
+}) => {
+  const { page } = await offlineAnn({ server, openPhone }, ({ ann }) => newGroup(ann, 'Sundays'));
+  await saveWinWithGus(page);
+  await tap(page, 'Back');
+  await tap(page, /Switch group$/);
+  await tapInSheet(page, /^Sundays/);
+  await openTab(page, 'Settings');
+  await tap(page, /^Pending 2 on this device/);
+  await see(page, 'New guest: Gus');
+
+  await tap(page, /6–3 Monday Group/);
+  await see(page, 'Ann & Bo won');
 });
