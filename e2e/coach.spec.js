@@ -1,6 +1,6 @@
 import { PRACTICE_NOTE } from '@doubles/rules';
 import { groupOfFour } from '../backend/tests/support/groups.js';
-import { field, openTab, see, tap, tapInSheet, text } from './support/actions.js';
+import { field, loseNextReply, openTab, see, tap, tapInSheet, text } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
 
 const question = (page) => field(page, 'Your question');
@@ -43,9 +43,10 @@ test('a conversation with the coach', async ({ server, openPhone }) => {
   await see(page, /^Try “Split step and go”/);
 
   await page.reload();
-  await expect(text(page, PRACTICE_NOTE)).toHaveCount(6);
+  // The banner, and each of the six answers.
+  await expect(text(page, PRACTICE_NOTE)).toHaveCount(7);
   await expect(text(page, PRACTICE_NOTE).last()).toBeInViewport();
-  await expect(text(page, /^For practice only/)).toBeInViewport();
+  await expect(text(page, PRACTICE_NOTE).first()).toBeInViewport();
   await tap(page, 'Open “Split step and go”');
   await expect(page).toHaveURL(/exercises\/split-step-and-go$/);
 
@@ -74,4 +75,25 @@ test('a question that cannot be sent is explained and kept', async ({ server, op
   await tap(page, 'Send');
   await see(page, /today’s 50 messages to the coach. Try again in/);
   await expect(question(page)).toHaveValue('How is my form?');
+});
+
+test('an unclear question gets others to tap, and a lost reply makes no second question', async ({
+  server,
+  openPhone,
+}) => {
+  const { ann, path, record } = await groupOfFour(server);
+  await record();
+  const page = await openPhone({ as: ann, path: '/coach/chat' });
+  await ask(page, 'What racket does Bo use?');
+  await tap(page, 'What is my record with Bo?');
+  await see(page, /^You and Bo have played 1 match as partners/);
+
+  await loseNextReply(page, 'POST', '**/coach/messages');
+  await ask(page, 'Who should play with whom tonight?');
+  await see(page, /^This needs a connection/);
+  await tap(page, 'Send');
+  await expect(question(page)).toHaveValue('');
+  expect(await ann.get(`${path}/coach-messages`)).toHaveLength(6);
+  await tap(page, 'See today’s courts');
+  await expect(page).toHaveURL(/matchups$/);
 });

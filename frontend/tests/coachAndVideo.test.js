@@ -1,14 +1,13 @@
 import { groupOfFour } from './support/api';
 import { launchApp, signInOnPhone } from './support/app';
-import { phone, setConnected } from './support/phone';
+import { phone, setAppState, setConnected } from './support/phone';
 
-let mockPicked;
-jest.mock('expo-image-picker', () => ({
-  launchImageLibraryAsync: async () => ({
-    canceled: !mockPicked,
-    assets: mockPicked && [mockPicked],
-  }),
-}));
+// The native half of expo-keep-awake: the screen stays on while any tag is active.
+const awakeTags = new Set();
+globalThis.expo.modules.ExpoKeepAwake = {
+  activate: async (tag) => Boolean(awakeTags.add(tag)),
+  deactivate: async (tag) => awakeTags.delete(tag) || true,
+};
 
 // As a phone's picker gives it: the duration is in milliseconds.
 const CLIP = {
@@ -36,22 +35,55 @@ test('a clip’s length and size are checked on the phone', async () => {
     [{ duration: 2500 }, /lasts 2.5 seconds/],
     [{ fileSize: 100 * 1024 * 1024 + 1 }, /limit of 100 MB/],
   ]) {
-    mockPicked = { ...CLIP, ...asset };
+    phone.picked = { ...CLIP, ...asset };
     await tap('Choose a clip');
     await see(expected);
     expect(screen.queryByLabelText('Upload for review')).toBeNull();
   }
 
-  mockPicked = { ...CLIP, duration: 20_020 };
+  phone.picked = { ...CLIP, duration: 20_020 };
   await tap('Choose a clip');
   await see('20 seconds');
-  mockPicked = { ...CLIP, duration: null, fileSize: null, fileName: null };
+  phone.picked = { ...CLIP, duration: null, fileSize: null, fileName: null };
   await tap('Change clip');
   await see('Your clip');
   expect(phone.requests).not.toContain('post /videos');
 
   setConnected(false);
   await see('Video review needs a connection.');
+});
+
+test('the screen stays awake during an upload, on any screen, until it is cancelled or fails', async () => {
+  const { see, tap, waitFor } = await openFromCoachTab(/^Video review/);
+  let failUpload;
+  phone.intercept = (config, send) =>
+    config.method === 'post' && config.url === '/videos'
+      ? new Promise((_resolve, reject) => {
+          failUpload = () => reject(new Error('Network Error'));
+          config.signal.addEventListener('abort', failUpload);
+        })
+      : send();
+  const expectAwake = (isAwake) => waitFor(() => expect(awakeTags.size).toBe(isAwake ? 1 : 0));
+
+  phone.picked = CLIP;
+  await tap('Choose a clip');
+  await tap('Upload for review');
+  await expectAwake(true);
+  await tap('Back');
+  await see('Uploading your clip: 0%');
+  setAppState('background');
+  setAppState('active');
+  await expectAwake(true);
+  await tap(/^Video review/);
+  await tap('Cancel upload');
+  await expectAwake(false);
+
+  failUpload = null;
+  await tap('Upload for review');
+  await expectAwake(true);
+  await waitFor(() => failUpload());
+  await see('The clip wasn’t uploaded');
+  await expectAwake(false);
 });
 
 test('the coach answers, and says when it needs a connection', async () => {

@@ -24,3 +24,12 @@ export function clipLengthProblem(seconds) {
   const remedy = length > max ? 'trim it to one stroke' : 'film a little more around the stroke';
   return `${lasts} It must be ${min} to ${max} seconds long, so ${remedy}.`;
 }
+
+/** The length of a picture track as Mediabunny reads it, or null where there is no picture. */
+export async function secondsOfTrack(track) {
+  if (!track) return null;
+  // A clip trimmed on a phone keeps its cut frames at negative times, and they never play.
+  const start = Math.max(0, await track.getFirstTimestamp());
+  const seconds = (await track.computeDuration()) - start;
+  return seconds > 0 ? seconds : null;
+}

@@ -3,6 +3,7 @@ import { FAILURES } from '../../src/services/video/analysis/failures.js';
 import { until } from '../operations/processes.js';
 import { serverForTests } from '../setup/harness.js';
 import { signIn, via } from '../support/people.js';
+import { serveClip } from '../support/videoFigure.js';
 import {
   clipBytes,
   clipForm,
@@ -55,6 +56,21 @@ test('clips are analysed one at a time, and one with nobody in it fails and can 
   expect(await retry()).toMatchObject({ status: 'analysing', failureReason: null });
   expect(await retry()).toMatchObject({ status: 'analysing' });
   expect(await reviewWhen(ann, first, isOver)).toMatchObject(FAILURES.noPlayer);
+});
+
+test.each([
+  [95, /^You bent your knees deeply/],
+  [172, /legs looked fairly straight/],
+])('a drawn serve with the knees at %i° is told so', async (kneeAngle, remark) => {
+  const form = clipForm(await serveClip(kneeAngle), { stroke: 'serve' });
+  const review = await reviewWhen(ann, await ann.post('/videos', form), isOver);
+  expect(review).toMatchObject({
+    status: 'done',
+    failureReason: null,
+    feedback: [expect.stringMatching(remark), expect.stringContaining('arm was stretched out')],
+  });
+  const [, measured] = /about (\d+)°/.exec(review.feedback[0]);
+  expect(Math.abs(measured - kneeAngle)).toBeLessThanOrEqual(10);
 });
 
 test.each([

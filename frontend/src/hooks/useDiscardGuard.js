@@ -10,9 +10,9 @@ const QUESTION = {
 };
 
 /** Asks before the screen is left with unsaved work. A save under way may leave it freely. */
-export function useDiscardGuard({ isDirty, isBusy }) {
+export function useDiscardGuard({ isDirty, isBusy }, wording) {
   const navigation = useNavigation();
   usePreventRemove(isDirty && !isBusy, async ({ data }) => {
-    if (await confirm(QUESTION)) navigation.dispatch(data.action);
+    if (await confirm({ ...QUESTION, ...wording })) navigation.dispatch(data.action);
   });
 }

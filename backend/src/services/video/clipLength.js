@@ -1,3 +1,4 @@
+import { secondsOfTrack } from '@doubles/rules';
 import { FilePathSource, Input, Logging, LogLevel, MATROSKA, MP4, QTFF, WEBM } from 'mediabunny';
 
 // Its remarks on odd uploads would land in the server's log as plain text.
@@ -10,12 +11,8 @@ const CAMERA_FORMATS = [MP4, QTFF, WEBM, MATROSKA];
 export async function inspectClip(path) {
   const input = new Input({ source: new FilePathSource(path), formats: CAMERA_FORMATS });
   try {
-    const track = await input.getPrimaryVideoTrack();
-    if (!track) return null;
-    // A clip trimmed on a phone keeps its cut frames at negative times, and they never play.
-    const start = Math.max(0, await track.getFirstTimestamp());
-    const seconds = (await track.computeDuration()) - start;
-    return seconds > 0 ? { seconds, mediaType: (await input.getFormat()).mimeType } : null;
+    const seconds = await secondsOfTrack(await input.getPrimaryVideoTrack());
+    return seconds && { seconds, mediaType: (await input.getFormat()).mimeType };
   } catch (error) {
     // A fault of the disk is ours, and says nothing about the file.
     if (error.syscall) throw error;

@@ -1,21 +1,45 @@
 import { EXERCISES } from '@doubles/rules';
-import { useExerciseLogs } from '../../hooks/exercises/queries';
+import { useExerciseLogs, useRemoveExerciseLog } from '../../hooks/exercises/queries';
+import { confirm } from '../../store/overlay';
 import { momentText } from '../../utils/dayText';
-import { Card, ListItem, QueryView, Section, useFirstRows } from '../ui';
+import { Card, IconButton, ListItem, QueryView, Section, useFirstRows } from '../ui';
 
 const TITLES = new Map(EXERCISES.map(({ id, title }) => [id, title]));
+const STATES = { pending: 'Pending', held: 'Not accepted' };
+
+function Entry({ log }) {
+  const removal = useRemoveExerciseLog();
+  const title = TITLES.get(log.sessionId) ?? 'Exercise';
+  const when = momentText(log.completedAt);
+  const question = {
+    title: 'Remove from your log?',
+    message: `${title}, ${when}`,
+    confirmLabel: 'Remove',
+    destructive: true,
+  };
+  return (
+    <ListItem
+      icon={log.waiting ? 'pending' : 'tick'}
+      title={title}
+      detail={log.waiting ? `${STATES[log.waiting]} · ${when}` : when}
+    >
+      <IconButton
+        label={`Remove ${title}, ${when}`}
+        icon="delete"
+        tone="muted"
+        size={18}
+        onPress={async () => (await confirm(question)) && removal.run(log)}
+      />
+    </ListItem>
+  );
+}
 
 function Entries({ logs }) {
   const [shown, showAll] = useFirstRows(logs);
   return (
     <Card list>
-      {shown.map(({ id, sessionId, completedAt }) => (
-        <ListItem
-          key={id}
-          icon="tick"
-          title={TITLES.get(sessionId) ?? 'Exercise'}
-          detail={momentText(completedAt)}
-        />
+      {shown.map((log) => (
+        <Entry key={log.clientId ?? log.id} log={log} />
       ))}
       {logs.length === 0 && (
         <ListItem tone="muted" title="Exercises that you mark done appear here." />
@@ -25,10 +49,14 @@ function Entries({ logs }) {
   );
 }
 
-export const ExerciseLog = () => (
-  <Section title="Your log">
-    <QueryView query={useExerciseLogs()} blocks={1}>
-      {(logs) => <Entries logs={logs} />}
-    </QueryView>
-  </Section>
-);
+export function ExerciseLog() {
+  const { query, pending } = useExerciseLogs();
+  return (
+    <Section title="Your log">
+      {!query.data && pending.length > 0 && <Entries logs={pending} />}
+      <QueryView query={query} blocks={1}>
+        {(logs) => <Entries logs={[...pending, ...logs]} />}
+      </QueryView>
+    </Section>
+  );
+}

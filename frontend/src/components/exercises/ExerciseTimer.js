@@ -1,38 +1,25 @@
-import { useScreenAwake } from '../../services/device/screenAwake';
 import { countdownText } from '../../utils/exerciseClock';
-import { exerciseOutline } from '../../utils/exerciseText';
-import { Button, Hero, Row, Text } from '../ui';
+import { Button, Row, Stack, Text } from '../ui';
 
-function KeepAwake() {
-  useScreenAwake();
-  return null;
-}
-
-/** The step under way and its countdown. Before the start, it introduces the exercise. */
-export function TimerFace({ exercise, timer: { step, hasBegun, isRunning } }) {
-  const { title, summary, steps } = exercise;
-  if (!hasBegun || !step) {
+/** The step under way and its countdown. */
+export function TimerFace({ steps, timer: { step, isRunning } }) {
+  if (!step) {
     return (
-      <Hero eyebrow={exerciseOutline(exercise)} title={title}>
-        <Text tone="heroText" aria-live="polite">
-          {step ? summary : 'That’s the last step. Mark it done to add it to your log.'}
-        </Text>
-      </Hero>
+      <Text aria-live="polite">That’s the last step. Mark it done to add it to your log.</Text>
     );
   }
   return (
-    <Hero
-      eyebrow={`Step ${step.index + 1} of ${steps.length}${isRunning ? '' : ' · Paused'}`}
-      title={title}
-    >
-      <Text kind="code" tone="ball" role="timer">
-        {countdownText(step.secondsLeft)}
-      </Text>
-      <Text tone="heroText" aria-live="polite">
-        {steps[step.index].text}
-      </Text>
-      {isRunning && <KeepAwake />}
-    </Hero>
+    <Stack gap="none">
+      <Row spread>
+        <Text kind="code" tone="action" role="timer">
+          {countdownText(step.secondsLeft)}
+        </Text>
+        <Text kind="small" tone="muted">
+          {`Step ${step.index + 1} of ${steps.length}${isRunning ? '' : ' · Paused'}`}
+        </Text>
+      </Row>
+      <Text aria-live="polite">{steps[step.index].text}</Text>
+    </Stack>
   );
 }
 

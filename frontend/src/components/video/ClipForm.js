@@ -1,5 +1,4 @@
 import { CLIP_LIMITS_TEXT, STROKES } from '@doubles/rules';
-import { useState } from 'react';
 import { useClipUpload } from '../../hooks/videos/useClipUpload';
 import { secondsText, strokeText } from '../../utils/clipText';
 import { Button, Card, ListItem, Notice, Segmented, Stack, Text } from '../ui';
@@ -8,8 +7,7 @@ import { ProgressLine } from './ProgressLine';
 const optionFor = (stroke) => ({ value: stroke, label: strokeText(stroke) });
 
 export function ClipForm({ onUploaded }) {
-  const [stroke, setStroke] = useState(STROKES[0]);
-  const { clip, problem, progress, isUploading, choose, upload, cancel } =
+  const { stroke, setStroke, clip, problem, progress, isUploading, choose, upload, cancel } =
     useClipUpload(onUploaded);
 
   if (isUploading) {
@@ -49,7 +47,7 @@ export function ClipForm({ onUploaded }) {
               />
             </ListItem>
           </Card>
-          <Button label="Upload for review" onPress={() => upload(stroke)} />
+          <Button label="Upload for review" onPress={upload} />
         </>
       ) : (
         <Button icon="video" label="Choose a clip" onPress={choose} />

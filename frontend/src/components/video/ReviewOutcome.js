@@ -1,7 +1,5 @@
 import { PRACTICE_NOTE } from '@doubles/rules';
-import { isAnalysing, cacheVideo } from '../../hooks/videos/queries';
-import { useAction } from '../../hooks/useAction';
-import { retryVideo } from '../../services/api/videos';
+import { isAnalysing, useRetryVideo } from '../../hooks/videos/queries';
 import { Card, Notice, Section, Text } from '../ui';
 import { ProgressLine } from './ProgressLine';
 
@@ -20,7 +18,7 @@ function Analysing({ progress }) {
 }
 
 function Failed({ review }) {
-  const retry = useAction('Couldn’t try again', () => retryVideo(review.id).then(cacheVideo));
+  const retry = useRetryVideo(review.id);
   return (
     <Notice
       isProblem

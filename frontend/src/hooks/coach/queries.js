@@ -1,9 +1,9 @@
 import { checkInput, coachMessageInput } from '@doubles/rules';
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { userError, errorMessageOf } from '../../services/api/client';
 import { listCoachMessages, sendCoachMessage } from '../../services/api/coach';
 import { useMe } from '../../store/account';
 import { queryClient } from '../../cache/queryClient';
+import { errorMessageOf, userError } from '../../utils/errors';
 import { groupQuery } from '../groupHooks';
 import { useStandings } from '../stats/queries';
 import { useGroup } from '../useGroup';

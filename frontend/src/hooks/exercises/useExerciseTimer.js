@@ -1,4 +1,6 @@
 import { useEffect, useState } from 'react';
+import { warnBeforeReload } from '../../services/device/reloadWarning';
+import { keepScreenAwake } from '../../services/device/screenAwake';
 import { stepAt } from '../../utils/exerciseClock';
 
 const TICK_MS = 250;
@@ -15,6 +17,7 @@ export function useExerciseTimer(steps) {
   const [clock, setClock] = useState(AT_START);
   const step = stepAt(steps, clock.elapsedMs);
   const isRunning = clock.readAt !== null && step !== null;
+  const hasBegun = isRunning || clock.elapsedMs > 0;
 
   function change(edit) {
     const now = Date.now();
@@ -29,11 +32,13 @@ export function useExerciseTimer(steps) {
     const timer = setInterval(() => change(() => ({})), TICK_MS);
     return () => clearInterval(timer);
   }, [isRunning]);
+  useEffect(() => (isRunning ? keepScreenAwake() : undefined), [isRunning]);
+  useEffect(() => (hasBegun ? warnBeforeReload() : undefined), [hasBegun]);
 
   return {
     step,
     isRunning,
-    hasBegun: isRunning || clock.elapsedMs > 0,
+    hasBegun,
     start: () => change((_current, now) => ({ readAt: now })),
     pause: () => change(() => ({ readAt: null })),
     skip: () => change(({ elapsedMs }) => ({ elapsedMs: Math.max(elapsedMs, step.endMs) })),

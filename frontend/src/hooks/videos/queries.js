@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
-import { getVideo, listVideos } from '../../services/api/videos';
+import { deleteVideo, getVideo, listVideos, retryVideo } from '../../services/api/videos';
 import { cacheKeys, queryClient } from '../../cache/queryClient';
+import { useAction } from '../useAction';
 
 const POLL_MS = 3000;
 const LIST_KEY = cacheKeys.mine('videos');
@@ -34,7 +35,12 @@ export function cacheVideo(review) {
   queryClient.invalidateQueries({ queryKey: LIST_KEY });
 }
 
-export function dropVideo(videoId) {
-  queryClient.setQueryData(LIST_KEY, (reviews) => reviews?.filter(({ id }) => id !== videoId));
-  queryClient.invalidateQueries({ queryKey: LIST_KEY });
-}
+export const useRetryVideo = (videoId) =>
+  useAction('Couldn’t try again', () => retryVideo(videoId).then(cacheVideo));
+
+export const useDeleteVideo = (videoId) =>
+  useAction('Couldn’t delete the review', async () => {
+    await deleteVideo(videoId);
+    queryClient.setQueryData(LIST_KEY, (reviews) => reviews?.filter(({ id }) => id !== videoId));
+    queryClient.invalidateQueries({ queryKey: LIST_KEY });
+  });

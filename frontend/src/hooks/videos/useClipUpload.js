@@ -1,45 +1,43 @@
 import { useMutation } from '@tanstack/react-query';
-import { useRef, useState } from 'react';
-import { errorMessageOf } from '../../services/api/client';
-import { uploadVideo } from '../../services/api/videos';
 import { pickClip } from '../../services/device/clipPicker';
-import { cacheVideo } from './queries';
+import { cancelUpload, uploadChosenClip, useClipStore } from '../../store/clipUpload';
+import { showToast } from '../../store/overlay';
+import { errorMessageOf } from '../../utils/errors';
 import { useAction } from '../useAction';
+import { cacheVideo } from './queries';
 
-/** Choosing a clip and sending it. After a failed or cancelled upload, the clip is still chosen. */
+/** Choosing a clip and sending it. `onUploaded` is called only if the caller is still mounted. */
 export function useClipUpload(onUploaded) {
-  const [clip, setClip] = useState(null);
-  const [progress, setProgress] = useState(0);
-  const transfer = useRef(null);
+  const { stroke, clip, transfer, progress } = useClipStore();
 
   const picking = useMutation({
     mutationFn: pickClip,
-    onSuccess: (picked) => picked && setClip(picked),
-    onError: () => setClip(null),
+    onSuccess: (picked) => picked && useClipStore.setState({ clip: picked }),
+    onError: () => useClipStore.setState({ clip: null }),
   });
 
-  const uploading = useAction('The clip wasn’t uploaded', async (stroke) => {
-    const { signal } = (transfer.current = new AbortController());
-    setProgress(0);
-    const review = await uploadVideo({ stroke, clip, signal, onProgress: setProgress }).catch(
-      (error) => (signal.aborted ? null : Promise.reject(error)),
-    );
+  const uploading = useAction('The clip wasn’t uploaded', async () => {
+    const review = await uploadChosenClip();
     if (review) {
       cacheVideo(review);
-      setClip(null);
+      showToast('Your clip is uploaded.');
     }
     return review;
   });
 
   return {
+    stroke,
     clip,
     progress,
     problem: picking.error && errorMessageOf(picking.error),
-    isUploading: uploading.isBusy,
+    isUploading: transfer !== null,
+    setStroke: (chosen) => useClipStore.setState({ stroke: chosen }),
     choose: () => picking.mutate(),
-    // Passed here, because this callback is dropped if the player has left the screen.
-    upload: (stroke) =>
-      uploading.run(stroke, { onSuccess: (review) => review && onUploaded(review) }),
-    cancel: () => transfer.current.abort(),
+    upload: () => uploading.run(undefined, { onSuccess: (review) => review && onUploaded(review) }),
+    cancel: cancelUpload,
   };
 }
+
+/** How much of an upload under way has been sent, as a whole percentage, or null. */
+export const useUploadPercent = () =>
+  useClipStore(({ transfer, progress }) => transfer && Math.round(progress * 100));

@@ -1,3 +1,4 @@
+import { PRACTICE_NOTE } from '@doubles/rules';
 import { useRef } from 'react';
 import { ChatBubble } from '../../components/coach/ChatBubble';
 import { QuestionBox } from '../../components/coach/QuestionBox';
@@ -29,7 +30,9 @@ export function CoachChatScreen() {
 
   const list = {
     data: messages,
-    renderItem: ({ item }) => <ChatBubble message={item} onCompare={compare} />,
+    renderItem: ({ item }) => (
+      <ChatBubble message={item} onAsk={item === messages.at(-1) && chat.ask} />
+    ),
     // The thread opens at its end, which can be found only once all of it is drawn.
     initialNumToRender: Math.max(1, messages.length),
     onContentSizeChange: showLatest,
@@ -55,7 +58,7 @@ export function CoachChatScreen() {
       scrollRef={scroller}
       footer={<QuestionBox chat={chat} />}
     >
-      <Notice text="For practice only, not a professional assessment." />
+      <Notice text={PRACTICE_NOTE} />
     </Page>
   );
 }

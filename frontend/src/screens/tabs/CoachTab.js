@@ -1,13 +1,16 @@
+import { PRACTICE_NOTE } from '@doubles/rules';
 import { Page } from '../../components/layout/Page';
 import { Card, Hero, ListItem, Text } from '../../components/ui';
+import { useUploadPercent } from '../../hooks/videos/useClipUpload';
 
 export function CoachTab({ navigation }) {
   const open = (screen) => () => navigation.navigate(screen);
+  const percent = useUploadPercent();
   return (
     <Page>
-      <Hero eyebrow="Practice court" title="Work on your game">
+      <Hero art="coach" eyebrow="Practice court" title="Work on your game">
         <Text kind="small" tone="heroMuted">
-          Guidance for practice only, not a professional assessment.
+          {PRACTICE_NOTE}
         </Text>
       </Hero>
       <Card list>
@@ -20,7 +23,11 @@ export function CoachTab({ navigation }) {
         <ListItem
           icon="video"
           title="Video review"
-          detail="Feedback on a forehand, backhand or serve"
+          detail={
+            percent === null
+              ? 'Feedback on a forehand, backhand or serve'
+              : `Uploading your clip: ${percent}%`
+          }
           onPress={open('Videos')}
         />
         <ListItem

@@ -3,9 +3,7 @@ import { Button, EmptyState, QueryView, Text } from '../../components/ui';
 import { ClipPlayer } from '../../components/video/ClipPlayer';
 import { NeedsConnection } from '../../components/video/NeedsConnection';
 import { ReviewOutcome } from '../../components/video/ReviewOutcome';
-import { dropVideo, useVideo } from '../../hooks/videos/queries';
-import { useAction } from '../../hooks/useAction';
-import { deleteVideo } from '../../services/api/videos';
+import { useDeleteVideo, useVideo } from '../../hooks/videos/queries';
 import { confirm } from '../../store/overlay';
 import { secondsText, strokeText } from '../../utils/clipText';
 import { momentText } from '../../utils/dayText';
@@ -21,10 +19,7 @@ export function VideoReviewScreen({ navigation, route }) {
   const { videoId } = route.params;
   const query = useVideo(videoId);
   const toList = () => navigation.popTo('Videos');
-  const removal = useAction('Couldn’t delete the review', async () => {
-    await deleteVideo(videoId);
-    dropVideo(videoId);
-  });
+  const removal = useDeleteVideo(videoId);
   const remove = async () =>
     (await confirm(DELETE_QUESTION)) && removal.run(undefined, { onSuccess: toList });
 

@@ -6,6 +6,8 @@ export { errorMessageOf, isRefusal, userError } from '../../utils/errors';
 export { mediaUrlOf } from '../../utils/mediaUrl';
 
 const NO_CONNECTION = 'This needs a connection. Check your signal and try again.';
+const REFUSED_BY_PROXY =
+  'That file is larger than this server accepts. Send a smaller one, or ask whoever runs it to raise the limit.';
 
 const http = create({ baseURL: `${SERVER_ORIGIN}/api`, timeout: 15_000, validateStatus: null });
 
@@ -41,6 +43,9 @@ export async function request(
 
   // A Wi-Fi sign-in page or a proxy may answer in our server's place, with any status.
   const isOurs = typeof reply?.data?.success === 'boolean';
+  if (!isOurs && reply?.status === 413 && options.data instanceof FormData) {
+    throw new RequestError(413, { code: 'TOO_LARGE', message: REFUSED_BY_PROXY });
+  }
   watcher.onReach(isOurs);
   if (!isOurs) throw new RequestError(0, { code: 'NO_CONNECTION', message: NO_CONNECTION });
   const written = reply.headers['group-revision'];

@@ -1,5 +1,5 @@
-import { request } from './client';
 import { groupRequest } from './groups';
+import { postOnce } from './lostReply';
 
 export const listCoachMessages = (groupId) => groupRequest('get', groupId, '/coach-messages');
-export const sendCoachMessage = (data) => request('post', '/coach/messages', { data });
+export const sendCoachMessage = (data) => postOnce('/coach/messages', data);

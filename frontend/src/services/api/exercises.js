@@ -2,5 +2,8 @@ import { request } from './client';
 
 export const listExerciseLogs = () => request('get', '/me/session-logs');
 
-export const logExercise = (sessionId) =>
-  request('post', '/me/session-logs', { data: { sessionId } });
+/** One that has gone already, as after a lost reply, counts as deleted. */
+export const deleteExerciseLog = (logId) =>
+  request('delete', `/me/session-logs/${logId}`).catch((error) => {
+    if (error.status !== 404) throw error;
+  });

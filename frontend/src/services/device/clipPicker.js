@@ -1,14 +1,7 @@
 import { CLIP_LIMITS, CLIP_TOO_LARGE, NOT_A_CLIP, clipLengthProblem } from '@doubles/rules';
 import { launchImageLibraryAsync } from 'expo-image-picker';
-import { Platform } from 'react-native';
-import { userError } from '../api/client';
-
-// The picker counts in seconds in a browser, and in milliseconds on a phone.
-const UNITS_PER_SECOND = Platform.OS === 'web' ? 1 : 1000;
-
-// A browser gives 0 for a format that it can't play, and Infinity for some WebM recordings.
-const secondsOf = ({ duration }) =>
-  duration > 0 && Number.isFinite(duration) ? duration / UNITS_PER_SECOND : null;
+import { userError } from '../../utils/errors';
+import { secondsOfClip } from './clipSeconds';
 
 // What the device can't measure is left to the server.
 function problemWith({ type, fileSize }, seconds) {
@@ -28,7 +21,7 @@ export async function pickClip() {
   if (picked.canceled) return null;
 
   const [asset] = picked.assets;
-  const seconds = secondsOf(asset);
+  const seconds = await secondsOfClip(asset);
   const problem = problemWith(asset, seconds);
   if (problem) throw userError(problem);
   const name = asset.fileName ?? 'Your clip';

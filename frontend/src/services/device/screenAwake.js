@@ -1,11 +1,28 @@
-import { useKeepAwake } from 'expo-keep-awake';
-import { useEffect, useState } from 'react';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { onForeground } from './lifecycle';
 
-/** Keeps the screen on while the caller is mounted. */
-export function useScreenAwake() {
+let lastTag = 0;
+
+function takeLock() {
+  const tag = `awake-${++lastTag}`;
+  // A browser refuses on a low battery or over plain HTTP, and the work goes on all the same.
+  const isTaken = activateKeepAwakeAsync(tag).then(
+    () => true,
+    () => false,
+  );
+  return async () => (await isTaken) && deactivateKeepAwake(tag).catch(() => {});
+}
+
+/** Keeps the screen on until the function that it gives is called. */
+export function keepScreenAwake() {
+  let release = takeLock();
   // A browser drops the lock when its tab is hidden, so each return takes a new one.
-  const [returns, setReturns] = useState(0);
-  useEffect(() => onForeground(() => setReturns((count) => count + 1)), []);
-  useKeepAwake(`awake-${returns}`, { suppressDeactivateWarnings: true });
+  const stopWatching = onForeground(() => {
+    release();
+    release = takeLock();
+  });
+  return () => {
+    stopWatching();
+    release();
+  };
 }

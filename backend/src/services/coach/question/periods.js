@@ -1,4 +1,10 @@
-import { addDays, plainWords, seasonCounts, seasonToShow } from '@doubles/rules';
+import {
+  addDays,
+  latestSeasonsFirst,
+  plainWords,
+  seasonCounts,
+  seasonToShow,
+} from '@doubles/rules';
 import { anyOf } from './patterns.js';
 
 // A period is `{ seasonId }`, a year or month as `{ prefix }` of its dates, or `{}` for all time.
@@ -17,7 +23,7 @@ const monthBefore = (day) => addDays(`${day.slice(0, 7)}-01`, -1).slice(0, 7);
 function lastSeason({ seasons, today }) {
   const current = seasonToShow(seasons, today);
   const earlier = seasons.filter(({ startDate }) => startDate < current?.startDate);
-  return inSeason(earlier.toSorted((a, b) => a.startDate.localeCompare(b.startDate)).at(-1));
+  return inSeason(latestSeasonsFirst(earlier)[0]);
 }
 
 function namedMonth({ today }, { month, year }) {

@@ -5,7 +5,6 @@ import {
   LEGS_NOT_SEEN,
   remarkOnElbow,
   remarkOnKnees,
-  remarkOnReach,
   remarkOnStance,
   remarkOnSwingSize,
 } from './remarks.js';
@@ -22,12 +21,10 @@ const groundstrokeRemarks = (measures, stroke) => [
     : [LEGS_NOT_SEEN]),
 ];
 
-// Good servers stand with their feet together or apart, so a serve's stance is not judged.
+// Good servers stand with their feet together or apart, and every serve is a long, high swing.
 const serveRemarks = (measures) => [
-  remarkOnReach(measures),
-  remarkOnElbow(measures),
-  remarkOnSwingSize(measures),
   measures.legs ? remarkOnKnees(measures.legs, 'serve') : LEGS_NOT_SEEN,
+  remarkOnElbow(measures),
 ];
 
 /** `{ feedback }` from a stroke's measures, or `{ failureReason }` when they show no stroke. */

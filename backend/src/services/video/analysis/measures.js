@@ -1,5 +1,5 @@
 import { jointsOf, SIDES, trackBodies } from './bodies.js';
-import { angleAt, distance, quantile } from './geometry.js';
+import { angleAt, distance } from './geometry.js';
 import { FRAMES_PER_SECOND } from './sampling.js';
 import { findSwing } from './swing.js';
 
@@ -40,12 +40,12 @@ function measureArms(bodies) {
   };
 }
 
-/** The angle of the more bent knee that carries weight: a foot kicked up behind is no crouch. */
+/** The mean angle of the knees that carry weight: a foot kicked up behind is no crouch. */
 function loadedKneeAngle(body) {
   const angles = limbsOf(body, ['knee', 'hip', 'ankle'])
     .filter(([, , ankle]) => ankle.y - groundOf(body) <= LIFTED_FOOT)
     .map((leg) => angleAt(...leg));
-  return Math.min(180, ...angles);
+  return angles.length > 0 ? angles.reduce((sum, angle) => sum + angle) / angles.length : 180;
 }
 
 const hasLongGap = (bodies) =>
@@ -57,11 +57,10 @@ function measureLegs(bodies) {
   // When the feet leave the picture, the widest and lowest moments may be the ones missed.
   const needed = Math.max(MIN_READINGS, upright.length * MIN_LEGS_SHARE);
   if (standing.length < needed || hasLongGap(standing)) return null;
-  const hipHeights = standing.map((body) => body.pelvis.y - groundOf(body));
+
   return {
     stance: nearlyMost(standing.map((body) => distance(...jointsOf(body, 'ankle')))),
     kneeAngle: nearlyLeast(standing.map(loadedKneeAngle)),
-    hipDrop: 1 - nearlyLeast(hipHeights) / quantile(hipHeights, 0.8),
   };
 }
 
@@ -71,10 +70,10 @@ function measureLegs(bodies) {
  */
 export function measureStroke(poses, stroke) {
   const tracks = trackBodies(poses);
-  const { travel, bodies } = findSwing(tracks);
-  // On a serve the legs count on the way up, and not on landing.
-  const loading =
-    stroke === 'serve' ? bodies.slice(0, bodies.findLastIndex(isReachingUp) + 1) : bodies;
+  const { travel, bodies, endFrame } = findSwing(tracks);
+  // The legs count on the way into a stroke, and not on landing or turning away from it.
+  const lastFrame = stroke === 'serve' ? bodies.findLast(isReachingUp)?.frame : endFrame;
+  const loading = bodies.filter(({ frame }) => frame <= lastFrame);
   return {
     playerShare: tracks.flat().length / Math.max(1, poses.length),
     wristTravel: travel,

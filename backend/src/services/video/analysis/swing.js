@@ -38,5 +38,5 @@ export function findSwing(tracks) {
   // A slow-motion clip has a slow sweep, and needs a longer margin to hold the whole stroke.
   const margin = Math.max(FRAMES_PER_SECOND, 1.5 * (to - from));
   const bodies = track.filter(({ frame }) => frame >= from - margin && frame <= to + margin);
-  return { travel, bodies };
+  return { travel, bodies, endFrame: to };
 }
