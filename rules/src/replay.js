@@ -35,18 +35,19 @@ const stakesByGap = new Map();
 const stakeAt = (gap) =>
   stakesByGap.get(gap) ?? stakesByGap.set(gap, tenthsAtStake(gap / 2, 0)).get(gap);
 
-// A "replay" holds each player's `tenths`, and for each result its four players' tenths `before` it
-// and the `gains` of team A.
+// A "replay" holds each player's `number` and `tenths`. For each result it holds the numbers in its
+// four `seats`, those players' tenths `before` it, and the `gains` of team A.
 
 const blankReplay = (results) => ({
   results,
   players: new Map(),
+  seats: new Uint16Array(results.length * 4),
   before: new Int32Array(results.length * 4),
   gains: new Int16Array(results.length),
 });
 
 const playerIn = ({ players }, id) =>
-  players.get(id) ?? players.set(id, { tenths: STARTING_TENTHS }).get(id);
+  players.get(id) ?? players.set(id, { number: players.size, tenths: STARTING_TENTHS }).get(id);
 
 function playResult(replay, position) {
   const { a1, a2, b1, b2, tally } = replay.results[position];
@@ -62,6 +63,7 @@ function playResult(replay, position) {
   if (winner !== 'none') gain = winner === 'A' ? stakeAt(leadOfA) : -stakeAt(-leadOfA);
   replay.gains[position] = gain;
   for (let seat = 0; seat < 4; seat += 1) {
+    replay.seats[position * 4 + seat] = four[seat].number;
     replay.before[position * 4 + seat] = four[seat].tenths;
     four[seat].tenths += seat < 2 ? gain : -gain;
   }
@@ -73,9 +75,10 @@ function resume(replay, earlier) {
   const shared = differs === -1 ? earlier.results.length : differs;
   if (shared < earlier.results.length * 0.75) return 0;
 
+  replay.seats.set(earlier.seats.subarray(0, shared * 4));
   replay.before.set(earlier.before.subarray(0, shared * 4));
   replay.gains.set(earlier.gains.subarray(0, shared));
-  for (const [id, { tenths }] of earlier.players) replay.players.set(id, { tenths });
+  for (const [id, player] of earlier.players) replay.players.set(id, { ...player });
   for (let position = earlier.results.length - 1; position >= shared; position -= 1) {
     playersOf(earlier.results[position]).forEach((id, seat) => {
       playerIn(replay, id).tenths = earlier.before[position * 4 + seat];
@@ -98,6 +101,14 @@ function changesAt(replay, position) {
   }));
 }
 
+/** Calls `visit(position, seat)` for each of a player's results. Numbers compare quicker than ids. */
+function eachResultOf({ players, seats }, playerId, visit) {
+  const number = players.get(playerId)?.number ?? -1;
+  for (let at = 0; at < seats.length; at += 1) {
+    if (seats[at] === number) visit(at >> 2, at & 3);
+  }
+}
+
 /**
  * Replays sorted results from 1500. Gives the final ratings and each result's changes. An `earlier`
  * fold only saves time, by sparing the results that both begin with.
@@ -110,6 +121,7 @@ export function foldRatings(results, earlier) {
     replay,
     ratingOf: (playerId) => fromTenths(replay.players.get(playerId)?.tenths ?? STARTING_TENTHS),
     changesAt: (position) => changesAt(replay, position),
+    eachResultOf: (playerId, visit) => eachResultOf(replay, playerId, visit),
     tenthsAfter: (position, seat) => tenthsAfter(replay, position, seat),
   };
 }

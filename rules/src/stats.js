@@ -1,5 +1,5 @@
 import { STARTING_TENTHS, fromTenths } from './elo.js';
-import { playersOf, sideOf } from './replay.js';
+import { foldRatings, playersOf, sideOf } from './replay.js';
 import { addToRecord, emptyRecord, isPlayed, outcomeFor, winPercentOf } from './records.js';
 import { seasonCounts } from './seasons.js';
 import { winnerOfTally } from './sets.js';
@@ -45,21 +45,21 @@ export function profileOf(results, fold, playerId) {
   const outcomes = [];
   const ratedPositions = [];
   let peak = { tenths: STARTING_TENTHS };
-  results.forEach((result, position) => {
-    const side = sideOf(result, playerId);
-    if (!side || !isPlayed(result)) return;
-    const { a1, a2, b1, b2, tally } = result;
-    const onA = side === 'A';
-    const isFirst = playerId === (onA ? a1 : b1);
-    const outcome = outcomeFor(tally, side);
-    addToRecord(record, tally, side);
-    countWith(partners, onA ? (isFirst ? a2 : a1) : isFirst ? b2 : b1, outcome);
-    countWith(opponents, onA ? b1 : a1, outcome);
-    countWith(opponents, onA ? b2 : a2, outcome);
+  fold.eachResultOf(playerId, (position, seat) => {
+    const result = results[position];
+    if (!isPlayed(result)) return;
+    const four = playersOf(result);
+    const side = seat < 2 ? 'A' : 'B';
+    const outcome = outcomeFor(result.tally, side);
+    addToRecord(record, result.tally, side);
+    // Seats 0 and 1 are a team, and so are 2 and 3.
+    countWith(partners, four[seat ^ 1], outcome);
+    countWith(opponents, four[seat < 2 ? 2 : 0], outcome);
+    countWith(opponents, four[seat < 2 ? 3 : 1], outcome);
     outcomes.push(outcome);
     if (outcome === 'split') return;
     ratedPositions.push(position);
-    const tenths = fold.tenthsAfter(position, (onA ? 0 : 2) + (isFirst ? 0 : 1));
+    const tenths = fold.tenthsAfter(position, seat);
     if (tenths > peak.tenths) peak = { tenths, position };
   });
 
@@ -102,19 +102,22 @@ export function headToHeadOf(results, firstId, secondId, season) {
 
 /**
  * A Map from player id to `{ matchCount, ratedCount, lastPlayedOn }`, over every result that names
- * them. A rated match is one with a winner.
+ * them. A rated match is one with a winner. Pass the results' `fold` where it is already at hand.
  */
-export function appearancesIn(results) {
-  const appearances = new Map();
-  for (const result of results) {
-    const isRated = winnerOfTally(result.tally) !== 'none';
-    for (const id of playersOf(result)) {
-      const seen =
-        appearances.get(id) ?? appearances.set(id, { matchCount: 0, ratedCount: 0 }).get(id);
-      seen.matchCount += 1;
-      if (isRated) seen.ratedCount += 1;
-      seen.lastPlayedOn = result.playedOn;
+export function appearancesIn(results, { replay: { players, seats } } = foldRatings(results)) {
+  const seen = [...players].map(() => ({ matchCount: 0, ratedCount: 0, lastPlayedOn: null }));
+  results.forEach(({ tally, playedOn }, position) => {
+    const rated = winnerOfTally(tally) === 'none' ? 0 : 1;
+    for (let seat = 0; seat < 4; seat += 1) {
+      const player = seen[seats[position * 4 + seat]];
+      player.matchCount += 1;
+      player.ratedCount += rated;
+      player.lastPlayedOn = playedOn;
     }
-  }
-  return appearances;
+  });
+  return new Map(
+    [...players]
+      .map(([id, { number }]) => [id, seen[number]])
+      .filter(([, { matchCount }]) => matchCount > 0),
+  );
 }

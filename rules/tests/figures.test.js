@@ -6,15 +6,19 @@ import {
   foldRatings,
   headToHeadOf,
   leadersOf,
+  playersOf,
   profileOf,
   ratingRanksOf,
+  sideOf,
   standingsOf,
   suggestMatchups,
   undecidedIn,
 } from '../src/index.js';
 import {
   LOSS,
+  PLAYERS,
   WIN,
+  anyMatch,
   anyMatches,
   anyUnfinishedSet,
   completed,
@@ -150,6 +154,33 @@ test.each([0, 1, 2, 3, 300, 301, 302, 595, 596, 597])(
     expect([days[0], days.at(-1)]).toEqual([results[0].playedOn, results.at(-1).playedOn]);
   },
 );
+
+test('a resumed fold finds the same matches for each player as a plain search does', () => {
+  forAll(anyMatches, fc.nat(3), anyMatch, (matches, dropped, added) => {
+    const earlier = resultsOf(matches);
+    const results = [
+      ...earlier.slice(0, earlier.length - dropped),
+      ...resultsOf([{ ...added, playedOn: '2025-04-01' }]),
+    ];
+    const fold = foldRatings(results, foldRatings(earlier));
+    const appearances = appearancesIn(results, fold);
+    for (const id of [...PLAYERS, 'nobody']) {
+      const theirs = results.filter((result) => sideOf(result, id));
+      const visited = [];
+      fold.eachResultOf(id, (position, seat) => visited.push([results[position], seat]));
+      expect(visited).toEqual(theirs.map((result) => [result, playersOf(result).indexOf(id)]));
+      expect(appearances.get(id)).toEqual(
+        theirs.length === 0
+          ? undefined
+          : {
+              matchCount: theirs.length,
+              ratedCount: theirs.filter(({ tally }) => tally.setsA !== tally.setsB).length,
+              lastPlayedOn: theirs.at(-1).playedOn,
+            },
+      );
+    }
+  });
+});
 
 test('someone with no rated match is unranked, below those who have lost', () => {
   const results = resultsOf([

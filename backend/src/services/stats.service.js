@@ -40,7 +40,10 @@ export const readPlayerProfile = (scorebook, playerId) =>
 function headToHeadIn(scorebook, { playerA, playerB, seasonId }) {
   const [first, second] = [playerA, playerB].map((id) => playerIn(scorebook, id).id);
   if (first === second) throw invalid('playerB', 'Choose two different players.');
-  return headToHeadOf(scorebook.results, first, second, seasonId && seasonIn(scorebook, seasonId));
+  const { results } = scorebook;
+  const firstsResults = [];
+  foldOf(results).eachResultOf(first, (position) => firstsResults.push(results[position]));
+  return headToHeadOf(firstsResults, first, second, seasonId && seasonIn(scorebook, seasonId));
 }
 
 /** The newest of the sorted `results` that come before the cursor. */

@@ -26,7 +26,7 @@ export const groupViewFor = (scorebook, userId, publicUrl) =>
 
 export function playerView({ roster, results }, playerId) {
   const player = roster.find(playerId);
-  const appearances = appearancesOf(results).get(player.id);
+  const appearances = appearancesOf(results, foldOf(results)).get(player.id);
   return {
     id: player.id,
     displayName: player.displayName,
