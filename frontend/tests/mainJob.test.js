@@ -85,6 +85,7 @@ test('the system’s date picker gives the day on the phone’s own clock', asyn
     picker.onValueChange({}, new Date(2025, 6, 3, 23, 59)),
   );
   await tap('Use this date');
+  await tap('Yes, in 2025');
 
   expect(await see('3 Jul 2025')).toBeTruthy();
 });

@@ -42,6 +42,17 @@ export const showAlert = (title, message) =>
 export const showActionSheet = (title, options) =>
   openSheet({ title, options: options.filter(Boolean) });
 
+/** An action sheet whose `options` each have a `value`. Resolves to one, or to null if dismissed. */
+export const choose = ({ options, ...sheet }) =>
+  new Promise((resolve) => {
+    openSheet({
+      ...sheet,
+      options: options.map(({ value, ...item }) => ({ ...item, onPress: () => resolve(value) })),
+      // A sheet closes just before its option is pressed.
+      onClose: () => queueMicrotask(() => resolve(null)),
+    });
+  });
+
 let toastTimer;
 
 export function hideToast() {
