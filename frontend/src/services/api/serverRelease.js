@@ -17,7 +17,7 @@ const UNKNOWN_FIELD = /is not something that can be set here/;
 /** Puts right a refusal that may only mean that the server does not know a new field or route. */
 export async function explainRefusal(error) {
   const isUnknownField = error.code === 'INVALID_INPUT' && UNKNOWN_FIELD.test(error.message);
-  // As for an outage, so that what is pending is sent again and not held as refused.
+  // Not a refusal, so that what is pending is sent again after the upgrade.
   if (isUnknownField && (await isServerOlder())) {
     Object.assign(error, { status: 503, code: 'SERVER_OUTDATED', message: OLDER_SERVER.text });
   }
