@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { cacheSavedMatch } from '../../cache/matches';
 import { findMatch, getMatch, putMatch } from '../../services/api/matches';
 import { currentUserId, useMe } from '../../store/account';
-import { openSheet, showToast } from '../../store/overlay';
+import { choose, showToast } from '../../store/overlay';
 import { loadPending } from '../../store/pending/items';
 import { OTHER_COPY_GONE } from '../../store/pending/matchSteps';
 import { sendPending } from '../../store/pending/sender';
@@ -27,21 +27,13 @@ async function withGuestsSent(entry) {
 
 /** Resolves to "same", "different", or null when the question is dismissed. */
 const askIfSameMatch = (message) =>
-  new Promise((resolve) => {
-    openSheet({
-      title: 'Is this a different match?',
-      message,
-      options: [
-        { icon: 'delete', title: 'Same match, delete this copy', onPress: () => resolve('same') },
-        {
-          icon: 'tick',
-          title: 'Different match, save it too',
-          onPress: () => resolve('different'),
-        },
-      ],
-      // A chosen option is pressed just after its sheet closes.
-      onClose: () => setTimeout(() => resolve(null)),
-    });
+  choose({
+    title: 'Is this a different match?',
+    message,
+    options: [
+      { icon: 'delete', title: 'Same match, delete this copy', value: 'same' },
+      { icon: 'tick', title: 'Different match, save it too', value: 'different' },
+    ],
   });
 
 /**
