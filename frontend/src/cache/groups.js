@@ -1,8 +1,8 @@
-import { isRefusal } from '../services/api/client';
 import { listGroups } from '../services/api/groups';
 import { confirmedWrite } from '../services/api/lostReply';
 import { chooseGroup, chosenGroupId } from '../store/activeGroup';
 import { showAlert } from '../store/overlay';
+import { isRefusal } from '../utils/errors';
 import { lostGroupsText } from '../utils/groupText';
 import { cacheKeys, refreshGroup, queryClient } from './queryClient';
 

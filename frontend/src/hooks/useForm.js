@@ -1,6 +1,6 @@
 import { checkInput, fieldProblems } from '@doubles/rules';
 import { useFormik } from 'formik';
-import { errorMessageOf } from '../services/api/client';
+import { errorMessageOf } from '../utils/errors';
 
 /**
  * A form checked by one of the shared schemas. `onSubmit` gets the tidied values; if it fails, what

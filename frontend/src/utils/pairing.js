@@ -7,7 +7,7 @@ export function toggleEntrant(teams, playerId) {
       .map((team) => team.filter((id) => id !== playerId))
       .filter((team) => team.length > 0);
   }
-  const waiting = teams.find(lacksPartner);
-  if (!waiting) return [...teams, [playerId]];
-  return teams.map((team) => (team === waiting ? [...team, playerId] : team));
+  const unpaired = teams.find(lacksPartner);
+  if (!unpaired) return [...teams, [playerId]];
+  return teams.map((team) => (team === unpaired ? [...team, playerId] : team));
 }

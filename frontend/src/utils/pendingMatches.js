@@ -5,7 +5,7 @@ export const newestFirst = (a, b) =>
   b.playedOn.localeCompare(a.playedOn) || b.createdAt.localeCompare(a.createdAt);
 
 /**
- * A pending item in the shape of a match. `waiting` is "held" if it, or one of its guests among
+ * A pending item in the shape of a match. `pendingState` is "held" if it, or one of its guests among
  * `items`, needs the recorder's attention, and otherwise "pending".
  */
 export const asMatch = (item, items = []) => ({
@@ -15,7 +15,7 @@ export const asMatch = (item, items = []) => ({
   winner: matchWinner(item.entry.sets),
   recordedBy: item.userId,
   ratingChanges: [],
-  waiting: [item, ...guestsAwaitedBy(item, items)].some(({ refusal }) => refusal)
+  pendingState: [item, ...guestsAwaitedBy(item, items)].some(({ refusal }) => refusal)
     ? 'held'
     : 'pending',
 });

@@ -48,7 +48,7 @@ export const endClaim = (access, playerId) =>
 export async function approveClaims(access, { claims }) {
   const scorebook = await changeGroup(access, (write) => {
     const { roster } = write.scorebook;
-    const waiting = claims.filter(({ guestId, playerId }) => {
+    const undecided = claims.filter(({ guestId, playerId }) => {
       const member = listedPlayer(write.scorebook, playerId);
       if (member.claimedGuestId === guestId) return true;
       if (roster.entry(guestId)?.linkedTo === playerId) return false;
@@ -57,7 +57,7 @@ export async function approveClaims(access, { claims }) {
         `${member.displayName}’s claim has just changed, so nothing was approved. Look again.`,
       );
     });
-    return waiting.length > 0 ? makeLinks(write, waiting) : UNCHANGED;
+    return undecided.length > 0 ? makeLinks(write, undecided) : UNCHANGED;
   });
   return claims.map(({ playerId }) => playerView(scorebook, playerId));
 }

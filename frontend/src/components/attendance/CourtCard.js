@@ -30,7 +30,7 @@ const CourtName = ({ number }) => (
 
 function PlayedCourt({ match, number }) {
   const navigation = useNavigation();
-  const badges = [...(match.waiting ? [] : [PLAYED]), ...matchBadges(match)];
+  const badges = [...(match.pendingState ? [] : [PLAYED]), ...matchBadges(match)];
   const sentence = matchSentence(match, useRoster());
   return (
     <Card

@@ -30,7 +30,9 @@ function TooFew({ ids }) {
 
 function Round({ date, matchups: { round = 1, courts, sittingOut }, limit }) {
   const names = useNames(sittingOut);
-  const pending = useMatchList().matches.filter(({ waiting, courtId }) => waiting && courtId);
+  const pending = useMatchList().matches.filter(
+    ({ pendingState, courtId }) => pendingState && courtId,
+  );
   const matches = courts.map(
     ({ id, match }) => match ?? pending.find(({ courtId }) => courtId === id),
   );

@@ -8,7 +8,8 @@ export function NextMatchButton({ match }) {
 
   function startNext() {
     // Someone catching up on an earlier day's results stays on that day.
-    const isSameSitting = match.waiting || Date.now() - new Date(match.createdAt) < ONE_SITTING_MS;
+    const isSameSitting =
+      match.pendingState || Date.now() - new Date(match.createdAt) < ONE_SITTING_MS;
     start({
       ...teamsOf(swapPartners([...match.teamA, ...match.teamB])),
       playedOn: isSameSitting ? match.playedOn : undefined,

@@ -37,7 +37,7 @@ export function PendingMatch({ item }) {
   const navigation = useNavigation();
   const items = usePendingItems();
   const match = asMatch(item, items);
-  useQuietAboutHeld(match.waiting === 'held');
+  useQuietAboutHeld(match.pendingState === 'held');
 
   return (
     <>

@@ -9,10 +9,10 @@ const idsOf = ({ member, guest }) => ({ playerId: member.id, guestId: guest.id }
 
 /** The waiting claims, each with `hasRival`, and what an admin can do about them. */
 export function useClaimDecisions() {
-  const waiting = useRoster().claims;
-  const claims = waiting.map((claim) => ({
+  const asked = useRoster().claims;
+  const claims = asked.map((claim) => ({
     ...claim,
-    hasRival: waiting.some((other) => other !== claim && other.guest === claim.guest),
+    hasRival: asked.some((other) => other !== claim && other.guest === claim.guest),
   }));
   const unrivalled = claims.filter(({ hasRival }) => !hasRival);
   const approveClaims = useApproveClaims();

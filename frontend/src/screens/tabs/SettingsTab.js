@@ -8,7 +8,7 @@ import { usePendingCount, usePendingMatches } from '../../hooks/matches/usePendi
 import { useMe } from '../../store/account';
 import { confirm } from '../../store/overlay';
 import { signOut } from '../../store/session';
-import { matchesText } from '../../utils/numberText';
+import { countText, matchesText } from '../../utils/numberText';
 
 function GroupItems({ open }) {
   const group = useGroup();
@@ -33,16 +33,16 @@ export function SettingsTab({ navigation }) {
   const me = useMe();
   const group = useGroup();
   const order = useRoster()?.get(me.id).order;
-  const pendingCount = usePendingMatches().length;
-  const pendingInAll = usePendingCount();
+  const pendingCount = usePendingCount();
+  const areAllMatches = usePendingMatches().length === pendingCount;
   const open = (screen) => () => navigation.navigate(screen);
 
   async function askToSignOut() {
     const isSure =
       pendingCount === 0 ||
       (await confirm({
-        title: `${matchesText(pendingCount)} not sent yet`,
-        message: `Your group won’t see ${pendingCount === 1 ? 'it' : 'them'} until you sign in on this device again.`,
+        title: `${areAllMatches ? matchesText(pendingCount) : countText(pendingCount, 'item')} not sent yet`,
+        message: `${pendingCount === 1 ? 'It stays' : 'They stay'} on this device until you sign in here again.`,
         confirmLabel: 'Sign out anyway',
         destructive: true,
       }));
@@ -58,11 +58,11 @@ export function SettingsTab({ navigation }) {
           detail={me.email}
           onPress={open('EditProfile')}
         />
-        {pendingInAll > 0 && (
+        {pendingCount > 0 && (
           <ListItem
             icon="pending"
             title="Pending"
-            detail={`${pendingInAll} on this device, not sent yet`}
+            detail={`${pendingCount} on this device, not sent yet`}
             onPress={open('PendingMatches')}
           />
         )}

@@ -17,8 +17,8 @@ import { lacksPartner } from '../../utils/pairing';
 const { min, max } = LIMITS.tournamentTeams;
 
 function progressText(teams, roster) {
-  const waiting = teams.find(lacksPartner);
-  if (waiting) return `Choose a partner for ${roster.teamName(waiting)}`;
+  const unpaired = teams.find(lacksPartner);
+  if (unpaired) return `Choose a partner for ${roster.teamName(unpaired)}`;
   return teams.length < min
     ? `Choose ${countText(min - teams.length, 'more team')}`
     : `${teams.length} teams`;

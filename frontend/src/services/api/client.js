@@ -2,9 +2,6 @@ import { create, isCancel } from 'axios';
 import { SERVER_ORIGIN } from '../../config/server';
 import { RequestError } from '../../utils/errors';
 
-export { errorMessageOf, isRefusal, userError } from '../../utils/errors';
-export { mediaUrlOf } from '../../utils/mediaUrl';
-
 const NO_CONNECTION = 'This needs a connection. Check your signal and try again.';
 const REFUSED_BY_PROXY =
   'That file is larger than this server accepts. Send a smaller one, or ask whoever runs it to raise the limit.';
