@@ -2,7 +2,7 @@ import { EXERCISES } from '@doubles/rules';
 import { useExerciseLogs, useRemoveExerciseLog } from '../../hooks/exercises/queries';
 import { confirm } from '../../store/overlay';
 import { momentText } from '../../utils/dayText';
-import { Card, IconButton, ListItem, QueryView, Section, useFirstRows } from '../ui';
+import { Card, IconButton, ListItem, QueryView, Section, Text, useFirstRows } from '../ui';
 
 const TITLES = new Map(EXERCISES.map(({ id, title }) => [id, title]));
 const STATES = { pending: 'Pending', held: 'Not accepted' };
@@ -53,10 +53,18 @@ export function ExerciseLog() {
   const { query, pending } = useExerciseLogs();
   return (
     <Section title="Your log">
-      {!query.data && pending.length > 0 && <Entries logs={pending} />}
-      <QueryView query={query} blocks={1}>
-        {(logs) => <Entries logs={[...pending, ...logs]} />}
-      </QueryView>
+      {!query.data && pending.length > 0 ? (
+        <>
+          <Entries logs={pending} />
+          <Text kind="small" tone="muted">
+            Any earlier entries appear when there is a connection.
+          </Text>
+        </>
+      ) : (
+        <QueryView query={query} blocks={1}>
+          {(logs) => <Entries logs={[...pending, ...logs]} />}
+        </QueryView>
+      )}
     </Section>
   );
 }

@@ -62,7 +62,7 @@ const TOPICS = [
       'practise|practice|practising|practicing|train|training|drills?|exercises?|workouts?|(work|working|focus) on',
       '(to|(can|should|could|how do) ME|help ME) (improve|get better|get fitter|get faster|get quicker|play better|win more|stop losing)',
       'improve ME|tips?|advice|weakness|weaknesses|weak spots?|achilles heel|warm ?up|warming up|cool ?down|stretch|stretches|stretching',
-      `^(?!.*(how many|percent|percentage))(.* )?(${SHOT}|(at|in|into) the net|tired|run out of (energy|steam)|too slow)`,
+      `^(?!.*(how many|percent|percentage))(.* )?(${SHOT}|(at|in|into) the net(?!.* (than|compare))|tired|run out of (energy|steam)|too slow)`,
       'how (can|do|should|could) (ME|WE) (beat|win against) PLAYER|how to beat',
     ),
   ],
@@ -141,7 +141,7 @@ const TOPICS = [
   [
     'rank',
     anyOf(
-      `(?=.*(${ONE}|WE))(.* )?(rank|ranks|ranked|ranking|position|placed?|${TABLE}|top (\\d+|three|five|ten)|number (one|1))`,
+      `(?=.*(${ONE}|WE))(.* )?(rank|ranks|ranked|ranking|position|placed?|${TABLE}|top (\\d+|three|five|ten)|number (one|1)|what number)`,
       `where${SOON}${ONE}(${SOON}(stand|stands|sit|sits|come|finish|finished)|$)|(am|is) ${ONE}( \\S+)? (the best|the worst|top|first|last|bottom|leading)( player)?( in the (group|club))?$`,
       `${ONE}${THEN}(with|to|against|than) (the )?(rest|others|everyone|everybody|group|average)|(ahead of|behind|above|below) ${ONE}`,
     ),
@@ -166,7 +166,7 @@ const TOPICS = [
     'together',
     anyOf(
       `together|as (a )?(partners?|pair|team|duo|teammates)|(same|${ONE}) (side|team)|${PARTNER}${THEN}(PLAYER|WE)|(PLAYER|WE)${THEN}(${PARTNER}|partnered)`,
-      `(?<!head to head |h2h )${WITH} ${ONE}|WE (team|pair) up`,
+      `(?<!head to head |h2h )${WITH} ${ONE}|WE (team|pair) up|(do|did|have) WE( ever)? (${WIN}|${LOSE})(?!.* PLAYER)`,
     ),
   ],
   [

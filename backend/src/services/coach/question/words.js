@@ -2,6 +2,8 @@ import { plainWords, tidyName } from '@doubles/rules';
 
 const WORD = /(?<stop>[.?!:] *)?(?<typed><@\w+>|%|[\p{L}\p{M}\p{N}]+(?:['’‘`´][\p{L}\p{M}]+)*)/gu;
 const APOSTROPHE_S = /['’‘`´]s$/i;
+const JOINED_VERB = /^(.+)['’‘`´](re|ll|d)$/i;
+const VERBS = { re: 'are', ll: 'will', d: 'would' };
 const TAKES_IS = new Set('who what how where when why that it he she there let'.split(' '));
 
 const SHORT_FORMS = new Map(
@@ -32,6 +34,12 @@ const SHORT_FORMS = new Map(
   }),
 );
 
+function longFormOf(typed, plain) {
+  const [, subject, verb] = JOINED_VERB.exec(typed) ?? [];
+  if (verb) return `${plainWords(subject).join('')} ${VERBS[verb.toLowerCase()]}`;
+  return APOSTROPHE_S.test(typed) && TAKES_IS.has(plain) ? `${plain} is` : SHORT_FORMS.get(plain);
+}
+
 /**
  * A question's words as `{ word, isPossessive, isCapitalised }`, plain and with short forms written
  * out. A mention of `pickedId` is one word, with that `playerId`.
@@ -46,7 +54,7 @@ export function wordsOf(text, pickedId) {
     if (typed === 's' && words.at(-1)?.playerId) return (words.at(-1).isPossessive = true);
     const plain = plainWords(typed.replace(APOSTROPHE_S, '')).join('') || typed;
     const isPossessive = APOSTROPHE_S.test(typed);
-    const longForm = isPossessive && TAKES_IS.has(plain) ? `${plain} is` : SHORT_FORMS.get(plain);
+    const longForm = longFormOf(typed, plain);
     if (longForm) return words.push(...longForm.split(' ').map((word) => ({ word })));
     const isCapitalised = hasLowerCase && index > 0 && !stop && /^\p{Lu}\p{Ll}/u.test(typed);
     return words.push({ word: plain, isPossessive, isCapitalised });
