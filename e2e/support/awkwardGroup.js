@@ -90,6 +90,8 @@ export async function awkwardGroup(server) {
       `/tournaments/${tournament.id}`,
       '/matchups',
       '/attendance',
+      '/import',
+      '/export',
     ],
     ...['/coach/chat', '/videos', '/exercises', `/exercises/${EXERCISES[0].id}`],
   ];

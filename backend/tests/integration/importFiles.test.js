@@ -36,6 +36,7 @@ test.each([
   ['UTF-8 with a byte order mark', `\ufeff${CLEAN}`],
   ['UTF-16', iconv.encode(withSeparator('\t'), 'utf16')],
   ['mixed line ends and empty rows', CLEAN.replace('\n', '\r').replace('\n', '\r\n\r\n,,,\n')],
+  ['a million empty rows at the end', CLEAN + ',,,\r\n'.repeat(1_000_000)],
   ['accents only after 100 kB', CLEAN.replace('Score\n', `Score\n${'A note,,,\n'.repeat(12_000)}`)],
 ])('%s reads as the clean file does', async (_, file) => {
   expect(essence(await preview(file))).toEqual(clean);
@@ -58,6 +59,7 @@ test('a workbook’s dates, formulas, rich text and merged cells read as they lo
       const sheet = workbook.getWorksheet('Results');
       sheet.mergeCells('A1:D1');
       sheet.mergeCells('A6:D6');
+      sheet.pageSetup.printArea = 'A1:Z1048576';
       sheet.getCell('A4').numFmt = 'dd/mm/yyyy';
     },
   );

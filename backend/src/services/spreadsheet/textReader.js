@@ -5,6 +5,7 @@ import Papa from 'papaparse';
 import { ROWS_IN_SHEET, notASpreadsheet, tooManyRows } from './refusals.js';
 
 const SAMPLE_BYTES = 64 * 1024;
+const MOST_LINES = 4 * ROWS_IN_SHEET;
 // eslint-disable-next-line no-control-regex -- No text file has these.
 const BINARY = /[\0-\x08]|^%PDF/;
 
@@ -14,12 +15,21 @@ function sampleOf(bytes) {
   return bytes.subarray(start, start + SAMPLE_BYTES);
 }
 
+/** Excel saves every row that was ever formatted, which may be a million empty ones. */
+function withoutEmptyEnd(text) {
+  let end = text.length;
+  while (end > 0 && ',;\t\r\n '.includes(text[end - 1])) end -= 1;
+  return text.slice(0, end);
+}
+
 /** The one sheet of a CSV file, or of pasted cells. */
 export function readGrids(bytes) {
   const encoding = chardet.detect(sampleOf(bytes));
   if (!iconv.encodingExists(encoding)) throw notASpreadsheet();
-  const text = iconv.decode(bytes, encoding).replace(/\r\n?/g, '\n').trimEnd();
+  const text = withoutEmptyEnd(iconv.decode(bytes, encoding)).replace(/\r\n?/g, '\n');
   if (BINARY.test(text)) throw notASpreadsheet();
+
+  if (text.split('\n', MOST_LINES + 1).length > MOST_LINES) throw tooManyRows();
 
   // Papa guesses the separator from ten lines, which empty ones and titles would use up.
   const lines = text.slice(0, SAMPLE_BYTES).split('\n');

@@ -45,7 +45,10 @@ export async function readGrids(bytes) {
   try {
     await checkWorkbookSize(bytes);
     const { default: ExcelJS } = await import('exceljs');
-    sheets = (await new ExcelJS.Workbook().xlsx.load(bytes, { ignoreNodes: IGNORED })).worksheets;
+    const workbook = new ExcelJS.Workbook();
+    // Named ranges, such as a filter's, are spread in the same way, and no option turns them off.
+    Object.defineProperty(workbook.definedNames, 'model', { value: [], writable: true });
+    sheets = (await workbook.xlsx.load(bytes, { ignoreNodes: IGNORED })).worksheets;
   } catch (error) {
     throw error instanceof ImportRefusal ? error : notASpreadsheet();
   }

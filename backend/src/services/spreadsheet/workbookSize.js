@@ -3,8 +3,9 @@ import yauzl from 'yauzl';
 import { ROWS_IN_SHEET, ROWS_IN_WORKBOOK, tooBig, tooManyRows } from './refusals.js';
 
 const MOST_PARTS = 5000;
-// About as many as exceljs can hold in the worker's memory, empty but formatted ones included.
-const MOST_CELLS = 450_000;
+// About as many as exceljs can hold in the worker's memory, counting rows, distinct texts, and
+// cells that are empty but formatted.
+const MOST_CELLS = 500_000;
 
 const countIn = (text, pattern) => text.match(pattern)?.length ?? 0;
 
@@ -32,9 +33,9 @@ export async function checkWorkbookSize(bytes) {
     let rows = 0;
     let hasValue = false;
     for await (const chunk of unzipped(zip, part)) {
-      if (!part.fileName.includes('worksheets/')) continue;
+      if (!/worksheets\/|sharedStrings/.test(part.fileName)) continue;
       const xml = chunk.toString('latin1');
-      cells += countIn(xml, /<c[ >]/g);
+      cells += countIn(xml, /<(?:c|row|si)[ >]/g);
       for (const [tag] of xml.matchAll(/<\/c>|<\/row>/g)) {
         if (tag === '</row>' && hasValue) rows += 1;
         hasValue = tag === '</c>';
