@@ -5,6 +5,7 @@ import {
   editBody,
   joinAll,
   matchBody,
+  newGroup,
   setsFrom,
 } from '../../backend/tests/support/groups.js';
 
@@ -59,6 +60,7 @@ export async function awkwardGroup(server) {
   await admin.put(`${path}/attendance-source`, { type: 'list' });
   await admin.put(`${path}/attendance/${daysAgo(0)}`, { attendees: ids.slice(0, 6) });
 
+  const otherGroup = await newGroup(members[1], `${name}s`);
   const addresses = [
     ...[
       '/',
@@ -82,7 +84,8 @@ export async function awkwardGroup(server) {
       `/days/${daysAgo(0)}`,
       '/profile',
     ],
-    ...['/new-group', '/join', `/join/${group.inviteCode}`, '/invite', '/group'],
+    ...['/new-group', '/join', `/join/${otherGroup.inviteCode}`, '/invite', '/group'],
+    ...['/add-guests', '/claim', '/import', '/export'],
     ...[
       '/seasons',
       '/seasons/new',

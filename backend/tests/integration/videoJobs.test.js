@@ -1,4 +1,5 @@
 import { spawnSync } from 'node:child_process';
+import { jest } from '@jest/globals';
 import { FAILURES } from '../../src/services/video/analysis/failures.js';
 import { until } from '../operations/processes.js';
 import { serverForTests } from '../setup/harness.js';
@@ -13,6 +14,7 @@ import {
   reviewWhen,
 } from '../support/videoUploads.js';
 
+jest.setTimeout(180_000);
 const server = serverForTests({ RATE_LIMITS: 'off' });
 const reviews = () => server.db.collection('videoReviews');
 

@@ -19,9 +19,9 @@ function Entry({ log }) {
   };
   return (
     <ListItem
-      icon={log.waiting ? 'pending' : 'tick'}
+      icon={log.pendingState ? 'pending' : 'tick'}
       title={title}
-      detail={log.waiting ? `${STATES[log.waiting]} · ${when}` : when}
+      detail={log.pendingState ? `${STATES[log.pendingState]} · ${when}` : when}
     >
       <IconButton
         label={`Remove ${title}, ${when}`}

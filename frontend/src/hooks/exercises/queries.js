@@ -24,8 +24,8 @@ export const useLogExercise = () =>
   });
 
 export const useRemoveExerciseLog = () =>
-  useAction('Couldn’t remove it', async ({ id, waiting }) => {
-    if (waiting) return discardPending(id);
+  useAction('Couldn’t remove it', async ({ id, pendingState }) => {
+    if (pendingState) return discardPending(id);
     await deleteExerciseLog(id);
     queryClient.setQueryData(queryKey, (logs) => logs?.filter((log) => log.id !== id));
     return queryClient.invalidateQueries({ queryKey });

@@ -60,5 +60,5 @@ export const usePendingExerciseLogs = () =>
     .map(({ clientId, entry, refusal }) => ({
       ...entry,
       id: clientId,
-      waiting: refusal ? 'held' : 'pending',
+      pendingState: refusal ? 'held' : 'pending',
     }));
