@@ -29,3 +29,6 @@ export function yearEndFrom(day) {
   date.setUTCFullYear(date.getUTCFullYear() + 1);
   return utcDay(Math.min(date.getTime() - 24 * HOUR_MS, midnightUtc(LAST_DAY)));
 }
+
+/** Orders ISO days or instants, latest first. `localeCompare` would load a collation to do it. */
+export const compareLatestFirst = (a, b) => Number(a < b) - Number(a > b);

@@ -1,4 +1,4 @@
-import { addDays } from './dates.js';
+import { addDays, compareLatestFirst } from './dates.js';
 import { positionOf } from './replay.js';
 
 export const SEASON_CLOSED_TEXT = 'Season closed';
@@ -8,7 +8,7 @@ export const seasonCovers = (season, day) => season.startDate <= day && day <= s
 const isOpen = (season) => season.status === 'open';
 
 export const latestSeasonsFirst = (seasons) =>
-  [...seasons].sort((a, b) => b.startDate.localeCompare(a.startDate));
+  [...seasons].sort((a, b) => compareLatestFirst(a.startDate, b.startDate));
 
 export const seasonsCovering = (seasons, day) =>
   latestSeasonsFirst(seasons.filter((season) => seasonCovers(season, day)));

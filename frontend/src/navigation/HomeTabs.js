@@ -12,10 +12,14 @@ import { useOnboarding } from '../store/onboarding';
 
 const Tab = createBottomTabNavigator();
 
+// Modules run on first use, so naming a tab only here keeps its code out of the launch.
+const Matches = (props) => <MatchesTab {...props} />;
+const Standings = (props) => <StandingsTab {...props} />;
+
 export const TABS = [
   { name: 'Clubhouse', path: '', icon: 'clubhouse', component: withGroup(ClubhouseTab) },
-  { name: 'Matches', path: 'matches', icon: 'matches', component: withGroup(MatchesTab) },
-  { name: 'Standings', path: 'standings', icon: 'standings', component: withGroup(StandingsTab) },
+  { name: 'Matches', path: 'matches', icon: 'matches', component: withGroup(Matches) },
+  { name: 'Standings', path: 'standings', icon: 'standings', component: withGroup(Standings) },
   { name: 'Coach', path: 'coach', icon: 'coach', component: CoachTab },
   { name: 'Settings', path: 'settings', icon: 'settings', component: SettingsTab },
 ];

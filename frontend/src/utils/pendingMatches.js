@@ -1,8 +1,8 @@
-import { matchWinner } from '@doubles/rules';
+import { compareLatestFirst, matchWinner } from '@doubles/rules';
 import { guestsAwaitedBy, withSavedGuests } from './pendingGuests';
 
 export const newestFirst = (a, b) =>
-  b.playedOn.localeCompare(a.playedOn) || b.createdAt.localeCompare(a.createdAt);
+  compareLatestFirst(a.playedOn, b.playedOn) || compareLatestFirst(a.createdAt, b.createdAt);
 
 /**
  * A pending item in the shape of a match. `pendingState` is "held" if it, or one of its guests among
@@ -36,6 +36,6 @@ export function mergePending(saved, items, groupId, fits) {
     .filter(fits);
   const clientIds = new Set(pending.map((item) => item.clientId));
   return [...shown.reverse(), ...saved.filter((match) => !clientIds.has(match.clientId))].sort(
-    (a, b) => b.playedOn.localeCompare(a.playedOn),
+    (a, b) => compareLatestFirst(a.playedOn, b.playedOn),
   );
 }

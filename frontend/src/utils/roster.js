@@ -102,9 +102,11 @@ export function buildRoster(list, queuedGuests = []) {
   };
 }
 
-const alphabet = new Intl.Collator(undefined, { numeric: true });
+// Made on first use, because it is slow to make and the first screen sorts no names.
+let alphabet;
 
-export const byLabel = (a, b) => alphabet.compare(a.label, b.label);
+export const byLabel = (a, b) =>
+  (alphabet ??= new Intl.Collator(undefined, { numeric: true })).compare(a.label, b.label);
 
 /** Those whose names are near `name`, closest first, and then the rest alphabetically. */
 export const closestFirst = (players, name) => [
