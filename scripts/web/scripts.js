@@ -11,6 +11,15 @@ const START_CALLS = /(^__r\(\d+\);\n?)+(?![^]*^__r\()/m;
 const startedLater = (code) =>
   code.replace(START_CALLS, 'addEventListener("DOMContentLoaded",()=>{$&});');
 
+const HEAD_START_TAG = /<script src="[^"]*" async><\/script>/;
+
+/** A script of one line, which has `main` fetched beside the first download for someone signed in. */
+async function headStartTag(folder, main) {
+  const link = JSON.stringify({ rel: 'preload', as: 'script', href: FOLDER + main });
+  const code = `localStorage.token&&document.head.append(Object.assign(document.createElement("link"),${link}))`;
+  return `<script src="${FOLDER}${await writeHashed(folder, 'head-start.js', code)}" async></script>`;
+}
+
 const scriptTag = (name) => `<script src="${FOLDER}${name}" defer></script>`;
 const findMain = async (dir) =>
   (await readdir(path.join(dir, FOLDER))).find((name) => /^main-.*\.js$/.test(name));
@@ -18,12 +27,12 @@ const findMain = async (dir) =>
 /** The page for a browser that has the whole app stored, and so gains nothing by waiting for `main`. */
 export async function withMainScript(dir, page) {
   const main = await findMain(dir);
-  return page.replace('</head>', `${scriptTag(main)}</head>`);
+  return page.replace(HEAD_START_TAG, '').replace('</head>', `${scriptTag(main)}</head>`);
 }
 
 /**
  * Expo makes the page load whatever two later downloads share, which here is most of the app. This
- * moves that code into `main`, which always comes before the others. Gives the page with one script.
+ * moves that code into `main`, which always comes before the others. Gives the page to match.
  */
 export async function regroupScripts(dir, page) {
   const folder = path.join(dir, FOLDER);
@@ -44,5 +53,6 @@ export async function regroupScripts(dir, page) {
     'index.js',
     startedLater(firstCode.replaceAll(oldMain, main)),
   );
-  return page.replace(SCRIPT_TAG, '').replace('</head>', `${scriptTag(first)}</head>`);
+  const tags = scriptTag(first) + (await headStartTag(folder, main));
+  return page.replace(SCRIPT_TAG, '').replace('</head>', `${tags}</head>`);
 }

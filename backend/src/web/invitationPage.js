@@ -8,16 +8,16 @@ import { findInvitedGroup, invitationView } from '../services/group/invites.serv
 /** Where the web build puts the picture that a chat shows beside an invitation's link. */
 export const PREVIEW_IMAGE = { path: '/invitation.png', width: 1200, height: 630 };
 
-const APP_NAME = 'Doubles Tennis Tracker';
+const SITE_TITLE = 'Doubles Tennis Tracker';
 
 /** A template whose every value is text, whatever it contains. */
 const html = (parts, ...values) => String.raw({ raw: parts }, ...values.map(escapeHtml));
 
 const previewTags = ({ code, name, playerCount }, publicUrl) => html`
-  <title>${name} · ${APP_NAME}</title>
+  <title>${name} · ${SITE_TITLE}</title>
   <meta name="robots" content="noindex" />
   <meta property="og:type" content="website" />
-  <meta property="og:site_name" content="${APP_NAME}" />
+  <meta property="og:site_name" content="${SITE_TITLE}" />
   <meta property="og:title" content="Join ${name}" />
   <meta
     property="og:description"

@@ -6,7 +6,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StatusBar } from 'expo-status-bar';
-import { Suspense, useEffect, useMemo, useRef } from 'react';
+import { Suspense, useDeferredValue, useEffect, useMemo, useRef } from 'react';
 import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { ActiveGroupProvider } from '../components/groups/ActiveGroupProvider';
@@ -35,14 +35,14 @@ const documentTitle = {
 };
 
 function screenLayout({ children, navigation, options }) {
-  const waiting = (
+  const loading = (
     <Page title={options.title}>
       <Skeleton />
     </Page>
   );
   return (
     <ErrorBoundary onBack={navigation.canGoBack() ? navigation.goBack : undefined}>
-      <Suspense fallback={waiting}>{children}</Suspense>
+      <Suspense fallback={loading}>{children}</Suspense>
     </ErrorBoundary>
   );
 }
@@ -73,6 +73,7 @@ export function Navigator() {
   const stage = useAccount(stageOf);
   const container = useNavigationContainerRef();
   const shownKey = useRef(null);
+  const isPainted = useDeferredValue(true, false);
   useHeldLink(stage, container);
 
   function onScreenShown() {
@@ -101,7 +102,7 @@ export function Navigator() {
           ))}
           <Stack.Screen name="OpenLink" component={OpenLinkScreen} />
         </Stack.Navigator>
-        {stage === 'ready' && <SignedInTasks />}
+        {stage === 'ready' && isPainted && <SignedInTasks />}
         <SheetHost />
       </NavigationContainer>
     </ActiveGroupProvider>

@@ -1,18 +1,30 @@
 import { addDays } from '@doubles/rules';
 
-// A day is formatted as UTC, so it reads the same in every time zone.
-function formatter(options) {
-  let format;
-  return (day) => {
-    format ??= new Intl.DateTimeFormat('en-GB', { timeZone: 'UTC', ...options });
-    return format.format(new Date(`${day}T00:00:00Z`)).replace(',', '');
+// Not from Intl, whose first use costs a slow phone a tenth of a second at launch.
+const MONTHS =
+  'January February March April May June July August September October November December';
+
+// A day is read as UTC, so it is the same in every time zone.
+function partsOf(day) {
+  const date = new Date(`${day}T00:00:00Z`);
+  return {
+    weekday: date.toUTCString().slice(0, 3),
+    number: date.getUTCDate(),
+    month: MONTHS.split(' ')[date.getUTCMonth()],
+    year: date.getUTCFullYear(),
   };
 }
 
-const thisYear = formatter({ weekday: 'short', day: 'numeric', month: 'long' });
+function thisYear(day) {
+  const { weekday, number, month } = partsOf(day);
+  return `${weekday} ${number} ${month}`;
+}
 
 /** "5 Jul 2027" */
-export const fullDayText = formatter({ day: 'numeric', month: 'short', year: 'numeric' });
+export function fullDayText(day) {
+  const { number, month, year } = partsOf(day);
+  return `${number} ${month === 'September' ? 'Sept' : month.slice(0, 3)} ${year}`;
+}
 
 /** "Today", "Yesterday", "Mon 5 July", or with the year when it is not this one. */
 export function dayText(day, today) {

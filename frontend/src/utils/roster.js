@@ -61,19 +61,19 @@ function offerOnce(players, claims) {
 
 /**
  * The group's players, each with a `label` that tells namesakes apart, and look-ups by id.
- * `queuedGuests` are those added on this device, with a `savedId` once the server has them.
+ * `pendingGuests` are those added on this device, with a `savedId` once the server has them.
  */
-export function buildRoster(list, queuedGuests = []) {
+export function buildRoster(list, pendingGuests = []) {
   const everyone = withLabels([
     ...list,
-    ...queuedGuests.filter(({ savedId }) => !savedId).map(pendingPlayer),
+    ...pendingGuests.filter(({ savedId }) => !savedId).map(pendingPlayer),
   ]);
   const players = everyone.slice(0, list.length);
   // A match that is still on this device may name a guest who has since been linked, or saved.
   const byId = new Map(
     everyone.flatMap((player) => [player, ...player.linkedGuests].map(({ id }) => [id, player])),
   );
-  for (const { id, savedId, displayName } of queuedGuests.filter((guest) => guest.savedId)) {
+  for (const { id, savedId, displayName } of pendingGuests.filter((guest) => guest.savedId)) {
     const awaited = { ...pendingPlayer({ id, displayName }), label: isolated(displayName) };
     const player = byId.get(savedId) ?? awaited;
     byId.set(id, player).set(savedId, player);

@@ -24,7 +24,7 @@ export function ClubhouseTab({ navigation }) {
   const { season, rows } = useCurrentStandings(useGroup().id);
   const { query, matches } = useMatchList();
   const isNewGroup = query.data && matches.length === 0;
-  // The table is below the fold, so the first paint does not wait for it.
+  // The first paint does not wait for what is below the fold.
   const isPainted = useDeferredValue(true, false);
   const seeAll = (tab) => ({
     label: 'All',
@@ -46,7 +46,7 @@ export function ClubhouseTab({ navigation }) {
       {!isNewGroup && (
         <Section title="Recent results" action={seeAll('Matches')}>
           {matches.length === 0 && <QueryView query={query} blocks={2} />}
-          {matches.slice(0, RECENT_RESULTS).map((match) => (
+          {matches.slice(0, isPainted ? RECENT_RESULTS : 1).map((match) => (
             <ResultCard key={match.id} match={match} />
           ))}
         </Section>
