@@ -14,5 +14,7 @@ export default [
   // The service narrows these to the match's recorder and admins.
   route(`PUT ${GROUP}/matches/:matchId`, groupMember, match.edit, { body: matchEditInput }),
   route(`DELETE ${GROUP}/matches/:matchId`, groupMember, match.remove),
-  route(`POST ${GROUP}/matches/:matchId/restore`, groupMember, match.restore, { body: matchRestoreInput }),
+  route(`POST ${GROUP}/matches/:matchId/restore`, groupMember, match.restore, {
+    body: matchRestoreInput,
+  }),
 ];

@@ -81,7 +81,9 @@ export const editMatch = (access, matchId, input) =>
     const after = contentOf(input, scorebook.roster, [...entrants, ...playerIdsOf(stored)]);
     if (!movesRound && changesNothing(before, after)) return null;
 
-    const round = movesRound && { round: { from: stored.tournamentMatchId, to: tournamentMatchId } };
+    const round = movesRound && {
+      round: { from: stored.tournamentMatchId, to: tournamentMatchId },
+    };
     return {
       changes: { ...after, tournamentMatchId, version: stored.version + 1 },
       entry: { action: 'edited', before, after, ...round },

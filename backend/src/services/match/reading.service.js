@@ -1,4 +1,11 @@
-import { correctionRefusal, cursorAt, positionOf, readCursor, seasonCounts, sideOf } from '@doubles/rules';
+import {
+  correctionRefusal,
+  cursorAt,
+  positionOf,
+  readCursor,
+  seasonCounts,
+  sideOf,
+} from '@doubles/rules';
 import { Match } from '../../models/match.model.js';
 import { notFound, unavailable } from '../../utils/HttpError.js';
 import { playerIn, seasonIn } from '../scorebook/access.js';
@@ -78,10 +85,7 @@ export async function readMatch(firstScorebook, matchId) {
 /** The latest deleted matches that the caller may restore. */
 export async function listDeletedMatches(access) {
   const { scorebook, groupId } = access;
-  const deleted = Match.find(
-    { groupId, deletedAt: { $type: 'date' } },
-    '-history',
-  )
+  const deleted = Match.find({ groupId, deletedAt: { $type: 'date' } }, '-history')
     .sort({ deletedAt: -1 })
     .lean()
     .cursor();

@@ -8,7 +8,14 @@ import { Button, Icon, IconButton, KeyboardAvoider, ListItem, Row, Stack, Text }
 import { GestureRoot, BottomSheet } from '../ui/motion';
 import { shieldTap, TapShield } from '../ui/TapShield';
 
-function Question({ message, confirmLabel, cancelLabel = 'Cancel', destructive, alternative, onConfirm }) {
+function Question({
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  destructive,
+  alternative,
+  onConfirm,
+}) {
   return (
     <Stack>
       <Text tone="muted">{message}</Text>

@@ -39,14 +39,18 @@ function revised(item, { entry, award }) {
   // "A different match" was said of the old date, teams and score.
   const { allowDuplicate: _answer, ...unanswered } = item.entry;
   const kept = matchFingerprint(entry) === matchFingerprint(item.entry) ? item.entry : unanswered;
-  return { ...reopened(item), entry: { ...kept, ...entry }, award, revised: true, discarded: false };
+  return {
+    ...reopened(item),
+    entry: { ...kept, ...entry },
+    award,
+    revised: true,
+    discarded: false,
+  };
 }
 
 /** Adds `{ groupId, clientId, entry, award? }` as a new match, or changes the one with that id. */
 export const savePendingMatch = (match) =>
-  changeAndSend(match.clientId, (item) =>
-    item ? revised(item, match) : newItem('match', match),
-  );
+  changeAndSend(match.clientId, (item) => (item ? revised(item, match) : newItem('match', match)));
 
 /** Gives `{ id, displayName }`. The id is temporary, but a match can name it like any player's. */
 export async function addPendingGuest(groupId, { displayName, askIfNamesake = true }) {

@@ -83,7 +83,8 @@ async function dropReceiptsBefore(userId, limitFor) {
     .flatMap(({ entry }) => guestItemsIn(entry, items).map((guest) => guest.clientId));
   await dropItems(
     items,
-    (item) => item.deliveredAt && item.deliveredAt < limitFor(item) && !named.includes(item.clientId),
+    (item) =>
+      item.deliveredAt && item.deliveredAt < limitFor(item) && !named.includes(item.clientId),
   );
 }
 
