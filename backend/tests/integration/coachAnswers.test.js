@@ -62,6 +62,17 @@ test('“we” and “him” are the player last discussed', async () => {
   );
 });
 
+test('“we” against someone counts that pair’s matches alone', async () => {
+  expect(await linesAfter('How do I compare with Ben?', 'How do we do against Will?')).toEqual([
+    'As partners, you and Ben Okafor have won 1 and lost 1 against Will.',
+    'Sets: won 1 and lost 1. Games: won 8 and lost 9.',
+    ALL_TIME,
+  ]);
+  expect((await linesAfter('Have we beaten Mark?'))[0]).toBe(
+    'As partners, you and Ben Okafor haven’t played Mark Ellis.',
+  );
+});
+
 test('the player whom an answer names is the one discussed next', async () => {
   const lines = await linesAfter(
     'Who do I play best with?',

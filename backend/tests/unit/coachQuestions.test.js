@@ -38,13 +38,15 @@ const GROUP = {
   userId: 'me',
 };
 
-/** What the last of these messages is taken to ask, as "topic subject other period". */
+/** What the last of these messages is taken to ask, as "topic subject+partner other period". */
 function meaningOf(...texts) {
   const read = (before, text) => readQuestion(text, { ...GROUP, last: before.memory });
-  const { doubt, topic, subjectId, otherId, choices = [], period = {} } = texts.reduce(read, {});
+  const reading = texts.reduce(read, {});
+  const { doubt, topic, subjectId, partnerId, otherId, choices = [], period = {} } = reading;
   if (doubt) return [`${doubt}?`, ...choices].join(' ');
   const when = period.seasonId ?? period.prefix ?? (period.isWider && 'wider');
-  return [topic, subjectId, otherId, when].filter(Boolean).join(' ');
+  const subject = partnerId ? `${subjectId}+${partnerId}` : subjectId;
+  return [topic, subject, otherId, when].filter(Boolean).join(' ');
 }
 
 // A " > " divides the messages of one conversation.
@@ -62,6 +64,8 @@ const WORDINGS = {
     'is bo’s record better than mine',
     'me vs Bó',
     'Bo?',
+    'What are my chances against Bo?',
+    'Bo tore me apart, is he better than me?',
     'What is Bo’s rating?',
     'How do I compare with Ben? > what about Bo',
   ],
@@ -79,7 +83,20 @@ const WORDINGS = {
     'Is Bo good? > how many times has she beaten me',
     'Is Bo good? > How many sets have I taken off him?',
     'Losing to Bo hurts, what’s my record against him?',
+    'who wins when I play Bo',
+    'I’m sore about losing to Bo, what’s my record against him?',
+    'Bo hurt me again, how often do I beat him?',
+    'Do you think I’ll beat Bo?',
   ],
+  'headToHead me+ben bo': [
+    'Have Ben and I ever beaten Bo?',
+    'my record with Ben against Bo',
+    'Is Ben good? > How do we do against Bo?',
+    'Is Ben good? > how do we do together against Bo',
+    'How do Ben and I do against Cara? > have we beaten Bo?',
+  ],
+  'headToHead me+ben bo new': ['How do Ben and I do against Bo? > and this season?'],
+  'record mark': ['Does Mark usually win?', 'does mark lose a lot'],
   'together me ben': [
     'How do I compare with Ben? > And when we play together?',
     'How do Ben and I do together?',
@@ -101,6 +118,7 @@ const WORDINGS = {
     'Ben is stiff competition, how do I compare?',
     'Ben is a pain to play, am I better than him?',
     'Will I beat Ben?',
+    'Ben played superbly, is he better than me?',
     'Ben is a real pain at the net, am I better than him?',
     'how do i comapre with benn',
   ],
@@ -181,10 +199,15 @@ const WORDINGS = {
     'Who is my worst partner?',
     'Who do I lose most with?',
     'who should I avoid partnering',
+    'which partner drags me down',
     'Who is my best partner? > and the worst?',
   ],
   'usualPartner me': ['Who do I play with most?', 'who is my regular partner'],
-  'mostLosses me': ['Who do I lose to most?', 'Who beats me the most?'],
+  'mostLosses me': [
+    'Who do I lose to most?',
+    'Who beats me the most?',
+    'who gets the better of me',
+  ],
   'mostLosses ben': ['Who does Ben lose to most?', 'who has beaten ben most often'],
   'mostWins me': ['Who have I beaten most?', 'who loses to me most'],
   'toughestOpponent me': ['Who is my toughest opponent?', 'who’s my nemesis', 'Who can’t I beat?'],
@@ -200,6 +223,7 @@ const WORDINGS = {
     'How come my rating dropped?',
     'my rating went up, why?',
     'why did I go down',
+    'What’s my rating? > why so low?',
   ],
   'ratingChange me bo': ['Why did my rating fall after we beat Bo?'],
   'rating me': ['What’s my rating?'],
@@ -246,6 +270,8 @@ const WORDINGS = {
     'Is this tendonitis?',
     'I tore my calf against Tore',
     'I feel stiff after matches',
+    'I got hurt playing against Bo',
+    'My knee hurts more than Bo’s',
   ],
   thanks: ['thanks!', 'ok great', 'Cheers coach'],
   greeting: ['Hello', 'good morning coach'],

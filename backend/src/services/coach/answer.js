@@ -42,8 +42,8 @@ function withFigures(reading, { scorebook, userId }, today) {
 }
 
 /** A guest who was being discussed may have been linked to a member, or deleted, since. */
-function isStillTrue({ subjectId, otherId, playerIds = [], choices = [] }, { roster }) {
-  const ids = [subjectId, otherId, ...playerIds, ...choices].filter(Boolean);
+function isStillTrue({ subjectId, otherId, partnerId, playerIds = [], choices = [] }, { roster }) {
+  const ids = [subjectId, otherId, partnerId, ...playerIds, ...choices].filter(Boolean);
   return ids.every((id) => roster.find(id)?.id === id);
 }
 

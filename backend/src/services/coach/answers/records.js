@@ -34,7 +34,18 @@ export function comparison(question) {
   return { lines };
 }
 
+function pairAgainst(question) {
+  const { subject, other, partnerId, covers } = question;
+  const { results } = headToHeadOf(question.results, subject.id, partnerId).partners;
+  const { opponents } = meetings({ ...question, results });
+  const pair = `As partners, ${subject.name} and ${mention(partnerId)}`;
+  if (opponents.played === 0) return { lines: [`${pair} haven’t played ${other.name}.`, covers] };
+  const record = `${pair} have ${wonAndLost(opponents)} against ${other.name}.`;
+  return { lines: [record, setsAndGamesLine(opponents), covers] };
+}
+
 export function headToHead(question) {
+  if (question.partnerId) return pairAgainst(question);
   const { subject, other, covers } = question;
   const { opponents } = meetings(question);
   if (opponents.played === 0) {

@@ -15,7 +15,7 @@ const ABOUT_THE_APP = anyOf(
   '(how|where) (do|can) (ME|WE|you) (record|add|enter|save|change|edit|correct|delete|remove|reset|invite|join|leave|export|share)',
 );
 const ASKS_WHO = anyOf(
-  '^(and |so )?(who|which (player|partner|opponent))(?!.* (or|between|WE|each) )',
+  '^(and |so )?(who|which (player|partner|opponent))(?!.* (or|between|WE|each|when (ME|PLAYER) plays? (ME|PLAYER))( |$))',
 );
 const NAME_PLAYERS = new Set(['leaders', 'lastMatch', 'comparison']);
 const TURNED_ROUND = anyOf('never|(have|has) (ME |PLAYER )?not|least|fewest|yet');

@@ -6,7 +6,7 @@ const FILLER =
 const SAYS_NOTHING_NEW = anyOf(`^(${FILLER}( |$))*$`);
 const OTHER_END = anyOf(`^(${FILLER} )*(?<end>best|easiest|worst|toughest|hardest)( one)?$`);
 const CARRIES_ON = anyOf('^(and|but|now|then|ok|okay|same|(what|how) about)');
-const WHY = anyOf('^((and|but) )?(why( is that)?|how come)$');
+const WHY = anyOf('^((and|but) )?(why( is that|( is it)? so (low|high))?|how come)$');
 
 const ENDS = [
   { best: 'bestPartner', worst: 'worstPartner' },

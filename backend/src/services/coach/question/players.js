@@ -14,6 +14,8 @@ const AFTER_A_NAME =
 const NEVER_BEFORE_A_NAME = /(^| )(a|an|the|my|in)$/;
 // "Will I win?", and "how do I play against good players?"
 const NEVER_AFTER_A_NAME = /^(i|we|you|my|it|he|she|they|players|pairs|teams|opponents)( |$)/;
+// "Do you think I'll beat Ben?"
+const BEFORE_A_VERB = /(^| )(i|we|you|it|he|she|they|who)$/;
 
 const namesOf = memoize((roster) => {
   const players = roster.players.filter(({ displayName }) => displayName !== FORMER_PLAYER);
@@ -37,8 +39,11 @@ function standsAsName(words, at) {
   const [before, after] = surroundings(words, at);
   if (NEVER_BEFORE_A_NAME.test(before)) return false;
   if (words.length === 1 || words[at].isPossessive || words[at].isCapitalised) return true;
-  if (NEVER_AFTER_A_NAME.test(after) && isEveryday(words[at].word)) return false;
-  return BEFORE_A_NAME.test(before) || BEFORE_A_SUBJECT.test(before) || AFTER_A_NAME.test(after);
+  const isOutOfPlace = NEVER_AFTER_A_NAME.test(after) || BEFORE_A_VERB.test(before);
+  if (isOutOfPlace && isEveryday(words[at].word)) return false;
+  if (BEFORE_A_NAME.test(before) || BEFORE_A_SUBJECT.test(before)) return true;
+  // Not the last word before the comma of "Ben played superbly, is he better than me?"
+  return AFTER_A_NAME.test(after) && (at === 0 || !words[at + 1].opensClause);
 }
 
 // These are words of the question wherever they stand, unless they have a capital.

@@ -32,15 +32,16 @@ function meaningOf(question, asker) {
   const period = question.period ?? (carriesOn(sentence) ? last.period : undefined);
   if (topic === 'leaders') return sentence.includes('PLAYER') ? UNSURE : { topic, period };
   if (followUp && people.length === 0) {
-    return { topic, period, subjectId: last.subjectId, otherId: last.otherId };
+    const { subjectId, otherId, partnerId } = last;
+    return { topic, period, subjectId, otherId, partnerId };
   }
   return { period, ...rolesIn({ ...question, topic }, asker) };
 }
 
 /**
  * Works out what is asked: first who it names, then the period, then the topic from the words that
- * are left. Gives `{ topic, subjectId?, otherId?, period? }`, or a `doubt` in place of the topic,
- * with the `memory` that the next question is read against as `last`.
+ * are left. Gives the topic, period and players' roles, or a `doubt` in place of the topic, with
+ * the `memory` that the next question is read against as `last`.
  */
 export function readQuestion(text, { last = {}, picks = [], ...known }) {
   const asker = { ...known, last, picks: known.pickedId ? [known.pickedId, ...picks] : picks };
@@ -59,7 +60,8 @@ export function readQuestion(text, { last = {}, picks = [], ...known }) {
   return { ...meaning, sentence, namedIds, guessedIds, memory };
 }
 
-function memoryAfter({ topic, subjectId, otherId, period, choices, text, namedIds }, asker) {
+function memoryAfter(meaning, asker) {
+  const { topic, subjectId, otherId, partnerId, period, choices, text, namedIds } = meaning;
   const { userId, picks } = asker;
   const before = asker.last.before ?? asker.last;
   if (choices) return { ...before, before, choices, text, picks };
@@ -69,5 +71,6 @@ function memoryAfter({ topic, subjectId, otherId, period, choices, text, namedId
   }
   const others = [subjectId, otherId].filter((id) => id && id !== userId);
   const playerIds = others.length > 0 ? others : before.playerIds;
-  return { topic, subjectId, otherId, period, playerIds, isAboutMe: subjectId === userId };
+  const isAboutMe = subjectId === userId;
+  return { topic, subjectId, otherId, partnerId, period, playerIds, isAboutMe };
 }

@@ -1,10 +1,12 @@
-import { anyOf } from './patterns.js';
+import { anyOf, THEN } from './patterns.js';
 import { PAIR_TOPICS } from './topicKinds.js';
 
 const PLURALS = new Set(['they', 'them', 'their', 'theirs']);
 const ASKS_FOR_SOMEONE = anyOf('who|whose|which|anyone|anybody');
 const WHOLE_GROUP = anyOf('group|club|everyone|whose|who has');
 const SIDE_BY_SIDE = anyOf('WE|(ME|PLAYER) and (ME|PLAYER)');
+const NAMED_PAIR_AGAINST = anyOf(`(ME and PLAYER|PLAYER and ME|with PLAYER)${THEN}PLAYER`);
+const WE_AGAINST = anyOf(`WE${THEN}PLAYER`);
 
 const hasAsker = (sentence) => /ME|WE/.test(sentence);
 const askWhich = (choices) => ({ doubt: 'whichPlayer', choices });
@@ -44,12 +46,21 @@ function withOthers(ids, { sentence, people, topic }, userId) {
   return { ...pair, topic: SIDE_BY_SIDE.test(sentence) ? 'together' : 'comparison' };
 }
 
-/** Settles whose figures are wanted: `{ topic, subjectId, otherId? }`, or a `doubt`. */
+/** The asker's partner in "Have Ben and I beaten Bo?" or "How do we do against Bo?" */
+function partnerIn(sentence, ids, { partnerId, playerIds = [] }) {
+  if (ids.length === 2 && hasAsker(sentence) && NAMED_PAIR_AGAINST.test(sentence)) return ids[0];
+  const discussed = partnerId ?? (playerIds.length === 1 && playerIds[0]);
+  return ids.length === 1 && WE_AGAINST.test(sentence) && discussed !== ids[0] && discussed;
+}
+
+/** Settles whose figures are wanted: `{ topic, subjectId, otherId?, partnerId? }`, or a `doubt`. */
 export function rolesIn(question, asker) {
   const { sentence, topic } = question;
   const { userId, pickedId } = asker;
   const { ids, ...doubt } = othersIn(question, asker);
   if (!ids) return doubt;
+  const partnerId = topic === 'headToHead' && partnerIn(sentence, ids, asker.last);
+  if (partnerId) return { topic, subjectId: userId, otherId: ids.at(-1), partnerId };
   if (ids.length > (hasAsker(sentence) ? 1 : 2)) {
     return ids.includes(pickedId) ? withOthers([pickedId], question, userId) : askWhich(ids);
   }

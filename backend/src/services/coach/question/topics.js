@@ -15,7 +15,7 @@ const WIN = '(win|wins|won|winning)';
 const LOSE = '(lose|loses|lost|losing|loose|losses|defeats)';
 const BEAT = '(beat|beats|beaten|beating|defeat|defeated|thrash|thrashed)';
 const WELL = `(best|better|well|strongest|successful|success|ideal|perfect|top|good|click|gel|${WIN})`;
-const BADLY = `(worst|worse|badly|poorly|bad|weakest|poorest|lowest|struggles?|avoid|stop|should( ${ONE})? not|least (successful|success)|${WIN} (the )?(least|fewest)|${LOSE})`;
+const BADLY = `(worst|worse|badly|poorly|bad|weakest|poorest|lowest|struggles?|avoid|stop|(drags?|holds?|lets?) ${ONE} (down|back)|should( ${ONE})? not|least (successful|success)|${WIN} (the )?(least|fewest)|${LOSE})`;
 const OFTEN = '(most|usual|usually|regular|frequent|frequently|common|often|main|normally)';
 const TODAY = '(today|tonight|this (evening|morning|afternoon)|tomorrow|next)';
 const TABLE = '(standings?|table|leaderboard|ladder|league|rankings?)';
@@ -103,7 +103,7 @@ const TOPICS = [
     'mostLosses',
     anyOf(
       `${WHO}${SOON}${ONE}${SOON}${LOSE}${SOON}(to|against)(?! ${ONE})|(to|against) who${SOON}${ONE}${SOON}${LOSE}`,
-      `${WHO}(?!${SOON}${ONE}${SOON}${BEAT})${SOON}(${BEAT}|${WIN}${SOON}against) ${ONE}`,
+      `${WHO}(?!${SOON}${ONE}${SOON}${BEAT})${SOON}(${BEAT}|${WIN}${SOON}against|the better of) ${ONE}`,
     ),
   ],
   [
@@ -159,9 +159,10 @@ const TOPICS = [
       'compare|compares|compared|comparing|comparison|stack up|stacks up|measure up|match up|difference between',
       `(better|worse|stronger|weaker|higher|lower|more)( \\S+){0,2} than(?! ${ONE} lose)|as good as|who( is)? (better|stronger)|(is|was) PLAYER (better|stronger|worse)`,
       `PLAYER (any|that|really|very) good|how good is PLAYER|is PLAYER( a)? good( player)?$|^${ONE} (v|vs|versus) ${ONE}$|about PLAYER$(?<=tell.*)`,
-      `(can|could|will|would) ${ONE} beat ${ONE}`,
+      `(can|could|will|would) ${ONE} beat ${ONE}|${ONE} (chances?|odds) (against|of beating) ${ONE}`,
     ),
   ],
+  ['headToHead', anyOf(`(together|WE|with PLAYER)${THEN}against PLAYER`)],
   [
     'together',
     anyOf(
@@ -181,6 +182,7 @@ const TOPICS = [
     anyOf(
       `record|stats|statistics|(win|winning|success) (rate|percent|percentage|ratio)|win loss|w l|${WIN} more${SOON}${LOSE}|wins|losses|totals?`,
       `(how many|number of|percent of|percentage of) (of )?(ME |PLAYER |the )?(games|sets|matches|times|defeats|have|has|did)|how often${THEN}(${WIN}|${LOSE})`,
+      `^(do|does) ${ONE} ((usually|often|ever|always) (win|lose)|(win|lose) (much|often|a lot))$`,
     ),
   ],
   [
@@ -213,5 +215,19 @@ const TOPICS = [
   ],
 ];
 
+const firstTopic = (sentence) => TOPICS.find(([, pattern]) => pattern.test(sentence))?.[0];
+
+const FIGURES_OF_SPEECH = new RegExp(anyOf('pain|painful|hurts?|sore|stiff|sick|tore|torn'), 'g');
+const NAMES_BODY_PART = anyOf(BODY_PART);
+const ASKS_FOR_FIGURES = anyOf('record|compare|than|how (often|many)|head to head|h2h|rating');
+
 /** What a sentence is about, or undefined. */
-export const topicOf = (sentence) => TOPICS.find(([, pattern]) => pattern.test(sentence))?.[0];
+export function topicOf(sentence) {
+  const topic = firstTopic(sentence);
+  if (topic !== 'health' || !sentence.includes('PLAYER') || NAMES_BODY_PART.test(sentence)) {
+    return topic;
+  }
+  // "I'm sore about losing to Bo, what's our record?" asks for figures, not for a doctor.
+  const rest = sentence.replace(FIGURES_OF_SPEECH, 'so');
+  return ASKS_FOR_FIGURES.test(rest) ? (firstTopic(rest) ?? topic) : topic;
+}

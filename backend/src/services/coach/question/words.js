@@ -1,6 +1,7 @@
 import { plainWords, tidyName } from '@doubles/rules';
 
-const WORD = /(?<stop>[.?!:] *)?(?<typed><@\w+>|%|[\p{L}\p{M}\p{N}]+(?:['’‘`´][\p{L}\p{M}]+)*)/gu;
+const WORD =
+  /(?<comma>[,;] *)?(?<stop>[.?!:] *)?(?<typed><@\w+>|%|[\p{L}\p{M}\p{N}]+(?:['’‘`´][\p{L}\p{M}]+)*)/gu;
 const APOSTROPHE_S = /['’‘`´]s$/i;
 const JOINED_VERB = /^(.+)['’‘`´](re|ll|d)$/i;
 const VERBS = { re: 'are', ll: 'will', d: 'would' };
@@ -41,15 +42,15 @@ function longFormOf(typed, plain) {
 }
 
 /**
- * A question's words as `{ word, isPossessive, isCapitalised }`, plain and with short forms written
- * out. A mention of `pickedId` is one word, with that `playerId`.
+ * A question's words as `{ word, isPossessive, isCapitalised, opensClause }`, plain and with short
+ * forms written out. A mention of `pickedId` is one word, with that `playerId`.
  */
 export function wordsOf(text, pickedId) {
   const found = [...tidyName(text).matchAll(WORD)].map(({ groups }) => groups);
   // Capitals say nothing where every word has one.
   const hasLowerCase = found.some(({ typed }) => /^\p{Ll}/u.test(typed));
   const words = [];
-  found.forEach(({ stop, typed }, index) => {
+  found.forEach(({ comma, stop, typed }, index) => {
     if (typed === `<@${pickedId}>`) return words.push({ word: '', playerId: pickedId });
     if (typed === 's' && words.at(-1)?.playerId) return (words.at(-1).isPossessive = true);
     const plain = plainWords(typed.replace(APOSTROPHE_S, '')).join('') || typed;
@@ -57,7 +58,8 @@ export function wordsOf(text, pickedId) {
     const longForm = longFormOf(typed, plain);
     if (longForm) return words.push(...longForm.split(' ').map((word) => ({ word })));
     const isCapitalised = hasLowerCase && index > 0 && !stop && /^\p{Lu}\p{Ll}/u.test(typed);
-    return words.push({ word: plain, isPossessive, isCapitalised });
+    const opensClause = Boolean(comma ?? stop);
+    return words.push({ word: plain, isPossessive, isCapitalised, opensClause });
   });
   return words;
 }
