@@ -157,6 +157,14 @@ describe('winners and losers', () => {
       2026-03-02|Ann/Bo|Cy/Di|2-6|B`);
     expect(causes).toEqual(cause);
   });
+
+  test('no score is turned round when as many rows are written each way', () => {
+    const { lines, causes } = read(`Date|Team A|Team B|Score|Winner
+      2026-03-02|Ann/Bo|Cy/Di|6-3|B
+      2026-03-02|Ann/Bo|Cy/Di|2-6|B`);
+    expect(lines).toEqual(['2026-03-02 Ann Bo v Cy Di 2–6']);
+    expect(causes).toEqual({ 2: expect.stringMatching(/named as the winner lost/) });
+  });
 });
 
 test.each([

@@ -69,7 +69,7 @@ function isFromWinnersSide({ described, columns }, entries, winnerOf) {
   if (side === 'first' || side === 'second') return false;
   const wonByB = entries.filter((entry) => winnerOf(entry).winner === 'B');
   const led = (team) => countOf(wonByB, ({ sets }) => matchWinner(sets) === team);
-  return led('A') > 0 && led('A') >= led('B');
+  return led('A') > led('B');
 }
 
 /** Turns each of a table's scores to team A's side, and checks it against the named winner. */
