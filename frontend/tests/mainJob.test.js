@@ -69,7 +69,7 @@ test('with no connection after a restart, the app browses and records, then sync
 
 test('the system’s date picker gives the day on the phone’s own clock', async () => {
   signInOnPhone((await groupOfFour()).ann);
-  const { see, tap, screen } = launchApp();
+  const { see, tap, screen, act } = launchApp();
   await tap('Record match');
   await tap('Date: Today');
 
@@ -81,9 +81,7 @@ test('the system’s date picker gives the day on the phone’s own clock', asyn
   } else {
     picker = (await screen.findByLabelText('Another day')).props;
   }
-  await require('@testing-library/react-native/pure').act(() =>
-    picker.onValueChange({}, new Date(2025, 6, 3, 23, 59)),
-  );
+  act(() => void picker.onValueChange({}, new Date(2025, 6, 3, 23, 59)));
   await tap('Use this date');
   await tap('Yes, in 2025');
 

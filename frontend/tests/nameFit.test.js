@@ -18,7 +18,8 @@ test.each([
   [['Dave Kent', 'Dave Wilson'], 4.5, 1, ['Dave K.', 'Dave W.']],
   [['Christopher Anderson', 'Christopher Andrews'], 7, 1, ['C. Anderson', 'C. Andrews']],
   [['Henrietta Lamb', 'Henry Lamb'], 5, 1, ['Henrietta', 'Henry L.']],
-  [['Samantha Jones', 'Samantha Jones'], 6, 1, ['S. Jones (1)', 'S. Jones (2)']],
+  [['Samantha Jones', 'Samantha Jones'], 6.2, 1, ['S. Jones (1)', 'S. Jones (2)']],
+  [['Samantha Jones', 'Samantha Jones'], 6, 1, ['Jones (1)', 'Jones (2)']],
   [['Wolfeschlegelsteinhausen'], 5, 2, ['Wolfesc…']],
 ])('%j in %d ems and %d lines', (names, ems, lines, expected) => {
   expect(fitted(names, ems, lines)).toEqual(expected);

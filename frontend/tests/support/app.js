@@ -66,12 +66,13 @@ export function launchApp() {
   library.configure({ asyncUtilTimeout: 20_000 });
   library.render(<App />);
 
-  const { screen, fireEvent, waitFor } = library;
+  const { screen, fireEvent, waitFor, act } = library;
   const last = (elements) => elements.at(-1);
   return {
     screen,
     waitFor,
     fireEvent,
+    act,
     see: async (text) => last(await screen.findAllByText(text)),
     tap: async (label) => fireEvent.press(last(await screen.findAllByLabelText(label))),
     type: async (label, text) =>
