@@ -2,12 +2,14 @@ import { View } from 'react-native';
 import { useGroup } from '../../hooks/useGroup';
 import { themedStyles } from '../../styles/scheme';
 import { COLUMN, RADIUS, SPACE, TOUCH } from '../../styles/tokens';
+import { useIsRoomy } from '../../styles/typeScale';
 import { Icon, Touchable, Text } from '../ui';
 
 /** The tabs, and beside them the "+", where a thumb reaches it and it hides nothing. */
 export function BottomBar({ tabs, state, navigation, insets }) {
   const styles = useStyles();
   const hasGroup = Boolean(useGroup());
+  const isRoomy = useIsRoomy();
 
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
@@ -33,7 +35,7 @@ export function BottomBar({ tabs, state, navigation, insets }) {
                   tone={tone}
                   numberOfLines={1}
                   maxFontSizeMultiplier={1.1}
-                  style={styles.name}
+                  style={[styles.name, !isRoomy && styles.smallName]}
                 >
                   {name}
                 </Text>
@@ -66,6 +68,7 @@ const useStyles = themedStyles((palette) => ({
   icon: { width: TOUCH, paddingVertical: 3, alignItems: 'center', borderRadius: RADIUS.round },
   on: { backgroundColor: palette.highlight },
   name: { fontSize: 11, lineHeight: 15 },
+  smallName: { fontSize: 10 },
   record: {
     width: RECORD_SIZE,
     height: RECORD_SIZE,

@@ -32,7 +32,7 @@ export function JustSaved({ clientIds }) {
       clientId === clientIds.at(-1) && (
         <Row key={clientId} role="status">
           <Icon name={deliveredAt ? 'tick' : 'pending'} size={15} tone="gain" />
-          <Text kind="small" tone="gain" strong grow numberOfLines={1}>
+          <Text kind="small" tone="gain" strong grow>
             Saved: {result}
           </Text>
         </Row>

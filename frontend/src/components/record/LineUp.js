@@ -3,6 +3,7 @@ import { useAttendeeIds } from '../../hooks/attendance/queries';
 import { useMatchesOn } from '../../hooks/record/queries';
 import { useGroup, useRoster } from '../../hooks/useGroup';
 import { useMe } from '../../store/account';
+import { useIsRoomy } from '../../styles/typeScale';
 import { benchOf } from '../../utils/bench';
 import { toggleSeat } from '../../utils/matchDraft';
 import { fittedName } from '../../utils/nameFit';
@@ -12,6 +13,7 @@ import { Avatar, Chip, Row } from '../ui';
 import { CourtSeats } from './CourtSeats';
 
 const CHIP_EMS = 10;
+const MOST_WITH_FACES = 10;
 
 const fourOf = (match) => (match ? [...match.teamA, ...match.teamB] : []);
 
@@ -32,6 +34,8 @@ export function LineUp({ form: { draft, original, round, change } }) {
     listedIds: useAttendeeIds(playedOn).map(offeredId),
     presentIds: present.map(offeredId),
   });
+  // Faces give way, so that more of the names are in reach without scrolling.
+  const hasFaces = useIsRoomy() && bench.length <= MOST_WITH_FACES;
 
   // A member who has claimed a guest is offered once, but a round or a match may name the guest.
   const seatIdOf = (id) =>
@@ -64,7 +68,7 @@ export function LineUp({ form: { draft, original, round, change } }) {
             <Chip
               key={player.id}
               label={fittedName(roster, player.id, CHIP_EMS)[0]}
-              leading={<Avatar player={player} size={22} />}
+              leading={hasFaces && <Avatar player={player} size={22} />}
               isOn={isSeated(player)}
               onPress={() => toggle(seatIdOf(player.id))}
             />

@@ -4,7 +4,7 @@ import { Button } from './Button';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
 
-/** A heading over its content, with an optional `action` of `{ label, spoken?, onPress }`. */
+/** A heading over its content, with an optional `action`, which is a Button's props. */
 export function Section({ title, action, children }) {
   return (
     <Stack gap="none">

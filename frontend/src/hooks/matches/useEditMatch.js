@@ -16,10 +16,10 @@ import { useDuplicateText } from './useDuplicateText';
 /** An edit is not kept for later, so a guest who was added for it has to arrive first. */
 async function withGuestsSent(entry) {
   const readItems = () => loadPending(currentUserId());
-  const unsentIn = (items) => guestItemsIn(entry, items).find((guest) => !guest.deliveredAt);
-  if (unsentIn(await readItems())) await sendPending();
+  const pendingGuestIn = (items) => guestItemsIn(entry, items).find((guest) => !guest.deliveredAt);
+  if (pendingGuestIn(await readItems())) await sendPending();
   const items = await readItems();
-  const guest = unsentIn(items);
+  const guest = pendingGuestIn(items);
   if (!guest) return withSavedGuests(entry, items);
   const reason = guest.refusal?.message ?? guest.postponed ?? 'Check your signal and try again.';
   throw userError(`${guest.entry.displayName} isn’t in the group yet. ${reason}`);
