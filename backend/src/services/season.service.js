@@ -1,6 +1,5 @@
 import { LIMITS, isLateFor, seasonDatesProblem } from '@doubles/rules';
 import { newId } from '../models/define.js';
-import { Match } from '../models/match.model.js';
 import { Season } from '../models/season.model.js';
 import { memoize } from '../utils/memoize.js';
 import { conflict, invalid } from '../utils/HttpError.js';
@@ -58,11 +57,10 @@ export async function editSeason(access, seasonId, changes) {
   return seasonView(after, seasonIn(after, seasonId));
 }
 
-/** Its matches stay, and those that named it now name none. No rating depends on that. */
+/** Its matches are left alone, however many there are: see `seasonIdIn`. */
 export async function deleteSeason(access, seasonId) {
   await changeGroup(access, async ({ scorebook, session }) => {
     seasonIn(scorebook, seasonId);
     await Season.deleteOne({ _id: seasonId }, { session });
-    await Match.updateMany({ groupId: access.groupId, seasonId }, { seasonId: null }, { session });
   });
 }

@@ -117,6 +117,8 @@ test('deleting a season keeps its matches and ratings, and frees its dates', asy
   expect(await ratingOf(ann)).toBe(1516);
   const match = await ann.get(`${path}/matches/${id}`);
   expect(match.seasonId).toBeNull();
+  expect((await ann.get(`${path}/matches`)).items[0].seasonId).toBeNull();
+  expect((await edit(match, {})).version).toBe(match.version);
   expect((await edit(match, { sets: setsFrom('3-6') })).winner).toBe('B');
   expect((await record('6-1')).seasonId).toBeNull();
   expect(await verdictOf(ann.attempt.delete(`${path}/seasons/${season.id}`))).toBe('404 NOT_FOUND');

@@ -6,7 +6,7 @@ import { UNCHANGED, changeMatch, changesNothing } from '../scorebook/writes.js';
 import { checkSlotChange, entrantIds, slotOnRestore } from '../tournament/slotChecks.js';
 import { checkPlayers, checkSeasonFits, contentOf, playerIdsOf } from './content.js';
 import { checkNotDuplicate, fingerprintIn } from './duplicates.js';
-import { matchView, ownershipOf } from './views.js';
+import { matchView, ownershipOf, seasonIdIn } from './views.js';
 
 const HISTORY_KEPT = 200;
 
@@ -46,6 +46,7 @@ async function correctMatch(access, matchId, input, plan) {
       .session(write.session)
       .lean();
     if (!stored) throw notFound();
+    stored.seasonId = seasonIdIn(write.scorebook.seasons, stored.seasonId);
     checkMayCorrect(write, stored);
     const correction = plan(stored, { scorebook: write.scorebook, now });
     if (!correction) return UNCHANGED;

@@ -1,13 +1,17 @@
 import { isInClosedSeason, matchWinner, positionOf } from '@doubles/rules';
 import { foldOf } from '../scorebook/results.js';
 
+/** A stored match goes on naming a season that has been deleted, which counts as naming none. */
+export const seasonIdIn = (seasons, seasonId) =>
+  seasons.some(({ id }) => id === seasonId) ? seasonId : null;
+
 /** The fields that an edit replaces, with guests' links resolved. */
-export const contentView = ({ roster }, { playedOn, teamA, teamB, sets, seasonId }) => ({
+export const contentView = ({ roster, seasons }, { playedOn, teamA, teamB, sets, seasonId }) => ({
   playedOn,
   teamA: teamA.map(roster.resolve),
   teamB: teamB.map(roster.resolve),
   sets: sets.map((set, index) => ({ index, ...set })),
-  seasonId,
+  seasonId: seasonIdIn(seasons, seasonId),
 });
 
 /** What decides who may correct a match. */
