@@ -28,6 +28,14 @@ async function write(path, command) {
 export const encodeFrames = (pictures) =>
   encode('.webm', `-f mjpeg -r 15 -i /input ${ENCODERS['.webm']} -b:v 2M`, Buffer.concat(pictures));
 
+/** The bytes of a clip played over and over, as 1080p H.264 at 30 frames a second. */
+export const asPhoneClip = (clip, { seconds }) =>
+  encode(
+    '.mp4',
+    `-stream_loop -1 -i /input -t ${seconds} -vf scale=-2:1080,pad=1920:1080:-1,fps=30 ${ENCODERS['.mp4']}`,
+    clip,
+  );
+
 /**
  * Writes a moving test card with nobody in it, and returns its path. The path's ending picks
  * the format: `.mp4` (H.264), `.mov` (ProRes) or `.webm` (VP8, which every build of Chromium plays).
