@@ -30,6 +30,10 @@ export const seasonToShow = (seasons, day) =>
   latestSeasonsFirst(seasons).find((season) => season.startDate <= day) ??
   null;
 
+/** A stored match goes on naming a season that has been deleted, which counts as naming none. */
+export const seasonIdIn = (seasons, seasonId) =>
+  seasons.some(({ id }) => id === seasonId) ? seasonId : null;
+
 /** A new match is refused if it names a closed season, or names none and only closed ones fit. */
 export function isClosedToNewMatch(seasons, { playedOn, seasonId }) {
   const candidates = seasonId

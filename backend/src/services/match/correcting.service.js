@@ -1,4 +1,4 @@
-import { correctionRefusal } from '@doubles/rules';
+import { correctionRefusal, seasonIdIn } from '@doubles/rules';
 import { Match } from '../../models/match.model.js';
 import { conflict, notAllowed, notFound } from '../../utils/HttpError.js';
 import { resultOf } from '../scorebook/results.js';
@@ -6,7 +6,7 @@ import { UNCHANGED, changeMatch, changesNothing } from '../scorebook/writes.js';
 import { checkSlotChange, entrantIds, slotOnRestore } from '../tournament/slotChecks.js';
 import { checkPlayers, checkSeasonFits, contentOf, playerIdsOf } from './content.js';
 import { checkNotDuplicate, fingerprintIn } from './duplicates.js';
-import { matchView, ownershipOf, seasonIdIn } from './views.js';
+import { matchView, ownershipOf } from './views.js';
 
 const HISTORY_KEPT = 200;
 

@@ -1,9 +1,5 @@
-import { isInClosedSeason, matchWinner, positionOf } from '@doubles/rules';
+import { isInClosedSeason, matchWinner, positionOf, seasonIdIn } from '@doubles/rules';
 import { foldOf } from '../scorebook/results.js';
-
-/** A stored match goes on naming a season that has been deleted, which counts as naming none. */
-export const seasonIdIn = (seasons, seasonId) =>
-  seasons.some(({ id }) => id === seasonId) ? seasonId : null;
 
 /** The fields that an edit replaces, with guests' links resolved. */
 export const contentView = ({ roster, seasons }, { playedOn, teamA, teamB, sets, seasonId }) => ({
