@@ -1,5 +1,13 @@
 import { addGuests, groupOfFour } from '../backend/tests/support/groups.js';
-import { control, enterWin, seatPlayers, see, tap, tapGames } from './support/actions.js';
+import {
+  control,
+  enterWin,
+  seatPlayers,
+  see,
+  tap,
+  tapGames,
+  tapOnWeakSignal,
+} from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
 import { chooseDay, watchThumb } from './support/matchForm.js';
 import { today } from './support/today.js';
@@ -20,7 +28,7 @@ test('a further court takes 6 taps, or 8 unfinished, or 7 after an unfinished on
   await seatPlayers(page, ['Bo', 'Cy', 'Di']);
   await tapGames(page, 1, 'Cy & Di', 3);
   await chooseDay(page, today(-1));
-  await tap(page, 'Save and add another');
+  await tapOnWeakSignal(control(page, 'Save and add another'), 'POST', '**/matches');
 
   /** Enters the court of the four guests from `first` on, and gives its count of taps. */
   async function enterCourt(first, { winners, losers, marks }) {

@@ -6,11 +6,11 @@ import { ratingsByName } from '../scripts/lib/players.js';
 import {
   control,
   field,
-  loseNextReply,
   openTab,
   see,
   tap,
   tapInSheet,
+  tapOnWeakSignal,
   text,
 } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
@@ -48,8 +48,7 @@ test('a new group goes from a file to the standings, and undoes it', async ({
   await see(page, '[10]');
   expect(await ratings()).toEqual({ Olive: 1500 });
 
-  await loseNextReply(page, 'POST', '**/imports');
-  await tap(page, 'Import 3 matches');
+  await tapOnWeakSignal(control(page, 'Import 3 matches'), 'POST', '**/imports');
   await see(page, '3 matches imported.');
   await see(page, '1452');
 
@@ -57,7 +56,7 @@ test('a new group goes from a file to the standings, and undoes it', async ({
   await tap(page, 'Group settings');
   await tap(page, 'Import past matches');
   await tap(page, 'Undo Résultats.csv');
-  await tapInSheet(page, 'Undo import');
+  await tapOnWeakSignal(control(page, 'Undo import'), 'DELETE', '**/imports/*');
   await see(page, 'The import is undone.');
   await expect(text(page, 'Earlier imports')).toHaveCount(0);
   expect(await ratings()).toEqual({ Olive: 1500 });

@@ -1,6 +1,6 @@
 import { groupOfFour, joinAll, matchBody, newGroup } from '../backend/tests/support/groups.js';
 import { signIn } from '../backend/tests/support/people.js';
-import { control, field, see, tap, tapInSheet, text } from './support/actions.js';
+import { control, field, see, tap, tapInSheet, tapOnWeakSignal, text } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
 
 const WITHIN_A_POLL = { timeout: 30_000 };
@@ -56,7 +56,7 @@ test('one paste, one claim and one approval give a joiner their old rating', asy
   await field(admin, 'Names').fill(['Monday tennis 🎾', ...lines, 'See you there!'].join('\n'));
   await see(admin, 'Already here (1)');
   await see(admin, 'Left out (2)');
-  await tap(admin, 'Add 22 guests');
+  await tapOnWeakSignal(control(admin, 'Add 22 guests'), 'POST', '**/guests/batch');
   await see(admin, '22 guests added.');
   const players = await ann.get(`${group.path}/players`);
   expect(players.map(({ displayName }) => displayName)).toEqual(['Ann', ...REGULARS]);
@@ -67,12 +67,17 @@ test('one paste, one claim and one approval give a joiner their old rating', asy
   await tap(joiner, 'Join Monday Group');
   await see(joiner, 'Have you played in this group already?');
   await expect(control(joiner, /Guest ·/).first()).toHaveAccessibleName(/^Søren/);
-  await tap(joiner, /^Søren/);
+  await tapOnWeakSignal(control(joiner, /^Søren/), 'PUT', '**/claim');
   await see(joiner, 'Waiting for an admin');
   expect((await ann.get(`${group.path}/players/${soren.id}`)).rating).toBe(1500);
 
   await see(admin, 'Claims Søren · 1 match', WITHIN_A_POLL);
+  await admin.context().setOffline(true);
   await tap(admin, 'Approve Soren Holm');
+  await see(admin, /needs a connection/);
+  await tapInSheet(admin, 'OK');
+  await admin.context().setOffline(false);
+  await tapOnWeakSignal(control(admin, 'Approve Soren Holm'), 'POST', '**/claims/approve');
   await see(admin, '1 match moved to Soren Holm.');
 
   await expect(text(joiner, 'Waiting for an admin')).toBeHidden(WITHIN_A_POLL);

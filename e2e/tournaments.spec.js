@@ -8,6 +8,7 @@ import {
   tap,
   tapGames,
   tapInSheet,
+  tapOnWeakSignal,
   text,
 } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
@@ -143,7 +144,7 @@ test('a walkover moves the draw on with no match, and can be undone', async ({
   const page = await openPhone({ as: bo });
   await tap(page, /^Club Cup Semi-final: 2 matches to play/);
   await tap(page, `Walkover: ${SEMI}`);
-  await tapInSheet(page, /^Send Guest 2 & Guest 3 through/);
+  await tapOnWeakSignal(control(page, /^Send Guest 2 & Guest 3 through/), 'PUT', '**/slots/*');
   await see(page, 'Guest 2 & Guest 3 go through.');
   await expectThrough(3);
   expect(await matches()).toEqual([]);

@@ -87,3 +87,9 @@ export async function loseNextReply(page, method, url) {
     return route.abort();
   });
 }
+
+/** A double tap on a control whose request, to `url`, gets through and whose reply is lost. */
+export async function tapOnWeakSignal(locator, method, url) {
+  await loseNextReply(locator.page(), method, url);
+  await doubleTap(locator);
+}
