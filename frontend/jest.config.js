@@ -16,5 +16,6 @@ module.exports = {
   projects: [project('ios'), project('android')],
   globalSetup: '<rootDir>/tests/support/startServer.js',
   globalTeardown: '<rootDir>/tests/support/stopServer.js',
-  testTimeout: 120_000,
+  // The first test to launch the app also compiles all of it, which takes minutes on a busy machine.
+  testTimeout: 600_000,
 };
